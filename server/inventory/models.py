@@ -1,0 +1,72 @@
+from decimal import Decimal
+
+from django.db import models
+
+from core.limits import MAX_NAME_LENGTH
+from core.models import BoutiqueRecord, build_amount_field, build_member_field, build_quantity_field
+
+
+class ItemCategory(models.TextChoices):
+    FABRIC = "fabric"
+    TRIM = "trim"
+    READYMADE = "readymade"
+    OTHER = "other"
+
+
+class ItemUnit(models.TextChoices):
+    METRE = "m"
+    PIECE = "pc"
+
+
+class Item(BoutiqueRecord):
+    resource_name = "items"
+
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
+    category = models.CharField(max_length=9, choices=ItemCategory)
+    unit = models.CharField(max_length=2, choices=ItemUnit)
+    on_hand = build_quantity_field(default=Decimal(0))
+    reserved = build_quantity_field(default=Decimal(0))
+    low_stock_at = build_quantity_field(default=Decimal(0))
+    cost_price = build_amount_field(default=Decimal(0))
+    sell_price = build_amount_field(default=Decimal(0))
+    hsn_sac = models.CharField(max_length=8, default="")
+    gst_rate = models.PositiveSmallIntegerField(default=0)
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(reserved__gte=0, reserved__lte=models.F("on_hand")),
+                name="item_reserved_within_on_hand",
+            )
+        ]
+
+    @property
+    def available(self) -> Decimal:
+        return self.on_hand - self.reserved
+
+
+class StockMoveReason(models.TextChoices):
+    PURCHASE = "purchase"
+    RESERVE = "reserve"
+    RELEASE = "release"
+    CONSUME = "consume"
+    ADJUST = "adjust"
+
+
+class StockMove(BoutiqueRecord):
+    """A signed quantity change.
+
+    An item's on_hand is the sum of its purchase, adjust and consume moves, and its reserved quantity is the sum of
+    its reserve, release and consume moves. Release and consume moves are negative.
+    """
+
+    item = models.ForeignKey(Item, models.CASCADE, related_name="moves", db_index=False)
+    qty = build_quantity_field()
+    reason = models.CharField(max_length=8, choices=StockMoveReason)
+    # The id of the order or purchase that caused the move.
+    ref_id = models.UUIDField(null=True, db_index=True)
+    note = models.TextField(default="")
+    by = build_member_field()
+
+    class Meta:
+        indexes = [models.Index(fields=["item", "created_at"]), models.Index(fields=["boutique", "created_at"])]

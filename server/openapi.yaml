@@ -1,0 +1,2551 @@
+openapi: 3.1.0
+info:
+  title: Taanka API
+  version: 1.0.0
+security:
+- accessToken: []
+paths:
+  /appointments:
+    get:
+      operationId: getAppointments
+      description: ''
+      tags:
+      - appointments
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Appointment'
+                  next:
+                    type:
+                    - string
+                    - 'null'
+                required:
+                - results
+                - next
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /appointments/{id}:
+    get:
+      operationId: getAppointmentsId
+      description: ''
+      tags:
+      - appointments
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /clients:
+    get:
+      operationId: getClients
+      description: ''
+      tags:
+      - clients
+      parameters:
+      - name: search
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Client'
+                  next:
+                    type:
+                    - string
+                    - 'null'
+                required:
+                - results
+                - next
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: postClients
+      description: ''
+      tags:
+      - clients
+      parameters: []
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientInput'
+  /clients/{id}:
+    get:
+      operationId: getClientsId
+      description: ''
+      tags:
+      - clients
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: patchClientsId
+      description: ''
+      tags:
+      - clients
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientPatch'
+  /health:
+    get:
+      operationId: getHealth
+      description: Report that the server accepts requests. The app probes this route
+        to detect a connection.
+      tags:
+      - health
+      parameters: []
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      security: []
+  /invites:
+    get:
+      operationId: getInvites
+      description: ''
+      tags:
+      - invites
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Invite'
+                  next:
+                    type:
+                    - string
+                    - 'null'
+                required:
+                - results
+                - next
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invites/{id}:
+    get:
+      operationId: getInvitesId
+      description: ''
+      tags:
+      - invites
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices:
+    get:
+      operationId: getInvoices
+      description: ''
+      tags:
+      - invoices
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Invoice'
+                  next:
+                    type:
+                    - string
+                    - 'null'
+                required:
+                - results
+                - next
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}:
+    get:
+      operationId: getInvoicesId
+      description: ''
+      tags:
+      - invoices
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /items:
+    get:
+      operationId: getItems
+      description: ''
+      tags:
+      - items
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Item'
+                  next:
+                    type:
+                    - string
+                    - 'null'
+                required:
+                - results
+                - next
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /items/{id}:
+    get:
+      operationId: getItemsId
+      description: ''
+      tags:
+      - items
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Item'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /measurement-sets:
+    get:
+      operationId: getMeasurementSets
+      description: ''
+      tags:
+      - measurement-sets
+      parameters:
+      - name: clientId
+        in: query
+        required: false
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/MeasurementSet'
+                  next:
+                    type:
+                    - string
+                    - 'null'
+                required:
+                - results
+                - next
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: postMeasurementSets
+      description: ''
+      tags:
+      - measurement-sets
+      parameters: []
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeasurementSet'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeasurementSetInput'
+  /measurement-sets/{id}:
+    get:
+      operationId: getMeasurementSetsId
+      description: ''
+      tags:
+      - measurement-sets
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeasurementSet'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: patchMeasurementSetsId
+      description: ''
+      tags:
+      - measurement-sets
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeasurementSet'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeasurementSetPatch'
+  /members:
+    get:
+      operationId: getMembers
+      description: ''
+      tags:
+      - members
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Member'
+                  next:
+                    type:
+                    - string
+                    - 'null'
+                required:
+                - results
+                - next
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /members/{id}:
+    get:
+      operationId: getMembersId
+      description: ''
+      tags:
+      - members
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications:
+    get:
+      operationId: getNotifications
+      description: ''
+      tags:
+      - notifications
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Notification'
+                  next:
+                    type:
+                    - string
+                    - 'null'
+                required:
+                - results
+                - next
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications/{id}:
+    get:
+      operationId: getNotificationsId
+      description: ''
+      tags:
+      - notifications
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders:
+    get:
+      operationId: getOrders
+      description: ''
+      tags:
+      - orders
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Order'
+                  next:
+                    type:
+                    - string
+                    - 'null'
+                required:
+                - results
+                - next
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{id}:
+    get:
+      operationId: getOrdersId
+      description: ''
+      tags:
+      - orders
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payments:
+    get:
+      operationId: getPayments
+      description: ''
+      tags:
+      - payments
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Payment'
+                  next:
+                    type:
+                    - string
+                    - 'null'
+                required:
+                - results
+                - next
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payments/{id}:
+    get:
+      operationId: getPaymentsId
+      description: ''
+      tags:
+      - payments
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /purchases:
+    get:
+      operationId: getPurchases
+      description: ''
+      tags:
+      - purchases
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Purchase'
+                  next:
+                    type:
+                    - string
+                    - 'null'
+                required:
+                - results
+                - next
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /purchases/{id}:
+    get:
+      operationId: getPurchasesId
+      description: ''
+      tags:
+      - purchases
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Purchase'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sync:
+    get:
+      operationId: getSync
+      description: Return a page of the working set, or of the records that changed
+        since a cursor.
+      tags:
+      - sync
+      parameters:
+      - name: since
+        in: query
+        required: false
+        schema:
+          type: string
+          description: The previous response's cursor. Omit it to start a snapshot.
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncPage'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /tasks:
+    get:
+      operationId: getTasks
+      description: List tasks. With since, return the complete /sync response, so
+        that one cursor serves both routes.
+      tags:
+      - tasks
+      parameters:
+      - name: since
+        in: query
+        required: false
+        schema:
+          type: string
+          description: The previous response's cursor. Omit it to start a snapshot.
+      - name: orderId
+        in: query
+        required: false
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                oneOf:
+                - type: object
+                  properties:
+                    results:
+                      type: array
+                      items:
+                        $ref: '#/components/schemas/Task'
+                    next:
+                      type:
+                      - string
+                      - 'null'
+                  required:
+                  - results
+                  - next
+                - $ref: '#/components/schemas/SyncPage'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /tasks/{id}:
+    get:
+      operationId: getTasksId
+      description: ''
+      tags:
+      - tasks
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /vendors:
+    get:
+      operationId: getVendors
+      description: ''
+      tags:
+      - vendors
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Vendor'
+                  next:
+                    type:
+                    - string
+                    - 'null'
+                required:
+                - results
+                - next
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /vendors/{id}:
+    get:
+      operationId: getVendorsId
+      description: ''
+      tags:
+      - vendors
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vendor'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+components:
+  securitySchemes:
+    accessToken:
+      type: http
+      scheme: bearer
+  schemas:
+    Appointment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        clientId:
+          type: string
+          format: uuid
+        orderId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        type:
+          enum:
+          - fitting
+          - trial
+          - delivery
+          type: string
+        start:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+        staffId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - scheduled
+          - completed
+          - cancelled
+          - no_show
+          type: string
+        notes:
+          type: string
+        reminderSentAt:
+          oneOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+        isReminderRejected:
+          type: boolean
+      required:
+      - id
+      - createdAt
+      - clientId
+      - orderId
+      - type
+      - start
+      - durationMin
+      - staffId
+      - status
+      additionalProperties: false
+    Boutique:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+        gstin:
+          oneOf:
+          - type: string
+          - type: 'null'
+        stateCode:
+          enum:
+          - '01'
+          - '02'
+          - '03'
+          - '04'
+          - '05'
+          - '06'
+          - '07'
+          - 08
+          - 09
+          - '10'
+          - '11'
+          - '12'
+          - '13'
+          - '14'
+          - '15'
+          - '16'
+          - '17'
+          - '18'
+          - '19'
+          - '20'
+          - '21'
+          - '22'
+          - '23'
+          - '24'
+          - '26'
+          - '27'
+          - '29'
+          - '30'
+          - '31'
+          - '32'
+          - '33'
+          - '34'
+          - '35'
+          - '36'
+          - '37'
+          - '38'
+          - '97'
+          type: string
+        address:
+          type: string
+        phone:
+          oneOf:
+          - type: string
+          - type: 'null'
+        upiId:
+          oneOf:
+          - type: string
+          - type: 'null'
+        invoicePrefix:
+          type: string
+        nextInvoiceNo:
+          type: integer
+        pricesIncludeGst:
+          type: boolean
+        reminderLeadHours:
+          type: integer
+        reminderChannel:
+          enum:
+          - email
+          - whatsapp
+          type: string
+        isInvoicingHeld:
+          type: boolean
+      required:
+      - id
+      - createdAt
+      - name
+      - stateCode
+      - reminderLeadHours
+      - reminderChannel
+      additionalProperties: false
+    Client:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+        phone:
+          type: string
+        email:
+          oneOf:
+          - type: string
+          - type: 'null'
+        stateCode:
+          oneOf:
+          - enum:
+            - '01'
+            - '02'
+            - '03'
+            - '04'
+            - '05'
+            - '06'
+            - '07'
+            - 08
+            - 09
+            - '10'
+            - '11'
+            - '12'
+            - '13'
+            - '14'
+            - '15'
+            - '16'
+            - '17'
+            - '18'
+            - '19'
+            - '20'
+            - '21'
+            - '22'
+            - '23'
+            - '24'
+            - '26'
+            - '27'
+            - '29'
+            - '30'
+            - '31'
+            - '32'
+            - '33'
+            - '34'
+            - '35'
+            - '36'
+            - '37'
+            - '38'
+            - '97'
+            type: string
+          - type: 'null'
+        address:
+          type: string
+        gstin:
+          oneOf:
+          - type: string
+          - type: 'null'
+        preferences:
+          type: string
+        notes:
+          type: string
+      required:
+      - id
+      - createdAt
+      - name
+      additionalProperties: false
+    ClientInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+        email:
+          oneOf:
+          - type: string
+            format: email
+          - type: 'null'
+        stateCode:
+          oneOf:
+          - enum:
+            - '01'
+            - '02'
+            - '03'
+            - '04'
+            - '05'
+            - '06'
+            - '07'
+            - 08
+            - 09
+            - '10'
+            - '11'
+            - '12'
+            - '13'
+            - '14'
+            - '15'
+            - '16'
+            - '17'
+            - '18'
+            - '19'
+            - '20'
+            - '21'
+            - '22'
+            - '23'
+            - '24'
+            - '26'
+            - '27'
+            - '29'
+            - '30'
+            - '31'
+            - '32'
+            - '33'
+            - '34'
+            - '35'
+            - '36'
+            - '37'
+            - '38'
+            - '97'
+            type: string
+          - type: 'null'
+        address:
+          type: string
+        gstin:
+          oneOf:
+          - type: string
+          - type: 'null'
+        preferences:
+          type: string
+        notes:
+          type: string
+      required:
+      - name
+      - phone
+      additionalProperties: false
+    ClientPatch:
+      type: object
+      properties:
+        name:
+          type: string
+        phone:
+          type: string
+        email:
+          oneOf:
+          - type: string
+            format: email
+          - type: 'null'
+        stateCode:
+          oneOf:
+          - enum:
+            - '01'
+            - '02'
+            - '03'
+            - '04'
+            - '05'
+            - '06'
+            - '07'
+            - 08
+            - 09
+            - '10'
+            - '11'
+            - '12'
+            - '13'
+            - '14'
+            - '15'
+            - '16'
+            - '17'
+            - '18'
+            - '19'
+            - '20'
+            - '21'
+            - '22'
+            - '23'
+            - '24'
+            - '26'
+            - '27'
+            - '29'
+            - '30'
+            - '31'
+            - '32'
+            - '33'
+            - '34'
+            - '35'
+            - '36'
+            - '37'
+            - '38'
+            - '97'
+            type: string
+          - type: 'null'
+        address:
+          type: string
+        gstin:
+          oneOf:
+          - type: string
+          - type: 'null'
+        preferences:
+          type: string
+        notes:
+          type: string
+      required: []
+      additionalProperties: false
+    ErrorBody:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              $ref: '#/components/schemas/FieldError'
+        conflict:
+          type: object
+          additionalProperties: true
+          description: 'appointment_conflict: the overlapping Appointment.'
+        shortfalls:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shortfall'
+        balance:
+          type: string
+          description: 'overpayment: the largest acceptable amount.'
+        orderNumbers:
+          type: array
+          items:
+            type: integer
+          description: The orders that cause the conflict.
+      required:
+      - code
+      - message
+      additionalProperties: false
+    FieldError:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+      required:
+      - code
+      - message
+      additionalProperties: false
+    Health:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
+      additionalProperties: false
+    Invite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        boutiqueId:
+          type: string
+          format: uuid
+        email:
+          type: string
+        role:
+          enum:
+          - owner
+          - manager
+          - tailor
+          - accountant
+          - frontdesk
+          type: string
+        code:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - createdAt
+      - boutiqueId
+      - email
+      - role
+      - code
+      - expiresAt
+      additionalProperties: false
+    Invoice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        number:
+          type: string
+        orderId:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        issuedAt:
+          type: string
+          format: date-time
+        issuedBy:
+          type: string
+          format: uuid
+        placeOfSupplyState:
+          enum:
+          - '01'
+          - '02'
+          - '03'
+          - '04'
+          - '05'
+          - '06'
+          - '07'
+          - 08
+          - 09
+          - '10'
+          - '11'
+          - '12'
+          - '13'
+          - '14'
+          - '15'
+          - '16'
+          - '17'
+          - '18'
+          - '19'
+          - '20'
+          - '21'
+          - '22'
+          - '23'
+          - '24'
+          - '26'
+          - '27'
+          - '29'
+          - '30'
+          - '31'
+          - '32'
+          - '33'
+          - '34'
+          - '35'
+          - '36'
+          - '37'
+          - '38'
+          - '97'
+          type: string
+        seller:
+          $ref: '#/components/schemas/InvoiceParty'
+        buyer:
+          $ref: '#/components/schemas/InvoiceParty'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceLine'
+        taxes:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceTax'
+          description: One entry per GST rate.
+        discount:
+          type: string
+          format: decimal
+        pricesIncludeGst:
+          type: boolean
+        taxable:
+          type: string
+          format: decimal
+        cgst:
+          type: string
+          format: decimal
+        sgst:
+          type: string
+          format: decimal
+        igst:
+          type: string
+          format: decimal
+        roundOff:
+          type: string
+          format: decimal
+        total:
+          type: string
+          format: decimal
+        balance:
+          type: string
+          format: decimal
+        status:
+          enum:
+          - unpaid
+          - partial
+          - paid
+          - void
+          type: string
+        voidedAt:
+          oneOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+        voidedBy:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        voidReason:
+          type: string
+      required:
+      - id
+      - createdAt
+      - number
+      - orderId
+      - clientId
+      - issuedAt
+      - issuedBy
+      - placeOfSupplyState
+      - seller
+      - buyer
+      - lines
+      - taxes
+      - discount
+      - pricesIncludeGst
+      - taxable
+      - cgst
+      - sgst
+      - igst
+      - roundOff
+      - total
+      - balance
+      - status
+      - voidedAt
+      - voidedBy
+      - voidReason
+      additionalProperties: false
+    InvoiceLine:
+      type: object
+      properties:
+        description:
+          type: string
+        hsnSac:
+          type: string
+        qty:
+          type: string
+          format: decimal
+        unit:
+          enum:
+          - m
+          - pc
+          type: string
+        unitPrice:
+          type: string
+          format: decimal
+        gstRate:
+          enum:
+          - 0
+          - 5
+          - 12
+          - 18
+          - 28
+          type: integer
+        taxable:
+          type: string
+          format: decimal
+      required:
+      - description
+      - hsnSac
+      - qty
+      - unit
+      - unitPrice
+      - gstRate
+      - taxable
+      additionalProperties: false
+    InvoiceParty:
+      type: object
+      properties:
+        name:
+          type: string
+        address:
+          type: string
+        phone:
+          oneOf:
+          - type: string
+          - type: 'null'
+        gstin:
+          oneOf:
+          - type: string
+          - type: 'null'
+        stateCode:
+          oneOf:
+          - enum:
+            - '01'
+            - '02'
+            - '03'
+            - '04'
+            - '05'
+            - '06'
+            - '07'
+            - 08
+            - 09
+            - '10'
+            - '11'
+            - '12'
+            - '13'
+            - '14'
+            - '15'
+            - '16'
+            - '17'
+            - '18'
+            - '19'
+            - '20'
+            - '21'
+            - '22'
+            - '23'
+            - '24'
+            - '26'
+            - '27'
+            - '29'
+            - '30'
+            - '31'
+            - '32'
+            - '33'
+            - '34'
+            - '35'
+            - '36'
+            - '37'
+            - '38'
+            - '97'
+            type: string
+          - type: 'null'
+      required:
+      - name
+      - address
+      - phone
+      - gstin
+      - stateCode
+      additionalProperties: false
+    InvoiceTax:
+      type: object
+      properties:
+        gstRate:
+          enum:
+          - 0
+          - 5
+          - 12
+          - 18
+          - 28
+          type: integer
+        taxable:
+          type: string
+          format: decimal
+        cgst:
+          type: string
+          format: decimal
+        sgst:
+          type: string
+          format: decimal
+        igst:
+          type: string
+          format: decimal
+      required:
+      - gstRate
+      - taxable
+      - cgst
+      - sgst
+      - igst
+      additionalProperties: false
+    Item:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+        category:
+          enum:
+          - fabric
+          - trim
+          - readymade
+          - other
+          type: string
+        unit:
+          enum:
+          - m
+          - pc
+          type: string
+        onHand:
+          type: string
+          format: decimal
+        reserved:
+          type: string
+          format: decimal
+        available:
+          type: string
+          format: decimal
+        lowStockAt:
+          type: string
+          format: decimal
+        costPrice:
+          type: string
+          format: decimal
+        sellPrice:
+          type: string
+          format: decimal
+        hsnSac:
+          type: string
+        gstRate:
+          enum:
+          - 0
+          - 5
+          - 12
+          - 18
+          - 28
+          type: integer
+      required:
+      - id
+      - createdAt
+      - name
+      - category
+      - unit
+      - onHand
+      - reserved
+      - available
+      - lowStockAt
+      - sellPrice
+      - hsnSac
+      - gstRate
+      additionalProperties: false
+    MeasurementBase:
+      type: object
+      properties:
+        unit:
+          enum:
+          - cm
+          - in
+          type: string
+        values:
+          type: object
+          additionalProperties:
+            type: number
+        notes:
+          type: string
+      required: []
+      additionalProperties: false
+    MeasurementSet:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        clientId:
+          type: string
+          format: uuid
+        garmentType:
+          type: string
+        takenAt:
+          type: string
+          format: date-time
+        unit:
+          enum:
+          - cm
+          - in
+          type: string
+        values:
+          type: object
+          additionalProperties:
+            type: number
+        notes:
+          type: string
+      required:
+      - id
+      - createdAt
+      - clientId
+      - garmentType
+      - takenAt
+      - unit
+      - values
+      - notes
+      additionalProperties: false
+    MeasurementSetInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        garmentType:
+          type: string
+        takenAt:
+          type: string
+          format: date-time
+        unit:
+          enum:
+          - cm
+          - in
+          type: string
+        values:
+          type: object
+          additionalProperties:
+            type: number
+        notes:
+          type: string
+      required:
+      - clientId
+      - unit
+      - values
+      additionalProperties: false
+    MeasurementSetPatch:
+      type: object
+      properties:
+        garmentType:
+          type: string
+        takenAt:
+          type: string
+          format: date-time
+        unit:
+          enum:
+          - cm
+          - in
+          type: string
+        values:
+          type: object
+          additionalProperties:
+            oneOf:
+            - type: number
+            - type: 'null'
+          description: Merged by key. null removes a key.
+        notes:
+          type: string
+        base:
+          $ref: '#/components/schemas/MeasurementBase'
+          description: The set as the editor saw it. Overwriting something that has
+            changed since returns stale_version.
+      required: []
+      additionalProperties: false
+    Member:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        userId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        boutiqueId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+          description: Sent to the member and to those who manage the team.
+        role:
+          enum:
+          - owner
+          - manager
+          - tailor
+          - accountant
+          - frontdesk
+          type: string
+        active:
+          type: boolean
+        permissions:
+          type: array
+          items:
+            enum:
+            - appointments.read
+            - appointments.write
+            - clients.read_names
+            - clients.read
+            - clients.write
+            - clients.delete
+            - orders.read
+            - orders.read_drafts
+            - orders.write
+            - prices.read
+            - tasks.read
+            - tasks.move
+            - tasks.assign
+            - inventory.read
+            - inventory.read_cost
+            - inventory.add
+            - inventory.write
+            - purchases.read
+            - purchases.write
+            - invoices.read
+            - invoices.issue
+            - invoices.void
+            - payments.read
+            - payments.record
+            - payments.void
+            - payments.refund
+            - reports.read
+            - team.manage
+            - boutique.manage
+            type: string
+      required:
+      - id
+      - createdAt
+      - userId
+      - boutiqueId
+      - name
+      - role
+      - active
+      - permissions
+      additionalProperties: false
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        senderId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body:
+          type: string
+        data:
+          type: object
+          additionalProperties:
+            type: string
+        readAt:
+          oneOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+      required:
+      - id
+      - createdAt
+      - senderId
+      - title
+      - body
+      - data
+      - readAt
+      additionalProperties: false
+    Order:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        number:
+          type: integer
+        clientId:
+          type: string
+          format: uuid
+        garmentType:
+          type: string
+        measurementSetId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        designNotes:
+          type: string
+        sketchUrls:
+          type: array
+          items:
+            type: string
+          description: Paths on this server. They need the access token.
+        deadline:
+          type: string
+          format: date
+        status:
+          enum:
+          - draft
+          - confirmed
+          - in_production
+          - ready
+          - delivered
+          - cancelled
+          type: string
+        currentStage:
+          oneOf:
+          - enum:
+            - sourcing
+            - cutting
+            - stitching
+            - embroidery
+            - finishing
+            type: string
+          - type: 'null'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLine'
+        discount:
+          type: string
+          format: decimal
+        pricesIncludeGst:
+          type: boolean
+        total:
+          type: string
+          format: decimal
+        paidTotal:
+          type: string
+          format: decimal
+        balance:
+          type: string
+          format: decimal
+          description: Negative when a refund is due.
+        invoiceId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+          description: The invoice that is not void.
+        advanceDecision:
+          oneOf:
+          - enum:
+            - pending
+            - kept
+            - refunded
+            type: string
+          - type: 'null'
+        version:
+          type: integer
+        trackingUrl:
+          oneOf:
+          - type: string
+          - type: 'null'
+        createdBy:
+          type: string
+          format: uuid
+        readyAt:
+          oneOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+        deliveredAt:
+          oneOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+      required:
+      - id
+      - createdAt
+      - number
+      - clientId
+      - garmentType
+      - measurementSetId
+      - designNotes
+      - sketchUrls
+      - deadline
+      - status
+      - currentStage
+      - lines
+      - createdBy
+      - readyAt
+      - deliveredAt
+      additionalProperties: false
+    OrderLine:
+      type: object
+      properties:
+        kind:
+          enum:
+          - service
+          - item
+          type: string
+        itemId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        description:
+          type: string
+        qty:
+          type: string
+          format: decimal
+        unit:
+          enum:
+          - m
+          - pc
+          type: string
+        unitPrice:
+          type: string
+          format: decimal
+        hsnSac:
+          type: string
+        gstRate:
+          enum:
+          - 0
+          - 5
+          - 12
+          - 18
+          - 28
+          type: integer
+        clientSupplied:
+          type: boolean
+      required:
+      - kind
+      - description
+      - qty
+      - unit
+      - clientSupplied
+      additionalProperties: false
+    Payment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+        invoiceId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        kind:
+          enum:
+          - payment
+          - refund
+          type: string
+        amount:
+          type: string
+          format: decimal
+        method:
+          enum:
+          - cash
+          - upi
+          - card
+          - bank
+          type: string
+        at:
+          type: string
+          format: date
+        isAdvance:
+          type: boolean
+        recordedBy:
+          type: string
+          format: uuid
+        voidedAt:
+          oneOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+        voidedBy:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        voidReason:
+          type: string
+      required:
+      - id
+      - createdAt
+      - orderId
+      - invoiceId
+      - kind
+      - amount
+      - method
+      - at
+      - isAdvance
+      - recordedBy
+      - voidedAt
+      - voidedBy
+      - voidReason
+      additionalProperties: false
+    Purchase:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        vendorId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        billNumber:
+          type: string
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/PurchaseLine'
+        cost:
+          type: string
+          format: decimal
+          description: total before GST.
+        total:
+          type: string
+          format: decimal
+        createdBy:
+          type: string
+          format: uuid
+        voidedAt:
+          oneOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+        voidedBy:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        voidReason:
+          type: string
+      required:
+      - id
+      - createdAt
+      - vendorId
+      - date
+      - billNumber
+      - lines
+      - cost
+      - total
+      - createdBy
+      - voidedAt
+      - voidedBy
+      - voidReason
+      additionalProperties: false
+    PurchaseLine:
+      type: object
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+        unitCost:
+          type: string
+          format: decimal
+        gstRate:
+          enum:
+          - 0
+          - 5
+          - 12
+          - 18
+          - 28
+          type: integer
+      required:
+      - itemId
+      - qty
+      - unitCost
+      - gstRate
+      additionalProperties: false
+    Shortfall:
+      type: object
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        requiredQty:
+          type: string
+          format: decimal
+        availableQty:
+          type: string
+          format: decimal
+      required:
+      - itemId
+      - requiredQty
+      - availableQty
+      additionalProperties: false
+    SyncPage:
+      type: object
+      properties:
+        records:
+          $ref: '#/components/schemas/SyncRecords'
+        deleted:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+              format: uuid
+          description: By resource, the ids of records that were deleted or are no
+            longer visible.
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        reset:
+          type: boolean
+          description: This page starts a snapshot, which replaces the cache when
+            complete.
+        snapshotSize:
+          oneOf:
+          - type: integer
+          - type: 'null'
+          description: The snapshot's record count, on the first of several pages.
+      required:
+      - records
+      - deleted
+      - cursor
+      - hasMore
+      - reset
+      - snapshotSize
+      additionalProperties: false
+    SyncRecords:
+      type: object
+      properties:
+        boutiques:
+          type: array
+          items:
+            $ref: '#/components/schemas/Boutique'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        invites:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invite'
+        clients:
+          type: array
+          items:
+            $ref: '#/components/schemas/Client'
+        measurementSets:
+          type: array
+          items:
+            $ref: '#/components/schemas/MeasurementSet'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Item'
+        vendors:
+          type: array
+          items:
+            $ref: '#/components/schemas/Vendor'
+        orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+        invoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invoice'
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+        appointments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appointment'
+        purchases:
+          type: array
+          items:
+            $ref: '#/components/schemas/Purchase'
+        notifications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required: []
+      additionalProperties: false
+    Task:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+        stage:
+          enum:
+          - sourcing
+          - cutting
+          - stitching
+          - embroidery
+          - finishing
+          type: string
+        assigneeId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        dueDate:
+          oneOf:
+          - type: string
+            format: date
+          - type: 'null'
+        status:
+          enum:
+          - todo
+          - started
+          - done
+          type: string
+        isSkipped:
+          type: boolean
+        note:
+          type: string
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - createdAt
+      - orderId
+      - stage
+      - assigneeId
+      - dueDate
+      - status
+      - isSkipped
+      - note
+      - updatedAt
+      additionalProperties: false
+    Vendor:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+        phone:
+          oneOf:
+          - type: string
+          - type: 'null'
+        gstin:
+          oneOf:
+          - type: string
+          - type: 'null'
+        notes:
+          type: string
+        totalSpent:
+          type: string
+          format: decimal
+        totalCost:
+          type: string
+          format: decimal
+          description: totalSpent before GST.
+      required:
+      - id
+      - createdAt
+      - name
+      - phone
+      - gstin
+      - notes
+      - totalSpent
+      - totalCost
+      additionalProperties: false
