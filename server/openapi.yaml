@@ -377,6 +377,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: postItems
+      description: ''
+      tags:
+      - items
+      parameters: []
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Item'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemInput'
   /items/{id}:
     get:
       operationId: getItemsId
@@ -403,6 +428,71 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: patchItemsId
+      description: Edit the item. Its unit is fixed once it has stock moves or order
+        lines.
+      tags:
+      - items
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Item'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemPatch'
+  /items/{id}/adjust:
+    post:
+      operationId: postItemsIdAdjust
+      description: Add or remove on-hand stock. Removing more than is available returns
+        stock_shortfall.
+      tags:
+      - items
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Item'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemAdjustment'
   /measurement-sets:
     get:
       operationId: getMeasurementSets
@@ -787,6 +877,24 @@ paths:
       tags:
       - purchases
       parameters:
+      - name: vendorId
+        in: query
+        required: false
+        schema:
+          type: string
+          format: uuid
+      - name: from
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+      - name: to
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
       - name: cursor
         in: query
         required: false
@@ -817,6 +925,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: postPurchases
+      description: Record a purchase, add its lines to stock and update the items'
+        cost prices.
+      tags:
+      - purchases
+      parameters: []
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Purchase'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseInput'
   /purchases/{id}:
     get:
       operationId: getPurchasesId
@@ -837,6 +971,108 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Purchase'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /purchases/{id}/void:
+    post:
+      operationId: postPurchasesIdVoid
+      description: Reverse the purchase. If its stock is reserved or used, the response
+        is stock_shortfall.
+      tags:
+      - purchases
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Purchase'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Reason'
+  /stock-moves:
+    get:
+      operationId: getStockMoves
+      description: ''
+      tags:
+      - stock-moves
+      parameters:
+      - name: itemId
+        in: query
+        required: false
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/StockMove'
+                  next:
+                    type:
+                    - string
+                    - 'null'
+                required:
+                - results
+                - next
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /stock-moves/{id}:
+    get:
+      operationId: getStockMovesId
+      description: ''
+      tags:
+      - stock-moves
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockMove'
         default:
           description: Error
           content:
@@ -985,6 +1221,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: postVendors
+      description: ''
+      tags:
+      - vendors
+      parameters: []
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vendor'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VendorInput'
   /vendors/{id}:
     get:
       operationId: getVendorsId
@@ -1011,6 +1272,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: patchVendorsId
+      description: ''
+      tags:
+      - vendors
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vendor'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VendorPatch'
 components:
   securitySchemes:
     accessToken:
@@ -1807,6 +2099,104 @@ components:
       - hsnSac
       - gstRate
       additionalProperties: false
+    ItemAdjustment:
+      type: object
+      properties:
+        qty:
+          type: string
+          format: decimal
+          description: Added to onHand. A negative value removes stock.
+        note:
+          type: string
+      required:
+      - qty
+      - note
+      additionalProperties: false
+    ItemInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        category:
+          enum:
+          - fabric
+          - trim
+          - readymade
+          - other
+          type: string
+        unit:
+          enum:
+          - m
+          - pc
+          type: string
+        lowStockAt:
+          type: string
+          format: decimal
+        costPrice:
+          type: string
+          format: decimal
+        sellPrice:
+          type: string
+          format: decimal
+        hsnSac:
+          type: string
+        gstRate:
+          enum:
+          - 0
+          - 5
+          - 12
+          - 18
+          - 28
+          type: integer
+        openingQty:
+          type: string
+          format: decimal
+      required:
+      - name
+      - category
+      - unit
+      additionalProperties: false
+    ItemPatch:
+      type: object
+      properties:
+        name:
+          type: string
+        category:
+          enum:
+          - fabric
+          - trim
+          - readymade
+          - other
+          type: string
+        unit:
+          enum:
+          - m
+          - pc
+          type: string
+        lowStockAt:
+          type: string
+          format: decimal
+        costPrice:
+          type: string
+          format: decimal
+        sellPrice:
+          type: string
+          format: decimal
+        hsnSac:
+          type: string
+        gstRate:
+          enum:
+          - 0
+          - 5
+          - 12
+          - 18
+          - 28
+          type: integer
+      required: []
+      additionalProperties: false
     MeasurementBase:
       type: object
       properties:
@@ -2317,6 +2707,29 @@ components:
       - voidedBy
       - voidReason
       additionalProperties: false
+    PurchaseInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vendorId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        billNumber:
+          type: string
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/PurchaseLineInput'
+      required:
+      - vendorId
+      - date
+      - lines
+      additionalProperties: false
     PurchaseLine:
       type: object
       properties:
@@ -2343,6 +2756,40 @@ components:
       - unitCost
       - gstRate
       additionalProperties: false
+    PurchaseLineInput:
+      type: object
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+        unitCost:
+          type: string
+          format: decimal
+          description: Before GST.
+        gstRate:
+          enum:
+          - 0
+          - 5
+          - 12
+          - 18
+          - 28
+          type: integer
+      required:
+      - itemId
+      - qty
+      - unitCost
+      additionalProperties: false
+    Reason:
+      type: object
+      properties:
+        reason:
+          type: string
+      required:
+      - reason
+      additionalProperties: false
     Shortfall:
       type: object
       properties:
@@ -2359,6 +2806,61 @@ components:
       - itemId
       - requiredQty
       - availableQty
+      additionalProperties: false
+    StockMove:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        itemId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+          description: Signed. Reserve and release change reserved, and consume changes
+            it and onHand.
+        reason:
+          enum:
+          - purchase
+          - reserve
+          - release
+          - consume
+          - adjust
+          type: string
+        refId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+          description: The order or purchase that caused the move.
+        orderNumber:
+          oneOf:
+          - type: integer
+          - type: 'null'
+        note:
+          type: string
+        at:
+          type: string
+          format: date-time
+        by:
+          type: string
+          format: uuid
+      required:
+      - id
+      - createdAt
+      - itemId
+      - qty
+      - reason
+      - refId
+      - orderNumber
+      - note
+      - at
+      - by
       additionalProperties: false
     SyncPage:
       type: object
@@ -2548,4 +3050,42 @@ components:
       - notes
       - totalSpent
       - totalCost
+      additionalProperties: false
+    VendorInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          oneOf:
+          - type: string
+          - type: 'null'
+        gstin:
+          oneOf:
+          - type: string
+          - type: 'null'
+        notes:
+          type: string
+      required:
+      - name
+      additionalProperties: false
+    VendorPatch:
+      type: object
+      properties:
+        name:
+          type: string
+        phone:
+          oneOf:
+          - type: string
+          - type: 'null'
+        gstin:
+          oneOf:
+          - type: string
+          - type: 'null'
+        notes:
+          type: string
+      required: []
       additionalProperties: false

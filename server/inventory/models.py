@@ -53,12 +53,13 @@ class StockMoveReason(models.TextChoices):
     ADJUST = "adjust"
 
 
-class StockMove(BoutiqueRecord):
-    """A signed quantity change.
+# The moves that sum to Item.on_hand and to Item.reserved.
+ON_HAND_REASONS = (StockMoveReason.PURCHASE, StockMoveReason.ADJUST, StockMoveReason.CONSUME)
+RESERVATION_REASONS = (StockMoveReason.RESERVE, StockMoveReason.RELEASE, StockMoveReason.CONSUME)
 
-    An item's on_hand is the sum of its purchase, adjust and consume moves, and its reserved quantity is the sum of
-    its reserve, release and consume moves. Release and consume moves are negative.
-    """
+
+class StockMove(BoutiqueRecord):
+    """A signed quantity change. Release and consume moves, and the purchase moves of a void, are negative."""
 
     item = models.ForeignKey(Item, models.CASCADE, related_name="moves", db_index=False)
     qty = build_quantity_field()

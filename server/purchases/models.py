@@ -4,6 +4,7 @@ from django.db import models
 
 from core.limits import MAX_NAME_LENGTH
 from core.models import BoutiqueRecord, build_amount_field, build_member_field, build_quantity_field
+from core.money import round_to_paise
 
 
 class Vendor(BoutiqueRecord):
@@ -46,3 +47,8 @@ class PurchaseLine(models.Model):
     class Meta:
         ordering = ["id"]
         constraints = [models.CheckConstraint(condition=models.Q(qty__gt=0), name="purchase_line_qty_positive")]
+
+    @property
+    def cost(self) -> Decimal:
+        """The line's cost before GST."""
+        return round_to_paise(self.qty * self.unit_cost)

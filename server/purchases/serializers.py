@@ -1,6 +1,24 @@
 from rest_framework import serializers
 
-from core.serializers import AmountField, GstRateField, QuantityField, RecordSerializer, RoleFilteredSerializer
+from core.limits import MAX_LINE_COUNT
+from core.serializers import (
+    AmountField,
+    ApiSerializer,
+    BoundedDateField,
+    CreateSerializer,
+    GstinField,
+    GstRateField,
+    NameField,
+    NotesField,
+    PatchSerializer,
+    PhoneField,
+    QuantityField,
+    RecordIdField,
+    RecordSerializer,
+    RoleFilteredSerializer,
+)
+from inventory.models import Item
+from purchases.models import Vendor
 
 
 class VendorSerializer(RecordSerializer):
@@ -10,6 +28,21 @@ class VendorSerializer(RecordSerializer):
     notes = serializers.CharField()
     total_spent = AmountField()
     total_cost = AmountField(help_text="totalSpent before GST.")
+
+
+class VendorFieldsSerializer(ApiSerializer):
+    name = NameField()
+    phone = PhoneField(allow_null=True, required=False)
+    gstin = GstinField()
+    notes = NotesField()
+
+
+class VendorInputSerializer(CreateSerializer, VendorFieldsSerializer):
+    pass
+
+
+class VendorPatchSerializer(PatchSerializer, VendorFieldsSerializer):
+    pass
 
 
 class PurchaseLineSerializer(RoleFilteredSerializer):
@@ -30,3 +63,23 @@ class PurchaseSerializer(RecordSerializer):
     voided_at = serializers.DateTimeField(allow_null=True)
     voided_by = serializers.UUIDField(source="voided_by_id", allow_null=True)
     void_reason = serializers.CharField()
+
+
+class PurchaseLineInputSerializer(ApiSerializer):
+    item_id = RecordIdField(source="item", queryset=Item.objects.all())
+    qty = QuantityField()
+    unit_cost = AmountField(help_text="Before GST.")
+    gst_rate = GstRateField(default=0)
+
+
+class PurchaseInputSerializer(CreateSerializer):
+    vendor_id = RecordIdField(source="vendor", queryset=Vendor.objects.all())
+    date = BoundedDateField()
+    bill_number = NameField(allow_blank=True, required=False)
+    lines = PurchaseLineInputSerializer(many=True, allow_empty=False, max_length=MAX_LINE_COUNT)
+
+
+class PurchaseFilterSerializer(ApiSerializer):
+    vendor_id = serializers.UUIDField(required=False)
+    from_ = BoundedDateField(source="date__gte", required=False)
+    to = BoundedDateField(source="date__lte", required=False)
