@@ -12,6 +12,25 @@ paths:
       tags:
       - appointments
       parameters:
+      - name: clientId
+        in: query
+        required: false
+        schema:
+          type: string
+          format: uuid
+      - name: from
+        in: query
+        required: false
+        schema:
+          type: string
+          description: A date or datetime. Includes an appointment that is under way
+            at that time.
+      - name: to
+        in: query
+        required: false
+        schema:
+          type: string
+          description: An inclusive date, or an exclusive datetime.
       - name: cursor
         in: query
         required: false
@@ -42,10 +61,95 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: postAppointments
+      description: Book an appointment. An overlap with the staff member's scheduled
+        ones returns appointment_conflict.
+      tags:
+      - appointments
+      parameters: []
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppointmentInput'
   /appointments/{id}:
     get:
       operationId: getAppointmentsId
       description: ''
+      tags:
+      - appointments
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: patchAppointmentsId
+      description: Edit an appointment. A new time or staff member, or a return to
+        scheduled, repeats the overlap check.
+      tags:
+      - appointments
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppointmentPatch'
+  /appointments/{id}/mark-reminded:
+    post:
+      operationId: postAppointmentsIdMarkReminded
+      description: Record that staff sent the reminder themselves. An existing reminderSentAt
+        is kept.
       tags:
       - appointments
       parameters:
@@ -1366,6 +1470,83 @@ components:
       - durationMin
       - staffId
       - status
+      additionalProperties: false
+    AppointmentInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        orderId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        type:
+          enum:
+          - fitting
+          - trial
+          - delivery
+          type: string
+        start:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+          maximum: 240
+          minimum: 15
+        staffId:
+          type: string
+          format: uuid
+        notes:
+          type: string
+      required:
+      - clientId
+      - type
+      - start
+      - durationMin
+      - staffId
+      additionalProperties: false
+    AppointmentPatch:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        orderId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        type:
+          enum:
+          - fitting
+          - trial
+          - delivery
+          type: string
+        start:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+          maximum: 240
+          minimum: 15
+        staffId:
+          type: string
+          format: uuid
+        notes:
+          type: string
+        status:
+          enum:
+          - scheduled
+          - completed
+          - cancelled
+          - no_show
+          type: string
+      required: []
       additionalProperties: false
     Boutique:
       type: object

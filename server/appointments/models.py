@@ -1,6 +1,11 @@
+from datetime import datetime, timedelta
+
 from django.db import models
 
 from core.models import BoutiqueRecord
+
+MIN_DURATION_MIN = 15
+MAX_DURATION_MIN = 240
 
 
 class AppointmentType(models.TextChoices):
@@ -34,4 +39,14 @@ class Appointment(BoutiqueRecord):
     is_reminder_rejected = models.BooleanField(default=False)
 
     class Meta:
-        indexes = [models.Index(fields=["boutique", "start"]), models.Index(fields=["staff", "start"])]
+        indexes = [
+            models.Index(fields=["boutique", "start"]),
+            models.Index(fields=["boutique", "client", "start"]),
+            models.Index(fields=["staff", "start"]),
+            # The reminder job reads the future appointments of every boutique.
+            models.Index(fields=["start"]),
+        ]
+
+    @property
+    def end(self) -> datetime:
+        return self.start + timedelta(minutes=self.duration_min)
