@@ -296,6 +296,184 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/ClientPatch'
+  /exports/all:
+    get:
+      operationId: getExportsAll
+      description: Export every record of the boutique as CSV files, with the sketches.
+      tags:
+      - exports
+      parameters: []
+      responses:
+        '200':
+          description: Success
+          content:
+            application/zip:
+              schema:
+                type: string
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /exports/clients:
+    get:
+      operationId: getExportsClients
+      description: Export every client.
+      tags:
+      - exports
+      parameters: []
+      responses:
+        '200':
+          description: Success
+          content:
+            text/csv:
+              schema:
+                type: string
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /exports/hsn-summary:
+    get:
+      operationId: getExportsHsnSummary
+      description: Export one row per HSN or SAC code, unit and GST rate, for registered
+        and unregistered buyers.
+      tags:
+      - exports
+      parameters:
+      - name: from
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to the first day of the month of `to`.
+      - name: to
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to today in India.
+      responses:
+        '200':
+          description: Success
+          content:
+            text/csv:
+              schema:
+                type: string
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /exports/payments:
+    get:
+      operationId: getExportsPayments
+      description: Export payments and refunds, with advances marked.
+      tags:
+      - exports
+      parameters:
+      - name: from
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to the first day of the month of `to`.
+      - name: to
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to today in India.
+      responses:
+        '200':
+          description: Success
+          content:
+            text/csv:
+              schema:
+                type: string
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /exports/purchases:
+    get:
+      operationId: getExportsPurchases
+      description: Export purchases with the vendor's GSTIN and bill number.
+      tags:
+      - exports
+      parameters:
+      - name: from
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to the first day of the month of `to`.
+      - name: to
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to today in India.
+      responses:
+        '200':
+          description: Success
+          content:
+            text/csv:
+              schema:
+                type: string
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /exports/sales-register:
+    get:
+      operationId: getExportsSalesRegister
+      description: Export one row per invoice and GST rate. A void invoice is marked
+        and has no amounts.
+      tags:
+      - exports
+      parameters:
+      - name: from
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to the first day of the month of `to`.
+      - name: to
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to today in India.
+      responses:
+        '200':
+          description: Success
+          content:
+            text/csv:
+              schema:
+                type: string
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /health:
     get:
       operationId: getHealth
@@ -1114,6 +1292,145 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/Reason'
+  /reports/pending-payments:
+    get:
+      operationId: getReportsPendingPayments
+      description: List the balances that were unpaid at the end of `to`, however
+        old. `from` does not narrow them.
+      tags:
+      - reports
+      parameters:
+      - name: from
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to the first day of the month of `to`.
+      - name: to
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to today in India.
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PendingPaymentsReport'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/production:
+    get:
+      operationId: getReportsProduction
+      description: Return the current workload, and the orders confirmed, finished
+        and delivered in the range.
+      tags:
+      - reports
+      parameters:
+      - name: from
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to the first day of the month of `to`.
+      - name: to
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to today in India.
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductionReport'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/purchase-costs:
+    get:
+      operationId: getReportsPurchaseCosts
+      description: Sum the range's purchases by vendor, without void ones.
+      tags:
+      - reports
+      parameters:
+      - name: from
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to the first day of the month of `to`.
+      - name: to
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to today in India.
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseCostsReport'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/sales:
+    get:
+      operationId: getReportsSales
+      description: Sum the invoices issued and the money collected in the range, without
+        void entries.
+      tags:
+      - reports
+      parameters:
+      - name: from
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to the first day of the month of `to`.
+      - name: to
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+          description: Inclusive. Defaults to today in India.
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesReport'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /stock-moves:
     get:
       operationId: getStockMoves
@@ -2378,6 +2695,39 @@ components:
           type: integer
       required: []
       additionalProperties: false
+    LateOrder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        clientName:
+          type: string
+        garmentType:
+          type: string
+        deadline:
+          type: string
+          format: date
+        currentStage:
+          oneOf:
+          - enum:
+            - sourcing
+            - cutting
+            - stitching
+            - embroidery
+            - finishing
+            type: string
+          - type: 'null'
+      required:
+      - id
+      - number
+      - clientName
+      - garmentType
+      - deadline
+      - currentStage
+      additionalProperties: false
     MeasurementBase:
       type: object
       properties:
@@ -2565,6 +2915,24 @@ components:
       - role
       - active
       - permissions
+      additionalProperties: false
+    MethodTotal:
+      type: object
+      properties:
+        method:
+          enum:
+          - cash
+          - upi
+          - card
+          - bank
+          type: string
+        amount:
+          type: string
+          format: decimal
+          description: Negative when refunds exceed payments.
+      required:
+      - method
+      - amount
       additionalProperties: false
     Notification:
       type: object
@@ -2831,6 +3199,133 @@ components:
       - voidedBy
       - voidReason
       additionalProperties: false
+    PendingClient:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        total:
+          type: string
+          format: decimal
+        invoicedTotal:
+          type: string
+          format: decimal
+        uninvoicedTotal:
+          type: string
+          format: decimal
+        orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingOrder'
+      required:
+      - clientId
+      - name
+      - total
+      - invoicedTotal
+      - uninvoicedTotal
+      - orders
+      additionalProperties: false
+    PendingOrder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        garmentType:
+          type: string
+        balance:
+          type: string
+          format: decimal
+        isInvoiced:
+          type: boolean
+      required:
+      - id
+      - number
+      - garmentType
+      - balance
+      - isInvoiced
+      additionalProperties: false
+    PendingPaymentsReport:
+      type: object
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        total:
+          type: string
+          format: decimal
+        invoicedTotal:
+          type: string
+          format: decimal
+        uninvoicedTotal:
+          type: string
+          format: decimal
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingClient'
+          description: Largest total first.
+      required:
+      - from
+      - to
+      - total
+      - invoicedTotal
+      - uninvoicedTotal
+      - rows
+      additionalProperties: false
+    ProductionReport:
+      type: object
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/StageCount'
+          description: 'Now: every stage, in sequence.'
+        readyCount:
+          type: integer
+          description: 'Now: ready and not delivered.'
+        lateOrders:
+          type: array
+          items:
+            $ref: '#/components/schemas/LateOrder'
+          description: 'Now: past the deadline and not ready, oldest first.'
+        confirmedCount:
+          type: integer
+          description: Confirmed in the range.
+        deliveredCount:
+          type: integer
+          description: Delivered in the range.
+        readyOnTimeCount:
+          type: integer
+          description: Became ready in the range, by the deadline.
+        readyLateCount:
+          type: integer
+          description: Became ready in the range, after the deadline.
+      required:
+      - from
+      - to
+      - stages
+      - readyCount
+      - lateOrders
+      - confirmedCount
+      - deliveredCount
+      - readyOnTimeCount
+      - readyLateCount
+      additionalProperties: false
     Purchase:
       type: object
       properties:
@@ -2887,6 +3382,34 @@ components:
       - voidedAt
       - voidedBy
       - voidReason
+      additionalProperties: false
+    PurchaseCostsReport:
+      type: object
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        total:
+          type: string
+          format: decimal
+        cost:
+          type: string
+          format: decimal
+          description: total before GST.
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/VendorCost'
+          description: Largest total first.
+      required:
+      - from
+      - to
+      - total
+      - cost
+      - rows
       additionalProperties: false
     PurchaseInput:
       type: object
@@ -2971,6 +3494,72 @@ components:
       required:
       - reason
       additionalProperties: false
+    SalesPoint:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          description: The day, or the first day of the month.
+        invoiced:
+          type: string
+          format: decimal
+        collected:
+          type: string
+          format: decimal
+      required:
+      - date
+      - invoiced
+      - collected
+      additionalProperties: false
+    SalesReport:
+      type: object
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        invoicedTotal:
+          type: string
+          format: decimal
+        collectedTotal:
+          type: string
+          format: decimal
+          description: Payments minus refunds.
+        invoiceCount:
+          type: integer
+        taxTotal:
+          type: string
+          format: decimal
+        interval:
+          enum:
+          - day
+          - month
+          type: string
+          description: day for a range of up to 31 days.
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/SalesPoint'
+          description: One point per interval, without gaps.
+        collectedByMethod:
+          type: array
+          items:
+            $ref: '#/components/schemas/MethodTotal'
+          description: Every method, largest amount first.
+      required:
+      - from
+      - to
+      - invoicedTotal
+      - collectedTotal
+      - invoiceCount
+      - taxTotal
+      - interval
+      - series
+      - collectedByMethod
+      additionalProperties: false
     Shortfall:
       type: object
       properties:
@@ -2987,6 +3576,23 @@ components:
       - itemId
       - requiredQty
       - availableQty
+      additionalProperties: false
+    StageCount:
+      type: object
+      properties:
+        stage:
+          enum:
+          - sourcing
+          - cutting
+          - stitching
+          - embroidery
+          - finishing
+          type: string
+        orderCount:
+          type: integer
+      required:
+      - stage
+      - orderCount
       additionalProperties: false
     StockMove:
       type: object
@@ -3231,6 +3837,30 @@ components:
       - notes
       - totalSpent
       - totalCost
+      additionalProperties: false
+    VendorCost:
+      type: object
+      properties:
+        vendorId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        purchaseCount:
+          type: integer
+        total:
+          type: string
+          format: decimal
+        cost:
+          type: string
+          format: decimal
+          description: total before GST.
+      required:
+      - vendorId
+      - name
+      - purchaseCount
+      - total
+      - cost
       additionalProperties: false
     VendorInput:
       type: object
