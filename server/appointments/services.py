@@ -1,7 +1,8 @@
 from datetime import datetime, timedelta
 from typing import Any
 
-from django.db.models import DurationField, ExpressionWrapper, F, QuerySet
+from django.db.models import DurationField, ExpressionWrapper, F, IntegerField, QuerySet
+from django.db.models.functions import Cast
 from django.utils import timezone
 
 from accounts.models import Member
@@ -51,11 +52,16 @@ def clear_reminder_rejections(client: Client) -> None:
         update_record(appointment, {"is_reminder_rejected": False})
 
 
+def build_duration_expression(field_name: str, unit: timedelta) -> ExpressionWrapper:
+    # Django's SQLite backend multiplies a duration by an IntegerField, but not by its subclasses.
+    return ExpressionWrapper(Cast(field_name, IntegerField()) * unit, DurationField())
+
+
 def filter_ending_after(appointments: QuerySet, instant: datetime) -> QuerySet:
-    duration = ExpressionWrapper(F("duration_min") * timedelta(minutes=1), DurationField())
+    end = F("start") + build_duration_expression("duration_min", timedelta(minutes=1))
     # The bound on start lets an index narrow the rows whose end is calculated.
     earliest_start = instant - timedelta(minutes=MAX_DURATION_MIN)
-    return appointments.alias(end=F("start") + duration).filter(start__gt=earliest_start, end__gt=instant)
+    return appointments.alias(end=end).filter(start__gt=earliest_start, end__gt=instant)
 
 
 def _validate_fields(appointment: Appointment, changed_fields: set[str]) -> None:
