@@ -172,6 +172,231 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /auth/forgot-password:
+    post:
+      operationId: postAuthForgotPassword
+      description: Email a reset code. The response is the same whether or not the
+        account exists.
+      tags:
+      - auth
+      parameters: []
+      responses:
+        '204':
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ForgotPassword'
+  /auth/login:
+    post:
+      operationId: postAuthLogin
+      description: ''
+      tags:
+      - auth
+      parameters: []
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthResult'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Login'
+  /auth/logout:
+    post:
+      operationId: postAuthLogout
+      description: Revoke the session's access and refresh tokens.
+      tags:
+      - auth
+      parameters: []
+      responses:
+        '204':
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshToken'
+  /auth/refresh:
+    post:
+      operationId: postAuthRefresh
+      description: Rotate the tokens. The previous refresh token returns the same
+        successor until that successor is used.
+      tags:
+      - auth
+      parameters: []
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tokens'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshToken'
+  /auth/reset-password:
+    post:
+      operationId: postAuthResetPassword
+      description: Set a password with an emailed code, end the user's sessions and
+        start a new one.
+      tags:
+      - auth
+      parameters: []
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthResult'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResetPassword'
+  /auth/signup:
+    post:
+      operationId: postAuthSignup
+      description: Create an account that owns a new boutique or joins one by invite.
+      tags:
+      - auth
+      parameters: []
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthResult'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Signup'
+  /boutique:
+    get:
+      operationId: getBoutique
+      description: ''
+      tags:
+      - boutique
+      parameters: []
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Boutique'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: patchBoutique
+      description: ''
+      tags:
+      - boutique
+      parameters: []
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Boutique'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BoutiquePatch'
+  /boutique/delete:
+    post:
+      operationId: postBoutiqueDelete
+      description: Delete every row and file of the boutique. Its users remain, without
+        a membership.
+      tags:
+      - boutique
+      parameters: []
+      responses:
+        '204':
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BoutiqueDelete'
   /clients:
     get:
       operationId: getClients
@@ -533,6 +758,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: postInvites
+      description: Email a single-use code that is valid for 7 days. It replaces an
+        earlier invite to the same address.
+      tags:
+      - invites
+      parameters: []
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteInput'
   /invites/{id}:
     get:
       operationId: getInvitesId
@@ -553,6 +804,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Invite'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteInvitesId
+      description: ''
+      tags:
+      - invites
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '204':
+          description: Success
         default:
           description: Error
           content:
@@ -775,6 +1047,97 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/ItemAdjustment'
+  /me:
+    get:
+      operationId: getMe
+      description: ''
+      tags:
+      - me
+      parameters: []
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/delete:
+    post:
+      operationId: postMeDelete
+      description: Delete the login and erase the member's name and email. The boutique's
+        records stay.
+      tags:
+      - me
+      parameters: []
+      responses:
+        '204':
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDelete'
+  /me/membership:
+    post:
+      operationId: postMeMembership
+      description: Create or join a boutique, for a user who has no membership.
+      tags:
+      - me
+      parameters: []
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MembershipInput'
+  /me/password:
+    post:
+      operationId: postMePassword
+      description: Change the password and end the user's other sessions.
+      tags:
+      - me
+      parameters: []
+      responses:
+        '204':
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangePassword'
   /measurement-sets:
     get:
       operationId: getMeasurementSets
@@ -963,6 +1326,59 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: patchMembersId
+      description: ''
+      tags:
+      - members
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberPatch'
+    delete:
+      operationId: deleteMembersId
+      description: Remove the member and unassign their open tasks. The record stays,
+        with active set to false.
+      tags:
+      - members
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '204':
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /notifications:
     get:
       operationId: getNotifications
@@ -1000,9 +1416,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: postNotifications
+      description: Put a message in a colleague's inbox. Their phone receives it with
+        its next sync.
+      tags:
+      - notifications
+      parameters: []
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationInput'
   /notifications/{id}:
     get:
       operationId: getNotificationsId
+      description: ''
+      tags:
+      - notifications
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications/{id}/read:
+    post:
+      operationId: postNotificationsIdRead
       description: ''
       tags:
       - notifications
@@ -1033,6 +1501,36 @@ paths:
       tags:
       - orders
       parameters:
+      - name: status
+        in: query
+        required: false
+        schema:
+          type: string
+          description: One status, or several with commas.
+      - name: clientId
+        in: query
+        required: false
+        schema:
+          type: string
+          format: uuid
+      - name: number
+        in: query
+        required: false
+        schema:
+          type: integer
+          maximum: 2147483647
+      - name: hasInvoice
+        in: query
+        required: false
+        schema:
+          type: boolean
+          description: Ignored without invoices.read.
+      - name: newestFirst
+        in: query
+        required: false
+        schema:
+          type: boolean
+          description: Sorts by descending number, not by deadline.
       - name: cursor
         in: query
         required: false
@@ -1063,6 +1561,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: postOrders
+      description: Create a draft. pricesIncludeGst defaults to the boutique's setting.
+      tags:
+      - orders
+      parameters: []
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderInput'
   /orders/{id}:
     get:
       operationId: getOrdersId
@@ -1083,6 +1606,241 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Order'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: patchOrdersId
+      description: Edit an open order, correct the prices of a delivered one, or keep
+        the advance of a cancelled one.
+      tags:
+      - orders
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderPatch'
+  /orders/{id}/cancel:
+    post:
+      operationId: postOrdersIdCancel
+      description: Cancel an order and release its stock. Money paid stays pending
+        until it is kept or refunded.
+      tags:
+      - orders
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderCancel'
+  /orders/{id}/confirm:
+    post:
+      operationId: postOrdersIdConfirm
+      description: Reserve the order's stock and create its five tasks.
+      tags:
+      - orders
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{id}/deliver:
+    post:
+      operationId: postOrdersIdDeliver
+      description: Deliver a confirmed order at any stage, and consume its reserved
+        stock.
+      tags:
+      - orders
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{id}/replace-link:
+    post:
+      operationId: postOrdersIdReplaceLink
+      description: Issue a new trackingUrl, which revokes the previous one.
+      tags:
+      - orders
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{id}/sketches:
+    post:
+      operationId: postOrdersIdSketches
+      description: Add a sketch, which is stored as a JPEG without metadata.
+      tags:
+      - orders
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/SketchInput'
+  /orders/{id}/sketches/{sketchId}:
+    get:
+      operationId: getOrdersIdSketchesSketchid
+      description: ''
+      tags:
+      - orders
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      - name: sketchId
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            image/jpeg:
+              schema:
+                type: string
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteOrdersIdSketchesSketchid
+      description: ''
+      tags:
+      - orders
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      - name: sketchId
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '204':
+          description: Success
         default:
           description: Error
           content:
@@ -1605,6 +2363,150 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: patchTasksId
+      description: ''
+      tags:
+      - tasks
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskPatch'
+  /tasks/{id}/complete:
+    post:
+      operationId: postTasksIdComplete
+      description: Mark a task done. Completing finishing makes the order ready.
+      tags:
+      - tasks
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /tasks/{id}/reopen:
+    post:
+      operationId: postTasksIdReopen
+      description: Return a done task to todo. On a ready order, finishing reopens
+        too and production resumes.
+      tags:
+      - tasks
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskReopen'
+  /tasks/{id}/skip:
+    post:
+      operationId: postTasksIdSkip
+      description: Mark a task done without starting production. Finishing cannot
+        be skipped.
+      tags:
+      - tasks
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /tasks/{id}/start:
+    post:
+      operationId: postTasksIdStart
+      description: Start a task, unless it is done. A tailor becomes the assignee
+        of an unassigned task.
+      tags:
+      - tasks
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /vendors:
     get:
       operationId: getVendors
@@ -1730,6 +2632,32 @@ components:
       type: http
       scheme: bearer
   schemas:
+    Account:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/User'
+        member:
+          oneOf:
+          - $ref: '#/components/schemas/Member'
+          - type: 'null'
+        boutique:
+          oneOf:
+          - $ref: '#/components/schemas/Boutique'
+          - type: 'null'
+      required:
+      - user
+      - member
+      - boutique
+      additionalProperties: false
+    AccountDelete:
+      type: object
+      properties:
+        password:
+          type: string
+      required:
+      - password
+      additionalProperties: false
     Appointment:
       type: object
       properties:
@@ -1865,6 +2793,30 @@ components:
           type: string
       required: []
       additionalProperties: false
+    AuthResult:
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+        member:
+          oneOf:
+          - $ref: '#/components/schemas/Member'
+          - type: 'null'
+        boutique:
+          oneOf:
+          - $ref: '#/components/schemas/Boutique'
+          - type: 'null'
+      required:
+      - accessToken
+      - refreshToken
+      - user
+      - member
+      - boutique
+      additionalProperties: false
     Boutique:
       type: object
       properties:
@@ -1952,6 +2904,166 @@ components:
       - stateCode
       - reminderLeadHours
       - reminderChannel
+      additionalProperties: false
+    BoutiqueDelete:
+      type: object
+      properties:
+        name:
+          type: string
+          description: The boutique's name, typed as confirmation.
+      required:
+      - name
+      additionalProperties: false
+    BoutiqueInput:
+      type: object
+      properties:
+        name:
+          type: string
+        stateCode:
+          enum:
+          - '01'
+          - '02'
+          - '03'
+          - '04'
+          - '05'
+          - '06'
+          - '07'
+          - 08
+          - 09
+          - '10'
+          - '11'
+          - '12'
+          - '13'
+          - '14'
+          - '15'
+          - '16'
+          - '17'
+          - '18'
+          - '19'
+          - '20'
+          - '21'
+          - '22'
+          - '23'
+          - '24'
+          - '26'
+          - '27'
+          - '29'
+          - '30'
+          - '31'
+          - '32'
+          - '33'
+          - '34'
+          - '35'
+          - '36'
+          - '37'
+          - '38'
+          - '97'
+          type: string
+        invoicePrefix:
+          type: string
+        gstin:
+          oneOf:
+          - type: string
+          - type: 'null'
+        address:
+          type: string
+        phone:
+          oneOf:
+          - type: string
+          - type: 'null'
+      required:
+      - name
+      - stateCode
+      - invoicePrefix
+      additionalProperties: false
+    BoutiquePatch:
+      type: object
+      properties:
+        name:
+          type: string
+        stateCode:
+          enum:
+          - '01'
+          - '02'
+          - '03'
+          - '04'
+          - '05'
+          - '06'
+          - '07'
+          - 08
+          - 09
+          - '10'
+          - '11'
+          - '12'
+          - '13'
+          - '14'
+          - '15'
+          - '16'
+          - '17'
+          - '18'
+          - '19'
+          - '20'
+          - '21'
+          - '22'
+          - '23'
+          - '24'
+          - '26'
+          - '27'
+          - '29'
+          - '30'
+          - '31'
+          - '32'
+          - '33'
+          - '34'
+          - '35'
+          - '36'
+          - '37'
+          - '38'
+          - '97'
+          type: string
+        invoicePrefix:
+          type: string
+        gstin:
+          oneOf:
+          - type: string
+          - type: 'null'
+        address:
+          type: string
+        phone:
+          oneOf:
+          - type: string
+          - type: 'null'
+        upiId:
+          oneOf:
+          - type: string
+          - type: 'null'
+        nextInvoiceNo:
+          type: integer
+          minimum: 1
+          description: Cannot be lowered. Sending it resumes invoicing after a restore.
+        pricesIncludeGst:
+          type: boolean
+        reminderLeadHours:
+          type: integer
+          maximum: 168
+          minimum: 1
+        reminderChannel:
+          enum:
+          - email
+          - whatsapp
+          type: string
+      required: []
+      additionalProperties: false
+    ChangePassword:
+      type: object
+      properties:
+        currentPassword:
+          type: string
+        password:
+          type: string
+      required:
+      - currentPassword
+      - password
       additionalProperties: false
     Client:
       type: object
@@ -2208,6 +3320,15 @@ components:
       - code
       - message
       additionalProperties: false
+    ForgotPassword:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+      required:
+      - email
+      additionalProperties: false
     Health:
       type: object
       properties:
@@ -2251,6 +3372,27 @@ components:
       - role
       - code
       - expiresAt
+      additionalProperties: false
+    InviteInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        role:
+          enum:
+          - owner
+          - manager
+          - tailor
+          - accountant
+          - frontdesk
+          type: string
+      required:
+      - email
+      - role
       additionalProperties: false
     Invoice:
       type: object
@@ -2728,6 +3870,18 @@ components:
       - deadline
       - currentStage
       additionalProperties: false
+    Login:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+        password:
+          type: string
+      required:
+      - email
+      - password
+      additionalProperties: false
     MeasurementBase:
       type: object
       properties:
@@ -2916,6 +4070,31 @@ components:
       - active
       - permissions
       additionalProperties: false
+    MemberPatch:
+      type: object
+      properties:
+        role:
+          enum:
+          - owner
+          - manager
+          - tailor
+          - accountant
+          - frontdesk
+          type: string
+      required:
+      - role
+      additionalProperties: false
+    MembershipInput:
+      type: object
+      properties:
+        boutique:
+          $ref: '#/components/schemas/BoutiqueInput'
+          description: Creates a boutique. Excludes inviteCode.
+        inviteCode:
+          type: string
+          description: Joins a boutique. Excludes boutique.
+      required: []
+      additionalProperties: false
     MethodTotal:
       type: object
       properties:
@@ -2967,6 +4146,29 @@ components:
       - body
       - data
       - readAt
+      additionalProperties: false
+    NotificationInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          description: The userId of an active member.
+        title:
+          type: string
+        body:
+          type: string
+        data:
+          type: object
+          additionalProperties:
+            type: string
+          description: orderId links the message to that order.
+      required:
+      - userId
+      - title
       additionalProperties: false
     Order:
       type: object
@@ -3087,6 +4289,57 @@ components:
       - readyAt
       - deliveredAt
       additionalProperties: false
+    OrderCancel:
+      type: object
+      properties:
+        advanceDecision:
+          enum:
+          - kept
+          type: string
+          description: Keeps the money paid. Needs payments.refund.
+      required: []
+      additionalProperties: false
+    OrderInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        garmentType:
+          type: string
+        measurementSetId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        designNotes:
+          type: string
+        deadline:
+          type: string
+          format: date
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLineInput'
+        discount:
+          type: string
+          format: decimal
+        pricesIncludeGst:
+          type: boolean
+        enteredOn:
+          type: string
+          format: date
+          description: The day on which a queued write was entered. The deadline is
+            checked against it.
+      required:
+      - clientId
+      - garmentType
+      - deadline
+      - lines
+      additionalProperties: false
     OrderLine:
       type: object
       properties:
@@ -3131,6 +4384,96 @@ components:
       - qty
       - unit
       - clientSupplied
+      additionalProperties: false
+    OrderLineInput:
+      type: object
+      properties:
+        kind:
+          enum:
+          - service
+          - item
+          type: string
+        itemId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        description:
+          type: string
+        qty:
+          type: string
+          format: decimal
+        unit:
+          enum:
+          - m
+          - pc
+          type: string
+          description: Used only by a line without an item.
+        unitPrice:
+          type: string
+          format: decimal
+        hsnSac:
+          type: string
+        gstRate:
+          enum:
+          - 0
+          - 5
+          - 12
+          - 18
+          - 28
+          type: integer
+        clientSupplied:
+          type: boolean
+      required:
+      - kind
+      - description
+      - qty
+      - unitPrice
+      - gstRate
+      additionalProperties: false
+    OrderPatch:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        garmentType:
+          type: string
+        measurementSetId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        designNotes:
+          type: string
+        deadline:
+          type: string
+          format: date
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLineInput'
+        discount:
+          type: string
+          format: decimal
+        pricesIncludeGst:
+          type: boolean
+        enteredOn:
+          type: string
+          format: date
+          description: The day on which a queued write was entered. The deadline is
+            checked against it.
+        advanceDecision:
+          enum:
+          - kept
+          type: string
+          description: Keeps the money paid. Needs payments.refund.
+        baseVersion:
+          type: integer
+          minimum: 1
+          description: The version that the editor saw. Checked with lines, discount
+            and pricesIncludeGst.
+      required: []
       additionalProperties: false
     Payment:
       type: object
@@ -3494,6 +4837,29 @@ components:
       required:
       - reason
       additionalProperties: false
+    RefreshToken:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+      required:
+      - refreshToken
+      additionalProperties: false
+    ResetPassword:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+        code:
+          type: string
+        password:
+          type: string
+      required:
+      - email
+      - code
+      - password
+      additionalProperties: false
     SalesPoint:
       type: object
       properties:
@@ -3576,6 +4942,40 @@ components:
       - itemId
       - requiredQty
       - availableQty
+      additionalProperties: false
+    Signup:
+      type: object
+      properties:
+        boutique:
+          $ref: '#/components/schemas/BoutiqueInput'
+          description: Creates a boutique. Excludes inviteCode.
+        inviteCode:
+          type: string
+          description: Joins a boutique. Excludes boutique.
+        name:
+          type: string
+        email:
+          type: string
+          format: email
+        password:
+          type: string
+      required:
+      - name
+      - email
+      - password
+      additionalProperties: false
+    SketchInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+          description: A JPEG, PNG or WebP image.
+      required:
+      - file
       additionalProperties: false
     StageCount:
       type: object
@@ -3799,6 +5199,54 @@ components:
       - isSkipped
       - note
       - updatedAt
+      additionalProperties: false
+    TaskPatch:
+      type: object
+      properties:
+        assigneeId:
+          oneOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        dueDate:
+          oneOf:
+          - type: string
+            format: date
+          - type: 'null'
+      required: []
+      additionalProperties: false
+    TaskReopen:
+      type: object
+      properties:
+        note:
+          type: string
+      required: []
+      additionalProperties: false
+    Tokens:
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+      - accessToken
+      - refreshToken
+      additionalProperties: false
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+      required:
+      - id
+      - name
+      - email
       additionalProperties: false
     Vendor:
       type: object

@@ -93,3 +93,11 @@ class Invite(BoutiqueRecord):
     role = models.CharField(max_length=10, choices=Role)
     code = models.CharField(max_length=16, unique=True)
     expires_at = models.DateTimeField()
+
+
+class PasswordResetCode(models.Model):
+    """The latest code that was emailed to a user."""
+
+    user = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="+")
+    code_hash = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()

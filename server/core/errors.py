@@ -13,6 +13,10 @@ class ApiError(Exception):
         self.extra_keys = extra_keys
 
 
+class UnauthorizedError(ApiError):
+    status_code = 401
+
+
 class ForbiddenError(ApiError):
     status_code = 403
 

@@ -1,0 +1,12 @@
+from django.core.management import call_command
+from django.db import migrations
+
+
+def create_cache_table(apps, schema_editor):
+    call_command("createcachetable", database=schema_editor.connection.alias)
+
+
+class Migration(migrations.Migration):
+    dependencies = [("accounts", "0002_password_reset_code")]
+
+    operations = [migrations.RunPython(create_cache_table, migrations.RunPython.noop)]

@@ -1,0 +1,1 @@
+<p style="margin: 20px 0; padding: 16px 8px; border-radius: 14px; background: #F4EDF3; color: #86206F; font-size: 28px; line-height: 36px; font-weight: 800; letter-spacing: 4px; text-align: center;">{{ code }}</p>
