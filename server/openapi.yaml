@@ -521,6 +521,28 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/ClientPatch'
+    delete:
+      operationId: deleteClientsId
+      description: Erase the client's personal data. Orders and payments stay, and
+        issued invoices keep their snapshot.
+      tags:
+      - clients
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '204':
+          description: Success
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /exports/all:
     get:
       operationId: getExportsAll

@@ -6,13 +6,13 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.models import Member
-from clients import measurements, serializers, services
+from clients import deletion, measurements, serializers, services
 from clients.models import Client, MeasurementSet
 from core.endpoints import Endpoint
 from core.roles import Permission
 from core.search import build_search_filter, normalize_search_text
 from core.views import ResourceViewSet
-from orders.models import Order, OrderStatus
+from orders.models import Order
 
 
 class ClientViewSet(ResourceViewSet):
@@ -42,6 +42,11 @@ class ClientViewSet(ResourceViewSet):
     def partial_update(self, request: Request, id: UUID) -> Response:
         return self.commit_write(lambda: services.update_client(self.get_record(id), self.parse_body()))
 
+    @Endpoint(Permission.CLIENTS_DELETE, status=204)
+    def destroy(self, request: Request, id: UUID) -> Response:
+        """Erase the client's personal data. Orders and payments stay, and issued invoices keep their snapshot."""
+        return self.commit_write(lambda: deletion.delete_client(self.get_record(id)))
+
 
 class MeasurementSetViewSet(ResourceViewSet):
     model = MeasurementSet
@@ -55,7 +60,7 @@ class MeasurementSetViewSet(ResourceViewSet):
         measurement_sets = super().get_visible_records(member)
         if member.has_permission(Permission.CLIENTS_READ):
             return measurement_sets
-        visible_orders = Order.objects.filter(measurement_set=OuterRef("id")).exclude(status=OrderStatus.DRAFT)
+        visible_orders = Order.objects.filter(measurement_set=OuterRef("id")).exclude(confirmed_at=None)
         return measurement_sets.filter(Exists(visible_orders))
 
     @Endpoint(Permission.CLIENTS_WRITE, request=serializers.MeasurementSetInputSerializer, status=201)
