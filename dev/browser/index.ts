@@ -1,0 +1,58 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { DeviceServices } from '@/services/types';
+
+import type { PushMessage } from '../FakePushSender';
+import { connectivity } from './connectivity';
+import { DateTimePicker } from './DateTimePicker';
+import { createKeyValueStorage } from './keyValueStorage';
+import { notifications, tapNotification } from './notifications';
+import { sharing } from './sharing';
+import { sketchFiles } from './sketchFiles';
+import { tokenStorage } from './tokenStorage';
+
+/** Creates the browser stand-ins and publishes their switches and recorded calls as `window.taankaDev`. */
+export function createBrowserServices(pushMessages: PushMessage[]): DeviceServices {
+  window.taankaDev = {
+    isWhatsAppInstalled: true,
+    isCameraDenied: false,
+    areNotificationsAllowed: true,
+    canOpenTabs: !navigator.webdriver,
+    ...window.taankaDevSwitches,
+    shares: [],
+    openedUrls: [],
+    notifications: [],
+    pushMessages,
+    capturedErrors: [],
+    appSettingsOpenCount: 0,
+    tapNotification,
+  };
+
+  return {
+    tokenStorage,
+    storages: {
+      cache: createKeyValueStorage('cache'),
+      queue: createKeyValueStorage('queue'),
+      responses: createKeyValueStorage('responses'),
+      preferences: createKeyValueStorage('preferences'),
+    },
+    connectivity,
+    sharing,
+    sketchFiles,
+    notifications,
+    crashReporter: {
+      setUser() {},
+      captureError(error) {
+        window.taankaDev.capturedErrors.push(String(error));
+        console.warn(error);
+      },
+    },
+    DateTimePicker,
+    generateId: randomUUID,
+    playTapHaptic() {},
+    async openAppSettings() {
+      window.taankaDev.appSettingsOpenCount += 1;
+    },
+    hideSplashScreen() {},
+  };
+}
