@@ -860,6 +860,42 @@ paths:
       tags:
       - invoices
       parameters:
+      - name: orderId
+        in: query
+        required: false
+        schema:
+          type: string
+          format: uuid
+      - name: clientId
+        in: query
+        required: false
+        schema:
+          type: string
+          format: uuid
+      - name: status
+        in: query
+        required: false
+        schema:
+          type: string
+          description: One or more of unpaid, partial, paid, void, with commas.
+      - name: search
+        in: query
+        required: false
+        schema:
+          type: string
+          description: Any part of the invoice number.
+      - name: from
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+      - name: to
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
       - name: cursor
         in: query
         required: false
@@ -890,6 +926,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: postInvoices
+      description: Issue the order's invoice with the next number. Earlier payments
+        on the order count toward it.
+      tags:
+      - invoices
+      parameters: []
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceInput'
   /invoices/{id}:
     get:
       operationId: getInvoicesId
@@ -916,6 +978,92 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/document:
+    get:
+      operationId: getInvoicesIdDocument
+      description: Render the invoice for A4, with its current payments and balance.
+      tags:
+      - invoices
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/upi-qr:
+    get:
+      operationId: getInvoicesIdUpiQr
+      description: Return a UPI request for the balance. Fails with 404 no_upi_id
+        or 409 nothing_due.
+      tags:
+      - invoices
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UpiQr'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/void:
+    post:
+      operationId: postInvoicesIdVoid
+      description: Void the invoice. Its number is never reused, and its payments
+        stay on the order.
+      tags:
+      - invoices
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Reason'
   /items:
     get:
       operationId: getItems
@@ -1752,6 +1900,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /orders/{id}/job-card:
+    get:
+      operationId: getOrdersIdJobCard
+      description: Render the worker's job card for A4. It contains no prices or contact
+        details.
+      tags:
+      - orders
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /orders/{id}/replace-link:
     post:
       operationId: postOrdersIdReplaceLink
@@ -1869,6 +2044,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /orders/{id}/slip:
+    get:
+      operationId: getOrdersIdSlip
+      description: 'Render the client''s order slip for A4: garment, deadline, advance
+        and balance.'
+      tags:
+      - orders
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /payments:
     get:
       operationId: getPayments
@@ -1876,6 +2078,30 @@ paths:
       tags:
       - payments
       parameters:
+      - name: orderId
+        in: query
+        required: false
+        schema:
+          type: string
+          format: uuid
+      - name: clientId
+        in: query
+        required: false
+        schema:
+          type: string
+          format: uuid
+      - name: from
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
+      - name: to
+        in: query
+        required: false
+        schema:
+          type: string
+          format: date
       - name: cursor
         in: query
         required: false
@@ -1906,6 +2132,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: postPayments
+      description: Record a payment up to the balance, or, with payments.refund, a
+        refund up to the net amount paid.
+      tags:
+      - payments
+      parameters: []
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentInput'
   /payments/{id}:
     get:
       operationId: getPaymentsId
@@ -1932,6 +2184,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /payments/{id}/void:
+    post:
+      operationId: postPaymentsIdVoid
+      description: Void a mistaken entry, unless that takes the net amount paid below
+        0 or above the order's total.
+      tags:
+      - payments
+      parameters:
+      - name: id
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Reason'
   /purchases:
     get:
       operationId: getPurchases
@@ -2529,6 +2814,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /track/{token}:
+    get:
+      operationId: getTrackToken
+      description: 'Render the customer''s page for an order: progress, deadline,
+        next appointment and balance.'
+      tags:
+      - track
+      parameters:
+      - name: token
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      security: []
+  /track/{token}/invoice:
+    get:
+      operationId: getTrackTokenInvoice
+      description: Render the order's live invoice for the customer.
+      tags:
+      - track
+      parameters:
+      - name: token
+        in: path
+        required: true
+        description: ''
+        schema:
+          type: string
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+      security: []
   /vendors:
     get:
       operationId: getVendors
@@ -3564,6 +3904,61 @@ components:
       - voidedBy
       - voidReason
       additionalProperties: false
+    InvoiceInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        orderId:
+          type: string
+          format: uuid
+        placeOfSupplyState:
+          oneOf:
+          - enum:
+            - '01'
+            - '02'
+            - '03'
+            - '04'
+            - '05'
+            - '06'
+            - '07'
+            - 08
+            - 09
+            - '10'
+            - '11'
+            - '12'
+            - '13'
+            - '14'
+            - '15'
+            - '16'
+            - '17'
+            - '18'
+            - '19'
+            - '20'
+            - '21'
+            - '22'
+            - '23'
+            - '24'
+            - '26'
+            - '27'
+            - '29'
+            - '30'
+            - '31'
+            - '32'
+            - '33'
+            - '34'
+            - '35'
+            - '36'
+            - '37'
+            - '38'
+            - '97'
+            type: string
+          - type: 'null'
+          description: Defaults to the client's state, else the boutique's.
+      required:
+      - orderId
+      additionalProperties: false
     InvoiceLine:
       type: object
       properties:
@@ -4564,6 +4959,41 @@ components:
       - voidedBy
       - voidReason
       additionalProperties: false
+    PaymentInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        orderId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - payment
+          - refund
+          type: string
+          description: Defaults to payment.
+        amount:
+          type: string
+          format: decimal
+        method:
+          enum:
+          - cash
+          - upi
+          - card
+          - bank
+          type: string
+        at:
+          type: string
+          format: date
+          description: Today in India time, or earlier.
+      required:
+      - orderId
+      - amount
+      - method
+      - at
+      additionalProperties: false
     PendingClient:
       type: object
       properties:
@@ -5254,6 +5684,22 @@ components:
       required:
       - accessToken
       - refreshToken
+      additionalProperties: false
+    UpiQr:
+      type: object
+      properties:
+        upiId:
+          type: string
+        uri:
+          type: string
+          description: The upi://pay link for the balance.
+        qrDataUri:
+          type: string
+          description: The QR code of uri, as a PNG data URI.
+      required:
+      - upiId
+      - uri
+      - qrDataUri
       additionalProperties: false
     User:
       type: object
