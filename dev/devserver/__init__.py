@@ -1,0 +1,1 @@
+"""Development tooling for the server: settings, an SMTP sink, an in-memory server and demo data."""
