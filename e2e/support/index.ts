@@ -1,0 +1,52 @@
+import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+
+import demoLogins from '@/dev/demoLogins.json';
+
+import { Api } from './api';
+import { configurePhone, type Credentials } from './phone';
+
+export { expect };
+export { buildLine, buildUniqueEmail, TEST_PASSWORD, type Account } from './account';
+export { TEST_GSTIN } from './api';
+export { getIndiaDate, getIndiaDateTime } from './dates';
+export { signIn } from './phone';
+export { API_URL } from './servers';
+
+interface Fixtures {
+  api: Api;
+  /** Uncaught errors and console errors of every phone. The test fails unless the array is empty at its end. */
+  pageErrors: string[];
+  /** Opens a page with its own storage and connectivity. */
+  openPhone: () => Promise<Page>;
+}
+
+/** All tests share the demo boutique, so they only read it. A test that writes calls api.createBoutique(). */
+export function getDemoLogin(accountKey: keyof typeof demoLogins.accounts): Credentials {
+  return { email: demoLogins.accounts[accountKey].email, password: demoLogins.password };
+}
+
+export const test = baseTest.extend<Fixtures>({
+  api: ({ request }, provide) => provide(new Api(request)),
+
+  pageErrors: async ({}, provide) => {
+    const errors: string[] = [];
+    await provide(errors);
+    expect(errors, 'uncaught errors and console errors').toEqual([]);
+  },
+
+  context: async ({ context, pageErrors }, provide) => {
+    await configurePhone(context, pageErrors);
+    await provide(context);
+  },
+
+  openPhone: async ({ browser, pageErrors }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      await configurePhone(context, pageErrors);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

@@ -1,0 +1,35 @@
+import { expect, type BrowserContext, type Page } from '@playwright/test';
+
+import { API_URL, USES_RUNNING_SERVERS } from './servers';
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+// Chromium logs this for every 4xx response and every request made offline. A 500 is never expected.
+const EXPECTED_REQUEST_FAILURE = /^Failed to load resource: (?!.*status of 500)/;
+
+/** Points the context's pages at the test API and appends their uncaught errors and console errors to errors. */
+export async function configurePhone(context: BrowserContext, errors: string[]): Promise<void> {
+  await context.addInitScript((apiUrl) => Object.assign(window, { taankaApiUrl: apiUrl }), API_URL);
+  if (USES_RUNNING_SERVERS) {
+    // A handler that never connects to Metro keeps source edits from reloading the page during a test.
+    await context.routeWebSocket(/\/(hot|message)(\?|$)/, () => undefined);
+  }
+  context.on('weberror', (webError) => errors.push(webError.error().stack ?? webError.error().message));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !EXPECTED_REQUEST_FAILURE.test(message.text())) {
+      errors.push(`${message.text()} (${message.location().url})`);
+    }
+  });
+}
+
+export async function signIn(page: Page, { email, password }: Credentials): Promise<void> {
+  await page.goto('/');
+  // The first render evaluates the whole bundle, which takes longer than an ordinary action.
+  await page.getByRole('textbox', { name: 'Email', exact: true }).fill(email, { timeout: 60_000 });
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+}
