@@ -6,6 +6,9 @@ from django.db import models
 from core.models import BoutiqueRecord, build_amount_field, build_member_field
 from core.money import ZERO
 
+# The limit in the GST invoice rules.
+MAX_INVOICE_NUMBER_LENGTH = 16
+
 
 class InvoiceStatus(models.TextChoices):
     UNPAID = "unpaid"
@@ -23,7 +26,7 @@ class Invoice(BoutiqueRecord):
 
     resource_name = "invoices"
 
-    number = models.CharField(max_length=16)
+    number = models.CharField(max_length=MAX_INVOICE_NUMBER_LENGTH)
     sequence = models.PositiveIntegerField()
     order = models.ForeignKey("orders.Order", models.RESTRICT, related_name="invoices")
     client = models.ForeignKey("clients.Client", models.RESTRICT, related_name="invoices")
@@ -95,3 +98,7 @@ class Payment(BoutiqueRecord):
     class Meta:
         constraints = [models.CheckConstraint(condition=models.Q(amount__gt=0), name="payment_amount_positive")]
         indexes = [models.Index(fields=["boutique", "at"])]
+
+    @property
+    def signed_amount(self) -> Decimal:
+        return -self.amount if self.kind == PaymentKind.REFUND else self.amount

@@ -3,6 +3,7 @@
 from pathlib import Path
 
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 env = environ.Env()
@@ -24,8 +25,10 @@ INSTALLED_APPS = [
     "billing",
     "notifications",
     "reports",
+    "documents",
     "tracking",
     "sync",
+    "operations",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -40,6 +43,11 @@ APPEND_SLASH = False
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 
 DATABASES = {"default": {**env.db("DATABASE_URL"), "CONN_MAX_AGE": None}}
+if DATABASES["default"].get("ENGINE") != "django.db.backends.sqlite3":
+    raise ImproperlyConfigured(
+        "DATABASE_URL must be a SQLite URL, such as sqlite:////srv/taanka/db.sqlite3: "
+        "the booking, stock and invoice checks rely on SQLite's write lock"
+    )
 DATABASES["default"]["OPTIONS"] = {
     # select_for_update() is a no-op on SQLite; BEGIN IMMEDIATE serializes every atomic() block instead.
     "transaction_mode": "IMMEDIATE",
@@ -82,6 +90,24 @@ if PUBLIC_URL.startswith("https://"):
     SECURE_HSTS_INCLUDE_SUBDOMAINS = True
     SECURE_HSTS_PRELOAD = True
     CSRF_COOKIE_SECURE = True
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "redacting": {
+            "class": "operations.log_formatter.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["stderr"], "level": "INFO"},
+    "loggers": {
+        # 4xx responses, such as the 401 before each token refresh, are normal operation.
+        "django.request": {"level": "ERROR"},
+        "gunicorn.error": {"handlers": ["stderr"], "propagate": False},
+    },
+}
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerAuthentication"],

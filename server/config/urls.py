@@ -13,6 +13,7 @@ urlpatterns = [
     path("", include("billing.urls")),
     path("", include("notifications.urls")),
     path("", include("reports.urls")),
+    path("", include("documents.urls")),
     path("", include("tracking.urls")),
     path("", include("sync.urls")),
 ]

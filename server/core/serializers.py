@@ -183,6 +183,17 @@ class GstinField(BlankAsNullMixin, serializers.CharField):
         return gstin
 
 
+class ChoiceListField(serializers.CharField):
+    """A query parameter that holds one choice, or several with commas."""
+
+    def __init__(self, choices: list[str], **options: Any) -> None:
+        super().__init__(required=False, help_text=f"One or more of {', '.join(choices)}, with commas.", **options)
+        self.choice_field = serializers.ChoiceField(choices)
+
+    def to_internal_value(self, data: Any) -> set[str]:
+        return {self.choice_field.run_validation(name.strip()) for name in super().to_internal_value(data).split(",")}
+
+
 class StateCodeField(BlankAsNullMixin, serializers.ChoiceField):
     def __init__(self, **options: Any) -> None:
         super().__init__(list(STATE_NAMES), **options)

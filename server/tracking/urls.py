@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from tracking import views
+
+urlpatterns = [
+    path("track/<str:token>", views.TrackingView.as_view()),
+    path("track/<str:token>/invoice", views.TrackingInvoiceView.as_view()),
+]

@@ -1,0 +1,73 @@
+"""Template contexts of the printed documents."""
+
+from base64 import b64encode
+from typing import Any
+
+import segno
+from django.db.models import QuerySet
+
+from billing.models import Invoice
+from billing.upi import build_invoice_upi_request
+from core.gst import UTGST_STATE_CODES
+from core.money import ZERO
+from core.totals import calculate_line_value
+from orders.models import Order, OrderStatus, Sketch, Stage
+
+
+def build_invoice_context(invoice: Invoice) -> dict[str, Any]:
+    return {
+        "invoice": invoice,
+        "seller": invoice.seller,
+        "title": "Tax Invoice" if invoice.seller["gstin"] else "Invoice",
+        "is_interstate": invoice.place_of_supply_state != invoice.seller["state_code"],
+        "state_tax_label": "UTGST" if invoice.place_of_supply_state in UTGST_STATE_CODES else "SGST",
+        "has_tax_table": invoice.seller["gstin"] or any(tax["gst_rate"] for tax in invoice.taxes),
+        "payments": _filter_live_payments(invoice.payments.all()),
+        "paid_total": invoice.paid_total,
+        "balance": invoice.balance,
+        "refund_due": -invoice.balance,
+        "upi": build_invoice_upi_request(invoice),
+    }
+
+
+def build_slip_context(order: Order) -> dict[str, Any]:
+    line_values = [(line, calculate_line_value(line)) for line in order.lines.all()]
+    subtotal = sum((value for _, value in line_values), ZERO)
+    has_added_gst = not order.prices_include_gst and any(line.gst_rate for line, value in line_values if value)
+    return {
+        "order": order,
+        "seller": order.boutique,
+        "title": "Estimate" if order.status == OrderStatus.DRAFT else "Order slip",
+        "line_values": line_values,
+        "subtotal": subtotal,
+        "adjustment": order.total - (subtotal - order.discount),
+        "adjustment_label": "GST and round off" if has_added_gst else "Round off",
+        "payments": _filter_live_payments(order.payments.all()),
+        "paid_total": order.paid_total,
+        "balance": order.balance,
+        "refund_due": -order.balance,
+        "tracking_qr_data_uri": order.tracking_url and segno.make_qr(order.tracking_url).png_data_uri(scale=8),
+    }
+
+
+def build_job_card_context(order: Order) -> dict[str, Any]:
+    measurement_set = order.measurement_set
+    return {
+        "order": order,
+        "seller": {"name": order.boutique.name},
+        "title": "Job card",
+        "measurement_set": measurement_set,
+        # A template would resolve values.items to a measurement that is named "items".
+        "measurements": list(measurement_set.values.items()) if measurement_set else [],
+        "tasks": sorted(order.tasks.select_related("assignee"), key=lambda task: Stage.values.index(task.stage)),
+        "sketch_data_uris": [_read_data_uri(sketch) for sketch in order.sketches.all()],
+    }
+
+
+def _filter_live_payments(payments: QuerySet) -> QuerySet:
+    return payments.filter(voided_at=None).order_by("at", "created_at")
+
+
+def _read_data_uri(sketch: Sketch) -> str:
+    with sketch.file.open("rb") as file:
+        return f"data:image/jpeg;base64,{b64encode(file.read()).decode()}"
