@@ -1,7 +1,6 @@
 """The /auth routes, which need no access token, and the /me routes, which need no membership."""
 
 from dataclasses import asdict
-from typing import Any
 
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -17,8 +16,8 @@ from core.views import ApiView
 class AccountView(ApiView):
     def build_account_response(self, user: User, **token_fields: str) -> Response:
         member = user.get_member()
-        account: dict[str, Any] = {"user": user, "member": member, "boutique": member and member.boutique}
-        serializer = self.endpoint.response({**account, **token_fields}, context={"member": member})
+        account = {"user": user, "member": member, "boutique": member and member.boutique}
+        serializer = self.get_response_serializer_class()({**account, **token_fields}, context={"member": member})
         return Response(serializer.data, self.endpoint.status)
 
 

@@ -11,7 +11,7 @@ from django.db.models import QuerySet
 
 from accounts.models import Boutique, Invite, Member
 from appointments.models import Appointment
-from billing.models import Invoice, Payment
+from billing.models import MAX_INVOICE_NUMBER_LENGTH, Invoice, Payment
 from clients.models import Client, MeasurementSet
 from core.changes import update_record
 from core.errors import FieldError
@@ -22,7 +22,6 @@ from notifications.models import Notification
 from orders.models import Order, Sketch, Task
 from purchases.models import Purchase, Vendor
 
-MAX_INVOICE_NUMBER_LENGTH = 16
 DELETION_BATCH_SIZE = 500
 
 # Each model precedes the models that it references.

@@ -1,0 +1,117 @@
+from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
+from unittest.mock import patch
+from uuid import uuid4
+
+import pytest
+
+from accounts.models import User
+from accounts.tests.factories import create_invite, post_signup
+from tests.api_client import get_error_codes
+
+# Emails are sent on commit.
+pytestmark = pytest.mark.django_db(transaction=True)
+
+
+def test_signup_with_invite_joins_boutique_in_invited_role(owner):
+    result = post_signup(inviteCode=create_invite(owner, email="MEERA@example.com")["code"]).json()
+
+    assert (result["member"]["role"], result["boutique"]["name"]) == ("tailor", "Saanjh Boutique")
+    assert "nextInvoiceNo" not in result["boutique"]
+
+
+def test_invite_code_ignores_case_spaces_and_hyphen(owner):
+    code = create_invite(owner)["code"].lower()
+
+    assert post_signup(inviteCode=f" {code[:4]} - {code[4:]} ").status_code == 201
+
+
+def test_invite_is_bound_to_its_email(owner):
+    response = post_signup(email="other@example.com", inviteCode=create_invite(owner)["code"])
+
+    assert get_error_codes(response) == {"inviteCode": "invalid_invite"}
+    assert not User.objects.filter(email="other@example.com").exists()
+
+
+@pytest.mark.parametrize(("age_hours", "expected_errors"), [(167, []), (169, ["invite_expired"])])
+def test_invite_expires_after_7_days(owner, time_machine, age_hours, expected_errors):
+    invite = create_invite(owner)
+    time_machine.move_to(timedelta(hours=age_hours))
+
+    field_errors = post_signup(inviteCode=invite["code"]).json().get("fields", {}).get("inviteCode", [])
+
+    assert [error["code"] for error in field_errors] == expected_errors
+
+
+def test_removed_member_rejoins_once_per_invite(owner, tailor):
+    owner.delete(f"/members/{tailor.member.id}")
+    body = {"inviteCode": create_invite(owner, email=tailor.member.email, role="manager")["code"]}
+
+    member = tailor.post_ok("/me/membership", body)["member"]
+    owner.delete(f"/members/{member['id']}")
+
+    assert member["role"] == "manager"
+    assert get_error_codes(tailor.post("/me/membership", body)) == {"inviteCode": "invalid_invite"}
+
+
+def test_member_of_another_boutique_cannot_use_invite(owner, other_owner):
+    invite = create_invite(owner, email=other_owner.member.email)
+
+    response = other_owner.post("/me/membership", {"inviteCode": invite["code"]})
+
+    assert (response.status_code, response.json()["code"]) == (409, "already_member")
+    assert owner.get(f"/invites/{invite['id']}").status_code == 200
+
+
+def test_revoked_invite_is_refused(owner):
+    invite = create_invite(owner)
+
+    assert owner.delete(f"/invites/{invite['id']}").status_code == 204
+    assert get_error_codes(post_signup(inviteCode=invite["code"])) == {"inviteCode": "invalid_invite"}
+
+
+def test_repeated_invite_replaces_earlier_one_in_sync(owner):
+    earlier = create_invite(owner)
+    cursor = owner.get("/sync").json()["cursor"]
+
+    later = create_invite(owner, role="manager")
+
+    page = owner.get("/sync", {"since": cursor}).json()
+    assert (page["records"]["invites"], page["deleted"]["invites"]) == ([later], [earlier["id"]])
+
+
+def test_invite_to_active_member_returns_field_error(owner, tailor):
+    response = owner.post("/invites", {"email": tailor.member.email, "role": "manager"})
+
+    assert get_error_codes(response) == {"email": "already_member"}
+
+
+def test_invite_email_has_code_and_escapes_boutique_name_only_in_html(owner, mailoutbox):
+    owner.patch("/boutique", {"name": "सिलाई & <Co>"})
+
+    code = create_invite(owner)["code"]
+
+    (message,) = mailoutbox
+    html = message.alternatives[0].content
+    assert (message.to, message.subject) == (["meera@example.com"], "Join सिलाई & <Co> on Taanka")
+    assert code in message.body
+    assert code in html
+    assert "सिलाई & <Co>" in message.body
+    assert "सिलाई &amp; &lt;Co&gt;" in html
+
+
+def test_replayed_invite_sends_one_email(owner, mailoutbox):
+    body, headers = {"email": "meera@example.com", "role": "tailor"}, {"Idempotency-Key": str(uuid4())}
+
+    assert owner.post_ok("/invites", body, headers=headers) == owner.post_ok("/invites", body, headers=headers)
+    assert len(mailoutbox) == 1
+
+
+def test_smtp_failure_keeps_invite_and_is_logged_without_address(owner, caplog):
+    error = SMTPRecipientsRefused({"meera@example.com": (550, b"unknown recipient")})
+    with patch("accounts.emails.send_mail", side_effect=error):
+        invite = create_invite(owner)
+
+    assert "SMTPRecipientsRefused" in caplog.text
+    assert "meera" not in caplog.text
+    assert post_signup(inviteCode=invite["code"]).status_code == 201
