@@ -1,6 +1,7 @@
 from typing import Any
 
 from accounts.models import Member
+from appointments.services import clear_reminder_rejections
 from clients.models import Client
 from core.changes import log_changes, update_record
 from core.search import normalize_search_text
@@ -15,6 +16,8 @@ def create_client(member: Member, fields: dict[str, Any]) -> Client:
 
 def update_client(client: Client, changes: dict[str, Any]) -> Client:
     search_text = build_search_text(changes.get("name", client.name), changes.get("phone", client.phone))
+    if changes.get("email", client.email) != client.email:
+        clear_reminder_rejections(client)
     update_record(client, {**changes, "search_text": search_text})
     return client
 

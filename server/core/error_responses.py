@@ -46,7 +46,7 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
         fields = dict(_flatten_errors(error.detail, ()))
         message = f"invalid fields: {', '.join(fields)}"
         return Response({"code": "validation_failed", "message": message, "fields": fields}, 422)
-    if _is_database_busy(error):
+    if is_database_busy(error):
         body = {"code": "database_busy", "message": "timed out waiting for the database write lock"}
         return Response(body, 503, headers={"Retry-After": "1"})
     api_error: Any = exceptions.NotFound() if isinstance(error, Http404) else error
@@ -56,7 +56,7 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
     return response
 
 
-def _is_database_busy(error: Exception) -> bool:
+def is_database_busy(error: Exception) -> bool:
     cause = error.__cause__
     return (
         isinstance(error, OperationalError)
