@@ -65,7 +65,7 @@ def generate_sales_register_rows(member: Member, date_range: DateRange) -> Itera
             invoice["buyer"]["gstin"],
             f"{state_code}-{STATE_NAMES[state_code]}",
         )
-        if invoice["voided_at"] or not invoice["taxes"]:
+        if invoice["voided_at"]:
             yield (*invoice_cells, *[None] * (len(SALES_REGISTER_HEADER) - len(invoice_cells)))
             continue
         for index, tax in enumerate(invoice["taxes"]):

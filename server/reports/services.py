@@ -96,9 +96,6 @@ def calculate_pending_payments_report(member: Member, date_range: DateRange) -> 
 def _query_possibly_unpaid_orders(member: Member, date_range: DateRange) -> QuerySet:
     """Return the orders in force on date_range.to that have a balance now or had payments after that date."""
     later_payments = Payment.objects.filter(at__gt=date_range.to, voided_at=None)
-    if date_range.to >= timezone.localdate():
-        # The current balance includes a payment that a phone in an earlier time zone dated tomorrow.
-        later_payments = later_payments.none()
     later_paid_order_ids = later_payments.filter(boutique_id=member.boutique_id).values("order_id")
     later_sums = later_payments.filter(order=OuterRef("id")).values("order").annotate(net=Sum(SIGNED_PAYMENT_AMOUNT))
     invoices = Invoice.objects.filter(order=OuterRef("id"), issued_on__lte=date_range.to, voided_at=None)
