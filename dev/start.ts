@@ -38,10 +38,9 @@ execSync(`${MANAGE_COMMAND} migrate --verbosity 0 && ${MANAGE_COMMAND} seed_demo
 
 const { result } = concurrently(
   [
-    `${MANAGE_COMMAND} run_smtp_sink`,
+    `${MANAGE_COMMAND} run_mail_jobs`,
     // runserver turns terminal echo on if it inherits stdin, which Expo reads in raw mode.
     `${MANAGE_COMMAND} runserver 0.0.0.0:${API_PORT} < /dev/null`,
-    `${MANAGE_COMMAND} send_reminders`,
     'expo start dev --go --port 8081',
   ],
   // Expo prints its QR code only to a terminal, which raw mode passes through.

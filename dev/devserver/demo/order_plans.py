@@ -67,7 +67,7 @@ CURRENT_PLANS = (
     OrderPlan("Bhavna Shah", garments.BRIDAL_BLOUSE, -12, 0, Outcome.DELIVERED_AND_PAID),
 )
 
-HISTORY_DAY_OFFSETS = range(-190, -15, 5)
+HISTORY_DAY_OFFSETS = range(-190, -15, 6)
 HISTORY_GARMENTS = (
     *(garments.KURTI, garments.BRIDAL_BLOUSE, garments.ANARKALI, garments.SILK_BLOUSE, garments.LEHENGA),
     *(garments.SALWAR, garments.GOWN, garments.SILK_BLOUSE, garments.BRIDAL_LEHENGA),

@@ -1,3 +1,4 @@
+from django.core.management import call_command
 from django.db import transaction
 from django.test import override_settings
 
@@ -34,3 +35,5 @@ def seed_demo_boutique() -> None:
             notify_tailor(demo),
         ]
     )
+    # Otherwise the first start would print these reminders after the logins.
+    call_command("send_reminders", once=True)

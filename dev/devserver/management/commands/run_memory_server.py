@@ -49,7 +49,12 @@ class Command(BaseCommand):
                 time.sleep(REMINDER_INTERVAL_SECONDS)
 
 
+class NoDelayRequestHandler(WSGIRequestHandler):
+    # Headers and body are written separately, so Nagle's algorithm would delay each keep-alive response by 40 ms.
+    disable_nagle_algorithm = True
+
+
 def start_http_server(port: int) -> None:
-    server = ThreadedWSGIServer(("127.0.0.1", port), WSGIRequestHandler)
+    server = ThreadedWSGIServer(("127.0.0.1", port), NoDelayRequestHandler)
     server.set_app(get_wsgi_application())
     Thread(target=server.serve_forever, daemon=True).start()

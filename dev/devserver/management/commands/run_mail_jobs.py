@@ -1,20 +1,17 @@
-import signal
-from contextlib import suppress
 from textwrap import indent
 
 from django.conf import settings
-from django.core.management import BaseCommand
+from django.core.management import BaseCommand, call_command
 
 from devserver.smtp_sink import Mail, start_smtp_sink
 
 
 class Command(BaseCommand):
-    help = "Print the mail that the development server sends."
+    help = "Run an SMTP sink that prints the server's mail, and the reminder job once the sink is listening."
 
     def handle(self, **options: object) -> None:
         start_smtp_sink(settings.EMAIL_PORT, self.print_mail)
-        with suppress(KeyboardInterrupt):
-            signal.pause()
+        call_command("send_reminders")
 
     def print_mail(self, mail: Mail) -> None:
         self.stdout.write(f"\nMail to {', '.join(mail.to)}: {mail.subject}\n{indent(mail.body, '    ')}")
