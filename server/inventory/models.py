@@ -70,4 +70,8 @@ class StockMove(BoutiqueRecord):
     by = build_member_field()
 
     class Meta:
-        indexes = [models.Index(fields=["item", "created_at"]), models.Index(fields=["boutique", "created_at"])]
+        indexes = [
+            # The list query also filters by boutique; without that column SQLite prefers the second index.
+            models.Index(fields=["item", "boutique", "created_at"]),
+            models.Index(fields=["boutique", "created_at"]),
+        ]

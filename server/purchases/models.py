@@ -22,7 +22,7 @@ class Vendor(BoutiqueRecord):
 class Purchase(BoutiqueRecord):
     resource_name = "purchases"
 
-    vendor = models.ForeignKey(Vendor, models.RESTRICT, related_name="purchases")
+    vendor = models.ForeignKey(Vendor, models.RESTRICT, related_name="purchases", db_index=False)
     date = models.DateField()
     bill_number = models.CharField(max_length=MAX_NAME_LENGTH, default="")
     # The cost before GST.
@@ -34,7 +34,7 @@ class Purchase(BoutiqueRecord):
     void_reason = models.TextField(default="")
 
     class Meta:
-        indexes = [models.Index(fields=["boutique", "date"])]
+        indexes = [models.Index(fields=["boutique", "date"]), models.Index(fields=["vendor", "boutique", "date"])]
 
 
 class PurchaseLine(models.Model):
