@@ -19,3 +19,8 @@ def build_appointment(api, client=None, **fields):
 
 def create_appointment(api, client=None, **fields):
     return api.post_ok("/appointments", build_appointment(api, client, **fields))
+
+
+def create_due_appointment(api, email="ananya@example.com", hours_ahead=2):
+    start = timezone.now() + timedelta(hours=hours_ahead)
+    return create_appointment(api, create_client(api, email=email), start=start.isoformat())
