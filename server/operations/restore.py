@@ -1,6 +1,8 @@
 """Restores a backup. The archive is unpacked, checked and migrated in staging before any live file moves."""
 
+import sqlite3
 import zlib
+from contextlib import closing
 from pathlib import Path
 from tempfile import TemporaryDirectory, mkdtemp
 from uuid import uuid4
@@ -47,23 +49,27 @@ def _stage_archive(archive_path: Path, database_staging: Path, media_staging: Pa
     try:
         with ZipFile(archive_path) as archive:
             staged_database_path = Path(archive.extract(DATABASE_ENTRY_NAME, database_staging))
+            _check_integrity(staged_database_path)
             with use_database_file(staged_database_path):
-                _check_database()
+                _check_schema()
                 call_command("migrate", verbosity=0)
                 _invalidate_phone_state()
                 for file_name in Sketch.objects.values_list("file", flat=True):
                     archive.extract(file_name, media_staging)
     # ZipFile raises KeyError for a missing entry, and RuntimeError for an encrypted or unsupported one.
-    except (BadZipFile, EOFError, KeyError, RuntimeError, zlib.error, DatabaseError) as error:
+    except (BadZipFile, EOFError, KeyError, RuntimeError, zlib.error, sqlite3.Error, DatabaseError) as error:
         raise BackupError(f"{archive_path} is not a usable backup: {error}") from error
     return staged_database_path
 
 
-def _check_database() -> None:
-    with connection.cursor() as cursor:
-        (integrity_result,) = cursor.execute("PRAGMA integrity_check(1)").fetchone()
+def _check_integrity(database_path: Path) -> None:
+    with closing(sqlite3.connect(database_path)) as database:
+        (integrity_result,) = database.execute("PRAGMA integrity_check(1)").fetchone()
     if integrity_result != "ok":
         raise BackupError(f"the archive's database is damaged: {integrity_result}")
+
+
+def _check_schema() -> None:
     if Boutique._meta.db_table not in connection.introspection.table_names():
         raise BackupError(f"the archive's database has no {Boutique._meta.db_table} table")
     loader = MigrationLoader(connection)
