@@ -55,8 +55,7 @@ def reserve_stock(member: Member, order: Order) -> None:
 
 
 def replace_tracking_token(order: Order) -> Order:
-    if order.client.is_deleted:
-        raise ConflictError("client_deleted", f"the client of order_id={order.id} is deleted")
+    check_client_not_deleted(order)
     touch_order(order, {"tracking_token": generate_tracking_token()})
     return order
 
@@ -77,6 +76,11 @@ def check_measurement_set(measurement_set: MeasurementSet | None, client: Client
 def check_open(order: Order) -> None:
     if order.status not in OPEN_STATUSES:
         raise build_status_error(order)
+
+
+def check_client_not_deleted(order: Order) -> None:
+    if order.client.is_deleted:
+        raise ConflictError("client_deleted", f"the client of order_id={order.id} is deleted")
 
 
 def check_no_live_invoice(order: Order) -> None:
