@@ -4,7 +4,6 @@ from decimal import Decimal
 
 from billing.models import Invoice, InvoiceStatus, Payment, PaymentKind
 from core.changes import update_record
-from core.errors import ConflictError
 from core.money import ZERO
 from orders.models import AdvanceDecision, Order, OrderStatus
 from orders.services import touch_order
@@ -12,11 +11,6 @@ from orders.services import touch_order
 
 def find_live_invoice(order: Order) -> Invoice | None:
     return order.invoices.filter(voided_at=None).first()
-
-
-def check_client_not_deleted(order: Order) -> None:
-    if order.client.is_deleted:
-        raise ConflictError("client_deleted", f"the client of order_id={order.id} is deleted")
 
 
 def derive_invoice_status(total: Decimal, paid_total: Decimal) -> str:

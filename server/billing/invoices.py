@@ -4,7 +4,7 @@ from typing import Any
 from django.utils import timezone
 
 from accounts.models import Boutique, Member
-from billing.balances import check_client_not_deleted, derive_invoice_status
+from billing.balances import derive_invoice_status
 from billing.models import MAX_INVOICE_NUMBER_LENGTH, Invoice, InvoiceStatus
 from clients.models import Client
 from core.changes import log_changes, update_record
@@ -12,7 +12,7 @@ from core.errors import ConflictError
 from core.totals import Totals
 from orders.models import Order, OrderStatus
 from orders.pricing import calculate_order_totals
-from orders.services import build_status_error, check_no_live_invoice, touch_order
+from orders.services import build_status_error, check_client_not_deleted, check_no_live_invoice, touch_order
 
 FINANCIAL_YEAR_FIRST_MONTH = 4
 

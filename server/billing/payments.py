@@ -4,14 +4,14 @@ from typing import Any
 from django.utils import timezone
 
 from accounts.models import Member
-from billing.balances import check_client_not_deleted, find_live_invoice, recalculate_paid_total
+from billing.balances import find_live_invoice, recalculate_paid_total
 from billing.models import Payment, PaymentKind
 from core.changes import log_changes, update_record
 from core.errors import ConflictError, FieldError
 from core.money import ZERO
 from core.roles import Permission
 from orders.models import Order, OrderStatus
-from orders.services import build_status_error, check_permission
+from orders.services import build_status_error, check_client_not_deleted, check_permission
 
 
 def record_payment(member: Member, fields: dict[str, Any]) -> Payment:

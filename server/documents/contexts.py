@@ -11,7 +11,8 @@ from billing.upi import build_invoice_upi_request
 from core.gst import UTGST_STATE_CODES
 from core.money import ZERO
 from core.totals import calculate_line_value
-from orders.models import Order, OrderStatus, Sketch, Stage
+from orders.models import Order, OrderStatus, Sketch
+from orders.stages import sort_by_stage
 
 
 def build_invoice_context(invoice: Invoice) -> dict[str, Any]:
@@ -19,6 +20,7 @@ def build_invoice_context(invoice: Invoice) -> dict[str, Any]:
         "invoice": invoice,
         "seller": invoice.seller,
         "title": "Tax Invoice" if invoice.seller["gstin"] else "Invoice",
+        "document_number": invoice.number,
         "is_interstate": invoice.place_of_supply_state != invoice.seller["state_code"],
         "state_tax_label": "UTGST" if invoice.place_of_supply_state in UTGST_STATE_CODES else "SGST",
         "has_tax_table": invoice.seller["gstin"] or any(tax["gst_rate"] for tax in invoice.taxes),
@@ -38,6 +40,7 @@ def build_slip_context(order: Order) -> dict[str, Any]:
         "order": order,
         "seller": order.boutique,
         "title": "Estimate" if order.status == OrderStatus.DRAFT else "Order slip",
+        "document_number": f"#{order.number}",
         "line_values": line_values,
         "subtotal": subtotal,
         "adjustment": order.total - (subtotal - order.discount),
@@ -56,10 +59,11 @@ def build_job_card_context(order: Order) -> dict[str, Any]:
         "order": order,
         "seller": {"name": order.boutique.name},
         "title": "Job card",
+        "document_number": f"#{order.number}",
         "measurement_set": measurement_set,
         # A template would resolve values.items to a measurement that is named "items".
         "measurements": list(measurement_set.values.items()) if measurement_set else [],
-        "tasks": sorted(order.tasks.select_related("assignee"), key=lambda task: Stage.values.index(task.stage)),
+        "tasks": sort_by_stage(order.tasks.select_related("assignee")),
         "sketch_data_uris": [_read_data_uri(sketch) for sketch in order.sketches.all()],
     }
 

@@ -1,7 +1,7 @@
 """The customer page's template context. It holds no measurements, notes or staff names."""
 
 from dataclasses import dataclass
-from typing import Any, Literal
+from typing import Any
 
 from django.utils import timezone
 
@@ -9,14 +9,15 @@ from appointments.models import AppointmentStatus
 from billing.balances import find_live_invoice
 from billing.models import Invoice
 from billing.upi import UpiRequest, build_invoice_upi_request, build_upi_request
-from orders.models import Order, OrderStatus, Stage
+from orders.models import Order, OrderStatus, Stage, TaskStatus
+from orders.stages import sort_by_stage
 
 _STAGE_DESCRIPTIONS = {
     Stage.SOURCING: "Gathering fabric and trims",
     Stage.CUTTING: "Cutting to your size",
     Stage.STITCHING: "Sewing it together",
     Stage.EMBROIDERY: "Adding the detail",
-    Stage.FINISHING: "Final touches and pressing",
+    Stage.FINISHING: "Final touches",
 }
 
 _STATUS_LABELS = {
@@ -33,7 +34,7 @@ _STATUS_LABELS = {
 class ProgressStep:
     label: str
     description: str
-    status: Literal["todo", "started", "done"]
+    status: str
 
 
 def build_order_context(order: Order) -> dict[str, Any]:
@@ -55,11 +56,13 @@ def build_order_context(order: Order) -> dict[str, Any]:
 def _build_steps(order: Order) -> list[ProgressStep]:
     if order.status not in (OrderStatus.CONFIRMED, OrderStatus.IN_PRODUCTION, OrderStatus.READY):
         return []
-    tasks = sorted(order.tasks.filter(is_skipped=False), key=lambda task: Stage.values.index(task.stage))
+    tasks = sort_by_stage(order.tasks.filter(is_skipped=False))
     # Finishing makes an order ready even if staff did not record the earlier stages.
     is_ready = order.status == OrderStatus.READY
     return [
-        ProgressStep(task.get_stage_display(), _STAGE_DESCRIPTIONS[task.stage], "done" if is_ready else task.status)
+        ProgressStep(
+            task.get_stage_display(), _STAGE_DESCRIPTIONS[task.stage], TaskStatus.DONE if is_ready else task.status
+        )
         for task in tasks
     ]
 

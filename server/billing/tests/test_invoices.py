@@ -6,6 +6,7 @@ import time_machine
 
 from accounts.models import Boutique
 from billing.tests.factories import issue_invoice, record_payment
+from billing.tests.responses import get_failure
 from clients.tests.factories import create_client
 from orders.tests.factories import build_line, create_confirmed_order, create_order
 from tests.api_client import ApiClient, get_error_codes
@@ -18,10 +19,6 @@ def get_figures(invoice):
 
 def post_invoice(api, order, **fields):
     return api.post("/invoices", {"orderId": order["id"], **fields})
-
-
-def get_failure(response):
-    return response.status_code, response.json()["code"]
 
 
 def list_ids(api, query):

@@ -2,7 +2,7 @@
   size: A4;
   margin: 14mm 14mm 16mm;
   @bottom-right {
-    content: "Page " counter(page) " of " counter(pages);
+    content: "{{ title }} {{ document_number }} · Page " counter(page) " of " counter(pages);
     font: 8pt Roboto, "Noto Sans", sans-serif;
     color: #6e5c6c;
   }
@@ -40,7 +40,7 @@ h2, dt, thead th {
   text-transform: uppercase;
 }
 h2 { margin-bottom: 1.5mm; color: var(--brand); break-after: avoid; }
-section { margin-top: 6mm; }
+section { margin-top: 5mm; }
 .muted { color: var(--muted); }
 .success { color: var(--success); }
 .name { font-size: 12pt; font-weight: 700; }
@@ -56,7 +56,7 @@ section { margin-top: 6mm; }
   display: flex;
   justify-content: space-between;
   gap: 10mm;
-  padding: 6mm 0 5mm;
+  padding: 5mm 0 4mm;
   border-top: 2.2mm solid var(--brand);
   border-bottom: 1.2pt dashed #d9a441;
 }
@@ -95,12 +95,12 @@ section { margin-top: 6mm; }
 table { width: 100%; border-collapse: collapse; }
 thead { display: table-header-group; }
 tr { break-inside: avoid; }
-th, td { padding: 2mm; text-align: left; vertical-align: top; }
+th, td { padding: 1.5mm 2mm; text-align: left; vertical-align: top; }
 thead th { white-space: nowrap; }
 .lines thead th { background: var(--tint); color: var(--brand); }
 .lines td { border-bottom: 0.6pt solid var(--border); }
 .lines .description { width: 100%; font-weight: 600; }
-.lines .spaced { padding-left: 5mm; }
+.lines .spaced { padding-left: 3.5mm; }
 .compact { font-size: 8.5pt; }
 .compact th, .compact td { padding: 1mm 0; border-bottom: 0.6pt solid var(--border); }
 .footnote { margin: 2mm 2mm 0; color: var(--muted); font-size: 8.5pt; }
@@ -124,7 +124,7 @@ thead th { white-space: nowrap; }
 .instructions { font-size: 11pt; }
 .measurements + .instructions { margin-top: 2mm; }
 .stages td { width: 25%; }
-.checkbox { display: inline-block; width: 3.5mm; height: 3.5mm; border: 0.8pt solid var(--muted); vertical-align: middle; }
+.checkbox { display: inline-block; width: 3mm; height: 3mm; margin-right: 1mm; border: 0.8pt solid var(--muted); }
 .sketches { display: grid; grid-template-columns: 1fr 1fr; gap: 4mm; }
 .sketches img {
   width: 100%;

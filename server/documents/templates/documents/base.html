@@ -1,10 +1,10 @@
-{% load formats %}<!doctype html>
+<!doctype html>
 <html lang="en-IN">
 <head>
   <meta charset="utf-8">
   {# The width of A4 in CSS pixels, so that a phone scales the page like a PDF. #}
   <meta name="viewport" content="width=794">
-  <title>{{ title }} {% block title_suffix %}{% endblock %} · {{ seller.name }}</title>
+  <title>{{ title }} {{ document_number }} · {{ seller.name }}</title>
   <link rel="icon" href="data:,">
   <style{% if csp_nonce %} nonce="{{ csp_nonce }}"{% endif %}>{% include "documents/base.css" %}</style>
 </head>
@@ -16,6 +16,7 @@
     </div>
     <div class="reference">
       <h1>{{ title }}</h1>
+      <strong>{{ document_number }}</strong>
       {% block reference %}{% endblock %}
     </div>
   </header>

@@ -1,10 +1,7 @@
 {% extends "documents/base.html" %}
 {% load formats %}
 
-{% block title_suffix %}{{ invoice.number }}{% endblock %}
-
 {% block reference %}
-<strong>{{ invoice.number }}</strong>
 <p class="muted">{{ invoice.issued_on|date:"j F Y" }}</p>
 {% if invoice.status == "paid" %}<p class="stamp success">PAID</p>{% endif %}
 {% endblock %}

@@ -70,7 +70,7 @@
 
 {% if sketch_data_uris %}
 <section>
-  <h2>Sketches · #{{ order.number }}</h2>
+  <h2>Sketches</h2>
   <div class="sketches">
     {% for data_uri in sketch_data_uris %}<img src="{{ data_uri }}" alt="Sketch {{ forloop.counter }}">{% endfor %}
   </div>

@@ -1,9 +1,6 @@
 {% extends "documents/base.html" %}
 
-{% block title_suffix %}#{{ order.number }}{% endblock %}
-
 {% block reference %}
-<strong>#{{ order.number }}</strong>
 <p class="muted">{{ order.created_at|date:"j F Y" }}</p>
 {% endblock %}
 

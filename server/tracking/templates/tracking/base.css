@@ -51,7 +51,7 @@ ol, ul { list-style: none; }
   border-bottom: 0;
   border-radius: 24px 24px 0 0;
 }
-.hero h1 { margin: 20px 0 4px; font-size: 2rem; font-weight: 800; line-height: 1.2; }
+.hero h1 { margin: 20px 0 4px; font-size: clamp(1.625rem, 8vw, 2rem); font-weight: 800; line-height: 1.2; }
 .boutique-name { color: var(--gold); font-size: 1.0625rem; font-weight: 700; }
 .badge {
   display: inline-flex;

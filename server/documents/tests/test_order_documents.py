@@ -1,0 +1,99 @@
+import re
+from base64 import b64decode
+from datetime import UTC, datetime
+
+import pytest
+import time_machine
+
+from billing.tests.factories import record_payment
+from clients.tests.factories import create_client, create_measurement_set
+from documents.tests.pages import get_page_text
+from orders.tests.factories import build_line, create_confirmed_order, create_order, get_tasks, upload_sketch
+from tests.api_client import ApiClient
+
+
+@time_machine.travel(datetime(2027, 1, 10, 6, 0, tzinfo=UTC))
+def test_slip_shows_garment_deadline_advance_and_balance(owner):
+    api = ApiClient(owner.member)
+    lines = [build_line(), build_line(description="Her own silk", clientSupplied=True)]
+    order = create_confirmed_order(api, deadline="2027-01-23", lines=lines, discount="200")
+    record_payment(api, order, 500)
+
+    text = get_page_text(api, f"/orders/{order['id']}/slip")
+
+    assert "Garment Blouse Ready by Sat, 23 Jan 2027" in text
+    assert "Her own silk 1 pc Supplied by you" in text
+    assert "Discount −₹200.00 GST and round off ₹40.00 Total ₹840.00 Paid ₹500.00 Balance due ₹340.00" in text
+
+
+def test_slip_of_draft_is_titled_estimate(owner):
+    assert "Estimate #1" in get_page_text(owner, f"/orders/{create_order(owner)['id']}/slip")
+
+
+def test_slip_shows_refund_due_when_total_drops_below_advance(owner):
+    order = create_confirmed_order(owner)
+    record_payment(owner, order, 1050)
+    owner.patch(f"/orders/{order['id']}", {"discount": "200"})
+
+    assert "Refund due ₹210.00" in get_page_text(owner, f"/orders/{order['id']}/slip")
+
+
+def test_slip_of_cancelled_order_shows_no_balance(owner):
+    order = owner.post_ok(f"/orders/{create_order(owner)['id']}/cancel")
+
+    text = get_page_text(owner, f"/orders/{order['id']}/slip")
+
+    assert "CANCELLED" in text
+    assert "Balance due" not in text
+
+
+@pytest.mark.parametrize(
+    ("unit", "values", "expected_text"),
+    [
+        ("in", {"shoulder": 14.5, "dart": 0.75, "waist": 30, "neck": 7.3}, "Shoulder 14½ Dart ¾ Waist 30 Neck 7.3"),
+        ("cm", {"shoulder": 36.5, "length": 100}, "Shoulder 36.5 Length 100"),
+        ("in", {"items": 2}, "Items 2"),
+    ],
+)
+def test_job_card_formats_measurements(owner, tailor, unit, values, expected_text):
+    client = create_client(owner)
+    measurement_set = create_measurement_set(owner, client, unit=unit, values=values)
+    order = create_confirmed_order(owner, client, measurementSetId=measurement_set["id"])
+
+    assert expected_text in get_page_text(tailor, f"/orders/{order['id']}/job-card")
+
+
+def test_job_card_shows_notes_and_stages(owner):
+    order = create_confirmed_order(owner, designNotes="Boat neck")
+    task_path = f"/tasks/{get_tasks(owner, order)['stitching']['id']}"
+    owner.post_ok(f"{task_path}/complete")
+    owner.post_ok(f"{task_path}/reopen", {"note": "The sleeve is tight"})
+
+    text = get_page_text(owner, f"/orders/{order['id']}/job-card")
+
+    assert "Design notes Boat neck" in text
+    assert "Alteration, stitching: The sleeve is tight" in text
+    assert re.search("Sourcing.*Cutting.*Stitching.*Embroidery.*Finishing", text)
+
+
+def test_job_card_embeds_sketch(owner):
+    order = create_confirmed_order(owner)
+    sketch_url = upload_sketch(owner, order).json()["sketchUrls"][0]
+
+    html = owner.get(f"/orders/{order['id']}/job-card").text
+
+    assert b64decode(re.search(r'src="data:image/jpeg;base64,(.+?)"', html)[1]) == owner.get(sketch_url).getvalue()
+
+
+def test_job_card_holds_no_price_or_contact_detail_even_for_owner(owner):
+    client = create_client(owner, email="ananya@example.com", address="Sea Breeze")
+    order = create_confirmed_order(owner, client, lines=[build_line(unitPrice="987")])
+
+    html = owner.get(f"/orders/{order['id']}/job-card").text
+
+    assert "Ananya Rao" in html
+    assert [value for value in ("₹", "987", "98200", "ananya@", "Sea Breeze", "/track/") if value in html] == []
+
+
+def test_job_card_of_draft_is_hidden_from_tailor(owner, tailor):
+    assert tailor.get(f"/orders/{create_order(owner)['id']}/job-card").status_code == 404
