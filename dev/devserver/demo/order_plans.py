@@ -30,7 +30,8 @@ class OrderPlan:
     done_stage_count: int = 5
     is_next_stage_started: bool = True
     advance_percent: int = 50
-    has_sketch: bool = True
+    # False omits the sketch and the task assignments, which shortens seeding.
+    is_detailed: bool = True
 
 
 CURRENT_PLANS = (
@@ -82,6 +83,6 @@ def build_history_plans() -> list[OrderPlan]:
         (MALE_NAMES[-1], garments.SHERWANI, -75),
     ]
     return [
-        OrderPlan(name, garment, day, day + 14, Outcome.DELIVERED_AND_PAID, has_sketch=day > -75)
+        OrderPlan(name, garment, day, day + 14, Outcome.DELIVERED_AND_PAID, is_detailed=day > -45)
         for name, garment, day in orders
     ]

@@ -56,7 +56,7 @@ def create_draft(demo: DemoContext, plan: OrderPlan) -> Record:
         "lines": build_lines(demo, garment),
     }
     order = demo.post("frontdesk", "/orders", body)
-    if plan.has_sketch:
+    if plan.is_detailed:
         file = SimpleUploadedFile("sketch.jpg", draw_sketch(garment.type, garment.palette), "image/jpeg")
         demo.post("frontdesk", f"/orders/{order['id']}/sketches", {"file": file}, format="multipart")
     return order
@@ -99,7 +99,8 @@ def run_production(demo: DemoContext, plan: OrderPlan, order: Record) -> Scenari
         if stage == "embroidery" and not plan.garment.embroidery_price:
             demo.post("manager", f"{path}/skip")
             continue
-        demo.patch("manager", path, {"assigneeId": demo.members[assignee]["id"]})
+        if plan.is_detailed:
+            demo.patch("manager", path, {"assigneeId": demo.members[assignee]["id"]})
         if is_done:
             demo.post(assignee, f"{path}/complete")
         elif index == plan.done_stage_count and plan.is_next_stage_started:
