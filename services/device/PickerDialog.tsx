@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, Text, useColorScheme, View } from 'react-native';
 
-import { themes } from '@/theme/tokens';
+import { radius, sizes, spacing, themes, typography } from '@/theme/tokens';
 
 interface PickerDialogProps {
   title: string;
@@ -34,7 +34,7 @@ export function PickerDialog({ title, children, onConfirm, onDismiss }: PickerDi
                 onPress={onPress}
                 style={({ pressed }) => [styles.button, pressed && styles.pressed]}
               >
-                <Text style={[styles.buttonLabel, { color }]}>{label}</Text>
+                <Text style={[typography.strong, { color }]}>{label}</Text>
               </Pressable>
             ))}
           </View>
@@ -45,11 +45,17 @@ export function PickerDialog({ title, children, onConfirm, onDismiss }: PickerDi
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 12 },
-  panel: { width: '100%', maxWidth: 360, maxHeight: '85%', gap: 8, padding: 12, borderRadius: 24 },
-  title: { padding: 8, fontSize: 17, fontWeight: '700' },
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.md },
+  panel: {
+    width: '100%',
+    maxWidth: 360,
+    maxHeight: '85%',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.hero,
+  },
+  title: { ...typography.heading, padding: spacing.sm },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
-  button: { minHeight: 44, justifyContent: 'center', paddingHorizontal: 20 },
+  button: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xl },
   pressed: { opacity: 0.6 },
-  buttonLabel: { fontSize: 15, fontWeight: '700' },
 });
