@@ -5,7 +5,7 @@ from typing import TYPE_CHECKING, Any, ClassVar
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 from rest_framework import serializers
 from rest_framework.request import Request
@@ -18,6 +18,7 @@ from core.endpoints import Access, Endpoint
 from core.errors import FieldError
 from core.models import BoutiqueRecord, IdempotencyKey
 from core.pagination import RecordPagination
+from core.query_hints import build_broad_filter
 from core.roles import Permission
 from core.serializers import ApiSerializer, RecordSerializer
 
@@ -79,7 +80,7 @@ class ResourceViewSet(ViewSetMixin, ApiView):
     @classmethod
     def get_visible_records(cls, member: "Member") -> QuerySet:
         """Return what member may read. Overrides narrow the result and add what the serializer needs."""
-        return cls.model.objects.filter(boutique_id=member.boutique_id)
+        return cls.model.objects.filter(build_broad_filter(Q(boutique_id=member.boutique_id)))
 
     def filter_records(self, records: QuerySet, filters: dict[str, Any]) -> QuerySet:
         return records.filter(**filters)

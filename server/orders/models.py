@@ -76,7 +76,7 @@ class Order(BoutiqueRecord):
         indexes = [
             models.Index(fields=["boutique", "deadline", "number"]),
             models.Index(fields=["boutique", "status", "deadline", "number"]),
-            models.Index(fields=["boutique", "client", "deadline", "number"]),
+            models.Index(fields=["boutique", "status", "number"]),
         ]
 
     @property

@@ -137,7 +137,7 @@ class StatusListField(serializers.CharField):
 
 
 class OrderFilterSerializer(ApiSerializer):
-    status = StatusListField(source="status__in", required=False, help_text="One status, or several with commas.")
+    status = StatusListField(required=False, help_text="One status, or several with commas.")
     client_id = serializers.UUIDField(required=False)
     number = serializers.IntegerField(min_value=0, max_value=MAX_ORDER_NUMBER, required=False)
     has_invoice = serializers.BooleanField(required=False, help_text="Ignored without invoices.read.")

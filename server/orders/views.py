@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import OuterRef, QuerySet, Subquery
+from django.db.models import OuterRef, Q, QuerySet, Subquery
 from django.http import FileResponse
 from django.shortcuts import get_object_or_404
 from rest_framework.decorators import action
@@ -11,6 +11,7 @@ from rest_framework.response import Response
 from accounts.models import Member
 from billing.models import Invoice
 from core.endpoints import Access, Endpoint
+from core.query_hints import build_broad_filter
 from core.roles import Permission
 from core.views import ResourceViewSet
 from orders import editing, serializers, services, sketches, transitions
@@ -40,6 +41,8 @@ class OrderViewSet(ResourceViewSet):
         has_invoice = filters.pop("has_invoice", None)
         if has_invoice is not None and self.member.has_permission(Permission.INVOICES_READ):
             records = records.filter(invoice_id__isnull=not has_invoice)
+        if statuses := filters.pop("status", None):
+            records = records.filter(build_broad_filter(Q(status__in=statuses)))
         if filters.pop("newest_first", False):
             records = records.order_by("-number")
         return records.filter(**filters)

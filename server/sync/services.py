@@ -81,9 +81,13 @@ def _read_changes(member: Member, log_position: int) -> SyncPage:
         ids = changed_ids[resource.name]
         if not resource.is_readable(member) or not (ids or resource.name in related_filters):
             continue
-        condition = Q(id__in=ids) | related_filters.get(resource.name, Q())
-        records = page.records[resource.name] = list(resource.get_visible_records(member).filter(condition))
-        if deleted_ids := ids - {record.id for record in records}:
+        visible_records = resource.get_visible_records(member)
+        # Two queries, because SQLite scans all of the boutique's rows for an OR of the two conditions.
+        related_records = visible_records.filter(related_filters.get(resource.name, Q(id__in=[])))
+        records_by_id = {record.id: record for record in related_records}
+        records_by_id |= visible_records.in_bulk(ids - records_by_id.keys())
+        page.records[resource.name] = list(records_by_id.values())
+        if deleted_ids := ids - records_by_id.keys():
             page.deleted[resource.name] = sorted(deleted_ids)
     return page
 
