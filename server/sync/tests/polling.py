@@ -1,0 +1,14 @@
+def read_pages(api, cursor=""):
+    """Follow hasMore from cursor, and return every page."""
+    pages = [api.get("/sync", {"since": cursor}).json()]
+    while pages[-1]["hasMore"]:
+        pages.append(api.get("/sync", {"since": pages[-1]["cursor"]}).json())
+    return pages
+
+
+def get_latest_cursor(api):
+    return read_pages(api)[-1]["cursor"]
+
+
+def collect_values(pages, resource_name, key="id"):
+    return sorted(record[key] for page in pages for record in page["records"].get(resource_name, []))
