@@ -1676,7 +1676,8 @@ paths:
         required: false
         schema:
           type: string
-          description: One status, or several with commas.
+          description: One or more of draft, confirmed, in_production, ready, delivered,
+            cancelled, with commas.
       - name: clientId
         in: query
         required: false

@@ -59,7 +59,10 @@ class Invoice(BoutiqueRecord):
             models.UniqueConstraint(fields=["boutique", "sequence"], name="invoice_sequence_unique_per_boutique"),
             models.UniqueConstraint(fields=["order"], condition=models.Q(voided_at=None), name="one_live_invoice"),
         ]
-        indexes = [models.Index(fields=["boutique", "issued_on"])]
+        indexes = [
+            models.Index(fields=["boutique", "issued_on"]),
+            models.Index(fields=["boutique", "status", "sequence"]),
+        ]
 
     @property
     def balance(self) -> Decimal:

@@ -10,6 +10,7 @@ from core.serializers import (
     AmountField,
     ApiSerializer,
     BoundedDateField,
+    ChoiceListField,
     CreateSerializer,
     GstRateField,
     HsnSacField,
@@ -130,14 +131,8 @@ class SketchInputSerializer(CreateSerializer):
     file = serializers.FileField(help_text="A JPEG, PNG or WebP image.")
 
 
-class StatusListField(serializers.CharField):
-    def to_internal_value(self, data: Any) -> set[str]:
-        status_field = serializers.ChoiceField(OrderStatus.values)
-        return {status_field.run_validation(name.strip()) for name in super().to_internal_value(data).split(",")}
-
-
 class OrderFilterSerializer(ApiSerializer):
-    status = StatusListField(required=False, help_text="One status, or several with commas.")
+    status = ChoiceListField(OrderStatus.values)
     client_id = serializers.UUIDField(required=False)
     number = serializers.IntegerField(min_value=0, max_value=MAX_ORDER_NUMBER, required=False)
     has_invoice = serializers.BooleanField(required=False, help_text="Ignored without invoices.read.")
