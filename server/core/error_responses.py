@@ -71,10 +71,15 @@ def _flatten_errors(detail: Any, path: tuple[str, ...]) -> Iterator[tuple[str, l
         for key, child in detail.items():
             yield from _flatten_errors(child, path if key == "non_field_errors" else (*path, str(key)))
     elif detail and isinstance(detail[0], exceptions.ErrorDetail):
-        yield ".".join(path) or "body", [{"code": item.code, "message": str(item)} for item in detail]
+        yield ".".join(path) or "body", [{"code": item.code, "message": _escape_surrogates(item)} for item in detail]
     else:
         for index, child in enumerate(detail):
             yield from _flatten_errors(child, (*path, str(index)))
+
+
+def _escape_surrogates(message: str) -> str:
+    """A message can quote its input, and a lone surrogate in it has no UTF-8 encoding."""
+    return message.encode(errors="backslashreplace").decode()
 
 
 def render_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:

@@ -15,6 +15,9 @@ from core import limits
 from core.gst import GST_RATES, GSTIN_PATTERN, STATE_NAMES
 from core.roles import Permission, Role
 
+# The decimal context's precision. DRF quantizes before it checks max_value, and quantizing more digits raises.
+_MAX_DECIMAL_DIGITS = 28
+
 
 def build_json_key(field_name: str) -> str:
     """Convert a field name to camelCase. A trailing underscore escapes a reserved name, as in from_."""
@@ -116,12 +119,12 @@ class AmountField(serializers.DecimalField):
     """Rupees. The bounds apply to input only, so responses can use the field for signed values and sums."""
 
     def __init__(self, min_value: Decimal = Decimal(0), **options: Any) -> None:
-        super().__init__(None, 2, min_value=min_value, max_value=limits.MAX_AMOUNT, **options)
+        super().__init__(_MAX_DECIMAL_DIGITS, 2, min_value=min_value, max_value=limits.MAX_AMOUNT, **options)
 
 
 class QuantityField(serializers.DecimalField):
     def __init__(self, min_value: Decimal = Decimal("0.001"), **options: Any) -> None:
-        super().__init__(None, 3, min_value=min_value, max_value=limits.MAX_QUANTITY, **options)
+        super().__init__(_MAX_DECIMAL_DIGITS, 3, min_value=min_value, max_value=limits.MAX_QUANTITY, **options)
 
 
 def _check_year(value: date) -> None:
