@@ -22,7 +22,8 @@ from notifications.models import Notification
 from orders.models import Order, Sketch, Task
 from purchases.models import Purchase, Vendor
 
-DELETION_BATCH_SIZE = 500
+# Smaller batches spend most of their time committing; larger ones hold the write lock for seconds.
+DELETION_BATCH_SIZE = 5000
 
 # Each model precedes the models that it references.
 _DELETION_ORDER = (
