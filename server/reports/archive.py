@@ -4,6 +4,8 @@ import io
 import logging
 from collections.abc import Buffer, Iterable, Iterator
 from dataclasses import dataclass
+from tempfile import SpooledTemporaryFile
+from typing import IO
 from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 from django.core.files.storage import default_storage
@@ -21,6 +23,8 @@ from purchases.models import Purchase, PurchaseLine, Vendor
 from reports.csv_stream import BATCH_SIZE, stream_csv
 
 logger = logging.getLogger(__name__)
+
+CHUNK_BYTES = 1024 * 1024
 
 
 @dataclass(frozen=True)
@@ -64,7 +68,7 @@ ARCHIVE_TABLES = (
         "order_id kind item_id description qty unit unit_price hsn_sac gst_rate client_supplied",
         boutique_lookup="order__boutique_id",
     ),
-    ArchiveTable("sketches", Sketch, "id order_id file created_at"),
+    ArchiveTable("sketches", Sketch, "id order_id created_at"),
     ArchiveTable("tasks", Task, "order_id stage assignee_id due_date status is_skipped note updated_at"),
     ArchiveTable(
         "invoices",
@@ -104,29 +108,34 @@ ARCHIVE_TABLES = (
 class _OutputBuffer(io.RawIOBase):
     """Collects ZipFile's output. It is not seekable, so ZipFile never rewrites bytes that were already sent."""
 
-    def __init__(self) -> None:
-        self._pending = io.BytesIO()
+    def __init__(self, spool: IO[bytes]) -> None:
+        self._spool = spool
 
     def write(self, data: Buffer) -> int:
-        return self._pending.write(data)
+        return self._spool.write(data)
 
-    def drain(self) -> bytes:
-        pending, self._pending = self._pending, io.BytesIO()
-        return pending.getvalue()
+    def drain(self) -> Iterator[bytes]:
+        self._spool.seek(0)
+        while chunk := self._spool.read(CHUNK_BYTES):
+            yield chunk
+        self._spool.seek(0)
+        self._spool.truncate()
 
 
 def stream_archive(member: Member) -> Iterator[bytes]:
-    output = _OutputBuffer()
     modified_at = timezone.localtime().timetuple()[:6]
-    with ZipFile(output, "w") as archive:
-        for path, chunks in _generate_files(member):
-            info = ZipInfo(path, modified_at)
-            info.compress_type = ZIP_DEFLATED
-            with archive.open(info, "w") as entry:
-                for chunk in chunks:
-                    entry.write(chunk)
-                    yield output.drain()
-    yield output.drain()
+    # ZipFile writes its whole central directory on close, which is megabytes for many sketches.
+    with SpooledTemporaryFile(CHUNK_BYTES) as spool:
+        output = _OutputBuffer(spool)
+        with ZipFile(output, "w") as archive:
+            for path, chunks in _generate_files(member):
+                info = ZipInfo(path, modified_at)
+                info.compress_type = ZIP_DEFLATED
+                with archive.open(info, "w") as entry:
+                    for chunk in chunks:
+                        entry.write(chunk)
+                        yield from output.drain()
+        yield from output.drain()
 
 
 def _generate_files(member: Member) -> Iterator[tuple[str, Iterable[bytes]]]:
@@ -135,8 +144,8 @@ def _generate_files(member: Member) -> Iterator[tuple[str, Iterable[bytes]]]:
         rows = table.model.objects.filter(**{table.boutique_lookup: member.boutique_id}).values_list(*field_names)
         yield f"{table.name}.csv", stream_csv(field_names, rows.iterator(BATCH_SIZE))
 
-    sketch_paths = Sketch.objects.filter(boutique_id=member.boutique_id).values_list("file", flat=True)
-    for path in sketch_paths.iterator(BATCH_SIZE):
+    sketches = Sketch.objects.filter(boutique_id=member.boutique_id).values_list("id", "file")
+    for sketch_id, path in sketches.iterator(BATCH_SIZE):
         try:
             file = default_storage.open(path)
         except FileNotFoundError:
@@ -144,4 +153,4 @@ def _generate_files(member: Member) -> Iterator[tuple[str, Iterable[bytes]]]:
             logger.warning("sketch file %s is missing and was left out of the export", path)
             continue
         with file:
-            yield path, file.chunks()
+            yield f"sketches/{sketch_id}.jpg", file.chunks()

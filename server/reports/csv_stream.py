@@ -19,7 +19,7 @@ BATCH_SIZE = 500
 _FORMULA_PATTERN = re.compile(r"\s*[=+\-@]")
 _MONTH = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}"
 # Text that a spreadsheet would convert to a number, date, time or boolean: 0402, 1e5, 3/4, 12 Mar, 5 pm, TRUE.
-_CONVERTIBLE_PATTERN = re.compile(rf"true|false|(?=\D*\d)(?:[\W\d]|e|am|pm|{_MONTH})++", re.IGNORECASE)
+_CONVERTIBLE_PATTERN = re.compile(rf"true|false|(?=\D*\d)(?:[\W\det]|am|pm|{_MONTH})++", re.IGNORECASE)
 
 
 def _escape_text(text: str) -> str:

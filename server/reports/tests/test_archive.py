@@ -54,7 +54,7 @@ def test_archive_has_every_record_of_the_boutique_and_none_of_another(owner, oth
 
     row_counts = {path: len(parse_csv(content)) for path, content in files.items() if path.endswith(".csv")}
     assert row_counts == EXPECTED_ROW_COUNTS
-    assert [path.split("/")[1] for path in files if path.endswith(".jpg")] == [str(owner.member.boutique_id)]
+    assert sum(path.endswith(".jpg") for path in files) == 1
 
 
 def test_every_boutique_model_has_an_archive_table():
@@ -63,14 +63,14 @@ def test_every_boutique_model_has_an_archive_table():
     assert boutique_models - {table.model for table in ARCHIVE_TABLES} == set()
 
 
-def test_sketch_is_stored_at_the_path_that_its_row_names(owner):
+def test_sketch_file_is_named_after_the_id_in_its_row(owner):
     order = upload_sketch(owner, create_order(owner)).json()
 
     files = get_archive_files(owner)
 
     [sketch] = parse_csv(files["sketches.csv"])
     assert sketch["order_id"] == order["id"]
-    assert files[sketch["file"]] == owner.get(order["sketchUrls"][0]).getvalue()
+    assert files[f"sketches/{sketch['id']}.jpg"] == owner.get(order["sketchUrls"][0]).getvalue()
 
 
 def test_missing_sketch_file_is_logged_and_leaves_the_archive_readable(owner, media_root, caplog):

@@ -80,7 +80,21 @@ def test_header_is_sent_before_the_records_are_queried(owner, django_assert_num_
 
 @pytest.mark.parametrize(
     "notes",
-    ["=2+2", "-1 inch at waist", "+1 lining", "@home", "0402", "1e5", "3/4", "12 Mar", "5 pm", "10%", "₹500", "TRUE"],
+    [
+        "=2+2",
+        "-1 inch at waist",
+        "+1 lining",
+        "@home",
+        "0402",
+        "1e5",
+        "3/4",
+        "12 Mar",
+        "5 pm",
+        "10%",
+        "₹500",
+        "TRUE",
+        "2026-06-01T10:00:00",
+    ],
 )
 def test_text_that_a_spreadsheet_would_evaluate_or_convert_gets_an_apostrophe(owner, notes):
     create_client(owner, notes=notes)
