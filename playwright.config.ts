@@ -1,6 +1,5 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
+import { execSync } from 'node:child_process';
 
 import { API_URL, APP_URL, USES_RUNNING_SERVERS } from './e2e/support/servers';
 

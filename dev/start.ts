@@ -1,9 +1,8 @@
 /** `npm run dev`: prepares the development database, then runs the server's processes and Expo until one exits. */
+import concurrently from 'concurrently';
 import { execSync } from 'node:child_process';
 import { existsSync, mkdirSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
-
-import concurrently from 'concurrently';
 
 const API_PORT = 8000;
 const PYTHON_PATH = 'server/.venv/bin/python';

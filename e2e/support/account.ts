@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import type { APIRequestContext } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
 import type {
   Appointment,

@@ -28,6 +28,7 @@ export function getDemoLogin(accountKey: keyof typeof demoLogins.accounts): Cred
 export const test = baseTest.extend<Fixtures>({
   api: ({ request }, provide) => provide(new Api(request)),
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern
   pageErrors: async ({}, provide) => {
     const errors: string[] = [];
     await provide(errors);

@@ -1,4 +1,5 @@
-const { E2E_APP_URL, E2E_API_URL } = process.env;
+const E2E_APP_URL = process.env.E2E_APP_URL;
+const E2E_API_URL = process.env.E2E_API_URL;
 
 if (Boolean(E2E_APP_URL) !== Boolean(E2E_API_URL)) {
   throw new Error('E2E_APP_URL and E2E_API_URL must be set together');
