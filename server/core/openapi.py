@@ -1,8 +1,10 @@
 """Generates OpenAPI 3.1 from Endpoint declarations, with one component per serializer."""
 
 import inspect
+import re
 from typing import Any
 
+import yaml
 from rest_framework import serializers
 from rest_framework.schemas.openapi import AutoSchema, SchemaGenerator
 
@@ -11,6 +13,9 @@ from core.error_responses import ErrorBodySerializer
 from core.serializers import RoleFilteredSerializer
 
 Schema = dict[str, Any]
+
+# PyYAML writes YAML 1.1 and leaves the state codes "08" and "09" unquoted, which YAML 1.2 parsers read as integers.
+yaml.Dumper.add_implicit_resolver("tag:yaml.org,2002:int", re.compile(r"^0[0-9]+$"), ["0"])
 
 
 class EndpointSchema(AutoSchema):
