@@ -1,0 +1,30 @@
+import { normalizeDigits } from './numbers';
+
+const PHONE_QUERY = /^[\d\s+()-]+$/;
+
+/** Folds case and Latin accents. The combining marks of Indic scripts are letters, so they stay. */
+export function normalizeSearchText(text: string): string {
+  return normalizeDigits(text)
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Returns a test for normalized text: it must hold every word of `query`, or its digits if it is a phone number. */
+export function buildMatcher(query: string): (searchText: string) => boolean {
+  const normalized = normalizeSearchText(query).trim();
+  if (PHONE_QUERY.test(normalized)) {
+    const digits = normalized.replace(/\D/g, '');
+    // A leading zero is either the trunk prefix, which E.164 omits, or a digit inside the number.
+    const withCountryCode = `+91${digits.replace(/^0/, '')}`;
+    return (searchText) => searchText.includes(digits) || searchText.includes(withCountryCode);
+  }
+  const words = normalized.split(/\s+/);
+  return (searchText) => words.every((word) => searchText.includes(word));
+}
+
+/** Filters a short list. A long one keeps its normalized text in a selector and uses `buildMatcher`. */
+export function filterByQuery<Row>(rows: readonly Row[], query: string, getText: (row: Row) => string): Row[] {
+  const isMatch = buildMatcher(query);
+  return rows.filter((row) => isMatch(normalizeSearchText(getText(row))));
+}
