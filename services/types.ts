@@ -91,6 +91,8 @@ export interface CrashReporter {
   captureError(error: unknown): void;
 }
 
+export type ThemeChoice = 'light' | 'dark' | 'system';
+
 /** Everything that differs between a phone, the browser preview and a test. An entry point supplies it. */
 export interface DeviceServices {
   tokenStorage: TokenStorage;
@@ -104,6 +106,8 @@ export interface DeviceServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   generateId(): string;
   playTapHaptic(): void;
+  /** Makes native controls, such as the keyboard and the date picker, follow the app's theme. */
+  applyThemeChoice(choice: ThemeChoice): void;
   openAppSettings(): Promise<void>;
   hideSplashScreen(): void;
 }

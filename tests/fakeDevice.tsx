@@ -100,6 +100,7 @@ export function createFakeDevice() {
     DateTimePicker: FakeDateTimePicker,
     generateId: jest.fn((): string => randomUUID()),
     playTapHaptic: jest.fn(),
+    applyThemeChoice: jest.fn(),
     openAppSettings: jest.fn(async () => {}),
     hideSplashScreen: jest.fn(),
   } satisfies DeviceServices;

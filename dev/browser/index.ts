@@ -50,6 +50,7 @@ export function createBrowserServices(pushMessages: PushMessage[]): DeviceServic
     DateTimePicker,
     generateId: randomUUID,
     playTapHaptic() {},
+    applyThemeChoice() {},
     async openAppSettings() {
       window.taankaDev.appSettingsOpenCount += 1;
     },

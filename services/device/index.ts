@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import type { DeviceServices } from '../types';
 import { createConnectivity } from './connectivity';
@@ -34,6 +34,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     DateTimePicker,
     generateId: randomUUID,
     playTapHaptic,
+    applyThemeChoice: (choice) => Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice),
     openAppSettings: () => Linking.openSettings(),
     hideSplashScreen: SplashScreen.hide,
   };

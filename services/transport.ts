@@ -1,0 +1,43 @@
+/** Sends one HTTP request and classifies its outcome. It knows nothing of sessions. */
+import { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from 'axios';
+
+import type { ErrorBody } from '@/types';
+
+import { ApiError, buildNetworkFailure } from './apiError';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export type Transport = <Data>(config: AxiosRequestConfig) => Promise<Data>;
+
+export function createTransport(baseURL: string, adapter?: AxiosAdapter): Transport {
+  const client = create({ baseURL, adapter, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
+
+  return async (config) => {
+    let response: AxiosResponse;
+    try {
+      response = await client.request(config);
+    } catch (error) {
+      throw isAxiosError(error) ? new ApiError(buildNetworkFailure(error.message)) : error;
+    }
+    const { status, data } = response;
+    const isJson = typeof data === 'object' && data !== null && !(data instanceof ArrayBuffer);
+    const contentType = String(response.headers['content-type']);
+
+    if (status >= 200 && status < 300) {
+      const isExpectedType = config.responseType ? contentType.startsWith(String(config.headers?.Accept)) : isJson;
+      if (status === 204 || isExpectedType) return data;
+    } else if (isJson && isErrorBody(data)) {
+      throw new ApiError({ ...data, status });
+    } else if (config.responseType && contentType.startsWith('application/json')) {
+      throw new ApiError({ status, code: 'download_refused', message: `download failed with status=${status}` });
+    } else if (status === 413) {
+      throw new ApiError({ status, code: 'body_too_large', message: 'a proxy refused the request body' });
+    }
+    // A captive portal or a proxy answered in place of the API.
+    throw new ApiError(buildNetworkFailure(`unexpected response with status=${status} content-type=${contentType}`));
+  };
+}
+
+function isErrorBody(data: object): data is ErrorBody {
+  return 'code' in data && typeof data.code === 'string' && 'message' in data;
+}
