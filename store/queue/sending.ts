@@ -1,0 +1,41 @@
+import { isTransientFailure } from '@/services/apiError';
+import type { Failure, Result } from '@/types/failure';
+
+import { sendRequest } from '../sync/requests';
+import type { Thunk } from '../types';
+import { findHeldEntries, type QueueEntry } from './entry';
+import { setEntryStatus } from './updates';
+
+/** Sends the pending entries in order, one at a time. Returns the failure that stopped it, if any. */
+export function sendPendingEntries(): Thunk<Promise<Failure | null>> {
+  return async (dispatch, getState) => {
+    const findNextEntry = () => {
+      const { entries } = getState().queue;
+      const heldEntries = new Set(findHeldEntries(entries));
+      return entries.find((entry) => entry.status === 'pending' && !heldEntries.has(entry));
+    };
+
+    for (let entry = findNextEntry(); entry; entry = findNextEntry()) {
+      const result = await dispatch(sendEntry(entry));
+      if (!result.ok && (isTransientFailure(result.failure) || result.failure.code === 'no_membership')) {
+        return result.failure;
+      }
+      await dispatch(
+        setEntryStatus(
+          entry.idempotencyKey,
+          result.ok ? { status: 'sent' } : { status: 'failed', failure: result.failure },
+        ),
+      );
+    }
+    return null;
+  };
+}
+
+/** A 500 gets a second attempt before it counts as a refusal. */
+function sendEntry(entry: QueueEntry): Thunk<Promise<Result<void>>> {
+  return async (dispatch) => {
+    const send = () => dispatch(sendRequest(({ writes }) => writes.send(entry, entry.idempotencyKey)));
+    const result = await send();
+    return !result.ok && result.failure.status === 500 ? send() : result;
+  };
+}

@@ -1,0 +1,55 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { Big } from 'big.js';
+
+import type { Client } from '@/types';
+import { groupByKey, sortByKey } from '@/utils/collections';
+import { sumDecimals } from '@/utils/numbers';
+import { isOrderBillable, isOrderOpen } from '@/utils/orders';
+import { buildMatcher, normalizeSearchText } from '@/utils/search';
+
+import type { RootState } from '../types';
+import { selectAll, selectById } from './tables';
+
+/** Orders and payments outlive their client. */
+export const DELETED_CLIENT_NAME = 'Deleted client';
+
+export function selectClientName(state: RootState, clientId: string): string {
+  return selectById.clients(state)[clientId]?.name ?? DELETED_CLIENT_NAME;
+}
+
+const selectClientIndex = createSelector([selectAll.clients], (clients) =>
+  sortByKey(
+    clients.map((client) => ({ client, searchText: `${normalizeSearchText(client.name)} ${client.phone ?? ''}` })),
+    (row) => row.searchText,
+  ),
+);
+
+/** Returns the clients that match a name or phone query, sorted by name. An empty query matches all. */
+export const selectMatchingClients: (state: RootState, query: string) => Client[] = createSelector(
+  [selectClientIndex, (_: RootState, query: string) => query],
+  (index, query) => {
+    const isMatch = buildMatcher(query);
+    return index.filter((row) => isMatch(row.searchText)).map((row) => row.client);
+  },
+);
+
+const selectOrdersByClient = createSelector([selectAll.orders], (orders) =>
+  groupByKey(orders, (order) => order.clientId),
+);
+
+export interface ClientStanding {
+  openOrderCount: number;
+  /** The sum of her orders' positive balances. */
+  dueAmount: Big;
+}
+
+export const selectClientStanding: (state: RootState, clientId: string) => ClientStanding = createSelector(
+  [(state: RootState, clientId: string) => selectOrdersByClient(state).get(clientId)],
+  (orders = []) => {
+    const balances = orders.filter(isOrderBillable).map((order) => new Big(order.balance ?? 0));
+    return {
+      openOrderCount: orders.filter(isOrderOpen).length,
+      dueAmount: sumDecimals(balances.filter((balance) => balance.gt(0))),
+    };
+  },
+);
