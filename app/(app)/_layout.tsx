@@ -1,0 +1,3 @@
+export { MemberNavigator as default } from '@/components/layout/MemberNavigator';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,29 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { type ReactElement, useMemo } from 'react';
+
+import { FirstSyncPage } from '@/components/sync/FirstSyncPage';
+import { MembershipContext } from '@/hooks/useMembership';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectBoutique, selectMember } from '@/store/selectors/membership';
+
+import { StackNavigator } from './StackNavigator';
+import { TabBar } from './TabBar';
+
+/** The screens of a signed-in member. They open once the cache holds the membership. */
+export function MemberNavigator(): ReactElement {
+  const member = useAppSelector(selectMember);
+  const boutique = useAppSelector(selectBoutique);
+  const membership = useMemo(() => member && boutique && { member, boutique }, [member, boutique]);
+  if (!membership) return <FirstSyncPage />;
+  return (
+    <MembershipContext value={membership}>
+      <StackNavigator />
+    </MembershipContext>
+  );
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs backBehavior="history" tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />
+  );
+}

@@ -1,0 +1,46 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+
+import { UnreadableQueuePage } from '@/components/sync/UnreadableQueuePage';
+import { DialogHost } from '@/components/ui/DialogHost';
+import { Toasts } from '@/components/ui/Toasts';
+import { useDevice } from '@/contexts/ServicesContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useAppSelector } from '@/hooks/useStore';
+
+export function RootNavigator(): ReactElement | null {
+  const { hideSplashScreen } = useDevice();
+  const { colors, isDark } = useTheme();
+  const { status, identity } = useAppSelector((state) => state.session);
+  const isLoading = status === 'loading';
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading, hideSplashScreen]);
+  if (isLoading) return null;
+
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const hasMembership = Boolean(identity?.memberId);
+  return (
+    <NavigationThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.canvas } }}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {status === 'queueUnreadable' ? (
+        <UnreadableQueuePage />
+      ) : (
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+          <Stack.Protected guard={status === 'signedIn' && hasMembership}>
+            <Stack.Screen name="(app)" />
+          </Stack.Protected>
+          <Stack.Protected guard={status === 'signedIn' && !hasMembership}>
+            <Stack.Screen name="(onboarding)" />
+          </Stack.Protected>
+          <Stack.Protected guard={status === 'signedOut'}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+        </Stack>
+      )}
+      <DialogHost />
+      <Toasts />
+    </NavigationThemeProvider>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { createStylesHook } from '@/contexts/ThemeContext';
+import type { ToastAction, ToastKind } from '@/services/toasts';
+import { radius, spacing, type Tone } from '@/theme/tokens';
+import type { IconName } from '@/types/icons';
+
+import { Row } from './Flex';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+const APPEARANCES: Record<ToastKind, { name: IconName; tone: Tone }> = {
+  success: { name: 'checkmark-circle', tone: 'success' },
+  info: { name: 'information-circle', tone: 'info' },
+  error: { name: 'alert-circle', tone: 'danger' },
+};
+
+type ToastParams = ToastConfigParams<{ action?: ToastAction } | undefined>;
+
+function ToastCard({ type, text1, props, hide, isVisible }: ToastParams): ReactElement {
+  const styles = useStyles();
+  const action = props?.action;
+  return (
+    <Row role="status" aria-live="polite" aria-hidden={!isVisible} gap="sm" style={styles.toast}>
+      <Icon {...APPEARANCES[type as ToastKind]} />
+      <Text variant="label" style={styles.text}>
+        {text1}
+      </Text>
+      {action && (
+        <TextButton
+          label={action.label}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+const renderToast = (params: ToastParams) => <ToastCard {...params} />;
+const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToast };
+
+/** The height of a screen's header, which a toast leaves uncovered. */
+const HEADER_CLEARANCE = 70;
+
+export function Toasts(): ReactElement {
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  toast: {
+    maxWidth: '92%',
+    minHeight: 46,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
+  },
+  text: { flexShrink: 1 },
+}));
