@@ -15,9 +15,11 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { authenticate } from '@/store/session/lifecycle';
 import { emailSchema } from '@/utils/fieldSchemas';
 
+import { NEXT_FIELD_PROPS } from './AccountFields';
 import { AuthPage } from './AuthPage';
+import { passwordSchema } from './schemas';
 
-const signInSchema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password.') });
+const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
 export function SignInScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -37,12 +39,11 @@ export function SignInScreen(): ReactElement {
         <Notice tone="info" message="Please sign in again. Any changes that hadn’t synced are still on this phone." />
       )}
       <FormEmailField
+        {...NEXT_FIELD_PROPS}
         control={control}
         name="email"
         label="Email"
         autoComplete="email"
-        returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormPasswordField

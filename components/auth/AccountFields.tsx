@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { type FieldValues, useFormContext } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { FormEmailField, FormPasswordField, FormTextField } from '@/components/forms/TextFields';
+import type { FieldBinding } from '@/components/forms/usePickedField';
+import type { TextFieldProps } from '@/components/ui/TextField';
+
+import type { newUserSchema } from './schemas';
+
+type FieldProps<Values extends FieldValues> = FieldBinding<Values, string> &
+  Pick<TextFieldProps, 'hint' | 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'>;
+
+/** Makes the keyboard's return key move on to another field without closing the keyboard. */
+export const NEXT_FIELD_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
+
+export function NewPasswordField<Values extends FieldValues>(
+  props: FieldProps<Values> & { label: string },
+): ReactElement {
+  return <FormPasswordField autoComplete="new-password" hint="At least 8 characters." {...props} />;
+}
+
+export function InviteCodeField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+  return (
+    <FormTextField label="Invite code" icon="key-outline" autoCapitalize="characters" autoCorrect={false} {...props} />
+  );
+}
+
+/** Needs a `FormProvider` whose form includes `newUserSchema`. */
+export function NewUserFields({ emailHint }: { emailHint?: string }): ReactElement {
+  const { control, setFocus } = useFormContext<z.input<typeof newUserSchema>>();
+  return (
+    <>
+      <FormTextField
+        {...NEXT_FIELD_PROPS}
+        control={control}
+        name="name"
+        label="Your name"
+        icon="person-outline"
+        autoCapitalize="words"
+        autoComplete="name"
+        onSubmitEditing={() => setFocus('email')}
+      />
+      <FormEmailField
+        {...NEXT_FIELD_PROPS}
+        control={control}
+        name="email"
+        label="Email"
+        hint={emailHint}
+        autoComplete="email"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <NewPasswordField control={control} name="password" label="Password" />
+    </>
+  );
+}

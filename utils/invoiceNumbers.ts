@@ -1,0 +1,25 @@
+import { normalizeSearchText } from './search';
+
+export const INVOICE_PREFIX_PATTERN = /^[A-Z0-9]{1,4}$/;
+
+/** Returns the initials, or the first letters of a single word. A name without Latin letters gives "INV". */
+export function suggestInvoicePrefix(boutiqueName: string): string {
+  if (!boutiqueName.trim()) return '';
+  const words = normalizeSearchText(boutiqueName.replace(/['’]/g, ''))
+    .toUpperCase()
+    .match(/[A-Z0-9]+/g);
+  if (!words) return 'INV';
+  return words.length === 1
+    ? words[0].slice(0, 3)
+    : words
+        .map((word) => word[0])
+        .join('')
+        .slice(0, 4);
+}
+
+/** Returns the number of an invoice issued on `date`, such as "SB/26-27/0007". The server assigns the real one. */
+export function previewInvoiceNumber(prefix: string, sequence: number, date: string): string {
+  const startYear = Number(date.slice(0, 4)) - (date.slice(5, 7) < '04' ? 1 : 0);
+  const financialYear = [startYear, startYear + 1].map((year) => String(year).slice(2)).join('-');
+  return `${prefix}/${financialYear}/${String(sequence).padStart(4, '0')}`;
+}
