@@ -28,3 +28,13 @@ export function filterByQuery<Row>(rows: readonly Row[], query: string, getText:
   const isMatch = buildMatcher(query);
   return rows.filter((row) => isMatch(normalizeSearchText(getText(row))));
 }
+
+/** Returns another row whose name equals the candidate's, ignoring case, accents and whitespace. */
+export function findDuplicateName<Row extends { id: string; name: string }>(
+  rows: readonly Row[],
+  candidate: { id: string; name: string },
+): Row | undefined {
+  const normalizeName = (name: string) => normalizeSearchText(name).replace(/\s/g, '');
+  const candidateName = normalizeName(candidate.name);
+  return rows.find((row) => row.id !== candidate.id && normalizeName(row.name) === candidateName);
+}
