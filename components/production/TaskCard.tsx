@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { OrderThumbnail } from '@/components/sketches/OrderThumbnail';
+import { SyncBadge } from '@/components/sync/SyncBadge';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { STAGES, TASK_STATUSES } from '@/constants/labels';
+import { useToday } from '@/hooks/useClock';
+import { useMembership } from '@/hooks/useMembership';
+import { useRecord } from '@/hooks/useRecord';
+import type { Task } from '@/types';
+import { formatDate, formatDueDate, getIndiaDate } from '@/utils/dates';
+import { isOrderInProgress } from '@/utils/orders';
+import { canMoveTask, formatGarmentWithNumber, hasPersonalTaskList, isTaskLate } from '@/utils/tasks';
+import { joinParts } from '@/utils/text';
+
+import { AlterationNotice } from './AlterationNotice';
+import { TaskButtons } from './TaskButtons';
+
+function describeSchedule(task: Task, today: string): string {
+  if (task.status === 'done') return `Done ${formatDate(getIndiaDate(task.updatedAt))}`;
+  return task.dueDate ? formatDueDate(task.dueDate, today) : 'No due date';
+}
+
+export function TaskCard({ task }: { task: Task }): ReactElement | null {
+  const { member } = useMembership();
+  const today = useToday();
+  const order = useRecord('orders', task.orderId);
+  const assignee = useRecord('members', task.assigneeId);
+  if (!order) return null;
+
+  const stageLabel = STAGES[task.stage].label;
+  const isMovable = isOrderInProgress(order) || (order.status === 'ready' && task.stage === 'finishing');
+  return (
+    <Column role="group" aria-label={joinParts(stageLabel, formatGarmentWithNumber(order))}>
+      <Card>
+        <Touchable onPress={() => router.push(`/orders/${order.id}`)}>
+          <Row>
+            <OrderThumbnail order={order} size={68} />
+            <Column fill gap="none">
+              <Text variant="figure">{stageLabel}</Text>
+              <Text tone="secondary" numberOfLines={2}>
+                {formatGarmentWithNumber(order)}
+              </Text>
+              <Row wrap gap="sm">
+                <Text variant="label" tone={isTaskLate(task, today) ? 'danger' : undefined}>
+                  {describeSchedule(task, today)}
+                </Text>
+                {!hasPersonalTaskList(member) && (
+                  <Text variant="caption" tone="secondary" numberOfLines={1}>
+                    {assignee?.name ?? 'Unassigned'}
+                  </Text>
+                )}
+                <SyncBadge recordId={task.id}>
+                  {task.status === 'started' && <Badge {...TASK_STATUSES.started} />}
+                </SyncBadge>
+              </Row>
+            </Column>
+            <Icon name="chevron-forward" size={18} />
+          </Row>
+        </Touchable>
+        <AlterationNotice task={task} />
+        {isMovable && canMoveTask(member, task) && <TaskButtons task={task} />}
+      </Card>
+    </Column>
+  );
+}
