@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SyncBadge } from '@/components/sync/SyncBadge';
+import { Badge } from '@/components/ui/Badge';
+import { Column } from '@/components/ui/Flex';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { APPOINTMENT_STATUSES, APPOINTMENT_TYPES } from '@/constants/labels';
+import { useRecord } from '@/hooks/useRecord';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectStaffName } from '@/store/selectors/appointments';
+import { selectClientName } from '@/store/selectors/clients';
+import type { Appointment } from '@/types';
+import { formatClockTime, isAppointmentActive } from '@/utils/appointments';
+import { formatDate, getIndiaDate } from '@/utils/dates';
+import { joinParts } from '@/utils/text';
+
+interface AppointmentRowProps {
+  appointment: Appointment;
+  showDate?: boolean;
+}
+
+export function AppointmentRow({ appointment, showDate }: AppointmentRowProps): ReactElement {
+  const { id, start, status, type } = appointment;
+  const clientName = useAppSelector((state) => selectClientName(state, appointment.clientId));
+  const staffName = useAppSelector((state) => selectStaffName(state, appointment.staffId));
+  const order = useRecord('orders', appointment.orderId);
+  const [clockTime, dayPeriod] = formatClockTime(start).split(' ');
+  const isScheduled = status === 'scheduled';
+  const tone = isAppointmentActive(appointment) ? undefined : 'neutral';
+
+  return (
+    <ListRow
+      leading={
+        <Column gap="none" style={styles.time}>
+          <Text variant="strong" tone={tone}>
+            {clockTime}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {dayPeriod}
+          </Text>
+        </Column>
+      }
+      title={clientName}
+      titleTone={tone}
+      subtitle={joinParts(
+        showDate && formatDate(getIndiaDate(start)),
+        isScheduled ? order?.garmentType : APPOINTMENT_TYPES[type].label,
+        `with ${staffName}`,
+      )}
+      subtitleLineCount={2}
+      trailing={
+        <SyncBadge recordId={id}>
+          <Badge {...(isScheduled ? APPOINTMENT_TYPES[type] : APPOINTMENT_STATUSES[status])} />
+        </SyncBadge>
+      }
+      onPress={() => router.push(`/appointments/${id}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ time: { minWidth: 44 } });

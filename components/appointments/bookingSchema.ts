@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import type { Appointment } from '@/types';
+import { notesSchema } from '@/utils/fieldSchemas';
+import { normalizeDigits } from '@/utils/numbers';
+
+export const DEFAULT_DURATION_MIN = 30;
+const DURATION_MESSAGE = 'Enter 15 to 240 minutes.';
+
+export const durationSchema = z
+  .string()
+  .overwrite((text) => normalizeDigits(text).trim())
+  .regex(/^\d+$/, DURATION_MESSAGE)
+  .transform(Number)
+  .pipe(z.number(DURATION_MESSAGE).min(15, DURATION_MESSAGE).max(240, DURATION_MESSAGE));
+
+export const bookingSchema = z.object({
+  clientId: z.string().min(1, 'Choose a client.'),
+  type: z.custom<Appointment['type']>(),
+  date: z.string(),
+  time: z.string(),
+  durationMin: durationSchema,
+  staffId: z.string().min(1, 'Choose who takes this appointment.'),
+  orderId: z.string().nullable(),
+  notes: notesSchema,
+});
+
+export type BookingInput = z.input<typeof bookingSchema>;
+export type BookingValues = z.output<typeof bookingSchema>;
