@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { OrderThumbnail } from '@/components/sketches/OrderThumbnail';
+import { SyncBadge } from '@/components/sync/SyncBadge';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useClock';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectClientName } from '@/store/selectors/clients';
+import type { Order } from '@/types';
+import { describeOrderBalance, describeOrderDate, getProgressLabel } from '@/utils/orderLabels';
+import { formatOrderNumber, isOrderLate } from '@/utils/orders';
+import { joinParts } from '@/utils/text';
+
+import { StageBar } from './StageBar';
+
+export function OrderCard({ order }: { order: Order }): ReactElement {
+  const today = useToday();
+  const clientName = useAppSelector((state) => selectClientName(state, order.clientId));
+  const dateTone = isOrderLate(order, today) ? 'danger' : 'neutral';
+  const balance = describeOrderBalance(order);
+
+  return (
+    <Card onPress={() => router.push(`/orders/${order.id}`)} style={styles.card}>
+      <Row gap="sm">
+        <OrderThumbnail order={order} size={56} />
+        <Column fill gap="none" style={styles.names}>
+          <Text variant="strong" numberOfLines={2}>
+            {order.garmentType}
+          </Text>
+          <Text variant="caption" tone="secondary" numberOfLines={2}>
+            {joinParts(clientName, formatOrderNumber(order))}
+          </Text>
+        </Column>
+        <SyncBadge recordId={order.id}>
+          <Badge {...getProgressLabel(order)} />
+        </SyncBadge>
+      </Row>
+      {order.status !== 'cancelled' && <StageBar order={order} />}
+      <Row gap="xs">
+        <Icon name="calendar-outline" size={16} tone={dateTone} />
+        <Text variant="caption" tone={dateTone} style={styles.date}>
+          {describeOrderDate(order, today)}
+        </Text>
+        {balance && (
+          <Text variant="label" tone={balance.tone}>
+            {balance.label}
+          </Text>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 10 }, names: { paddingLeft: 2 }, date: { flex: 1 } });

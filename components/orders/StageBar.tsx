@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Row } from '@/components/ui/Flex';
+import { STAGE_SEQUENCE } from '@/constants/labels';
+import { createStylesHook } from '@/contexts/ThemeContext';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectOrderTasks } from '@/store/selectors/tasks';
+import { radius } from '@/theme/tokens';
+import type { Order } from '@/types';
+
+const DASH_COUNT = 7;
+
+/** One segment for each stage: filled when done and dashed when started. The card's badge says the same in words. */
+export function StageBar({ order }: { order: Order }): ReactElement {
+  const styles = useStyles();
+  const tasks = useAppSelector((state) => selectOrderTasks(state, order.id));
+  const isFinished = order.status === 'ready' || order.status === 'delivered';
+  return (
+    <Row aria-hidden gap="xs">
+      {STAGE_SEQUENCE.map((stage) => {
+        const status = isFinished ? 'done' : tasks.find((task) => task.stage === stage)?.status;
+        return (
+          <View key={stage} style={[styles.segment, status === 'done' && styles.filled]}>
+            {status === 'started' &&
+              Array.from({ length: DASH_COUNT }, (_, index) => (
+                <View key={index} style={[styles.dash, styles.filled]} />
+              ))}
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  segment: {
+    flex: 1,
+    height: 5,
+    flexDirection: 'row',
+    gap: 4,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: colors.input,
+  },
+  dash: { flex: 1 },
+  filled: { backgroundColor: colors.brand },
+}));
