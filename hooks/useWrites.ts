@@ -6,6 +6,11 @@ import type { Write } from '@/types/writes';
 
 import { useAppDispatch } from './useStore';
 
+export function showWriteToast(status: 'saved' | 'queued', successMessage: string): void {
+  if (status === 'saved') showToast('success', successMessage);
+  else showToast('info', 'Saved on this phone. It will sync later.');
+}
+
 /**
  * For forms. Online it waits for the server, so that a refusal can be shown beside the input. Otherwise it says
  * `successMessage`, or that the change will sync later.
@@ -15,8 +20,7 @@ export function useSubmitWrites(): (writes: Write[], successMessage: string) => 
   return useCallback(
     async (writes, successMessage) => {
       const result = await dispatch(submitWrites(writes));
-      if (result.status === 'saved') showToast('success', successMessage);
-      if (result.status === 'queued') showToast('info', 'Saved on this phone. It will sync later.');
+      if (result.status !== 'refused') showWriteToast(result.status, successMessage);
       return result;
     },
     [dispatch],

@@ -15,6 +15,9 @@ export function describeFailure(failure: Failure): string {
   if (failure.code === 'overpayment' && failure.balance) {
     return `That’s more than the ${formatRupees(failure.balance)} still due.`;
   }
+  if (failure.code === 'refund_exceeds_paid' && failure.balance) {
+    return `A refund can’t be more than the ${formatRupees(failure.balance)} paid.`;
+  }
   const message =
     describeFieldErrors(failure)[0]?.[1] ?? FAILURE_MESSAGES[failure.code] ?? 'That didn’t work. Try again.';
   const orderNumbers = failure.orderNumbers?.map((number) => `#${number}`).join(', ');

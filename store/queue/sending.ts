@@ -1,5 +1,6 @@
 import { isTransientFailure } from '@/services/apiError';
 import type { Failure, Result } from '@/types/failure';
+import { qualifyPaymentFailure } from '@/utils/payments';
 
 import { sendRequest } from '../sync/requests';
 import type { Thunk } from '../types';
@@ -23,12 +24,17 @@ export function sendPendingEntries(): Thunk<Promise<Failure | null>> {
       await dispatch(
         setEntryStatus(
           entry.idempotencyKey,
-          result.ok ? { status: 'sent' } : { status: 'failed', failure: result.failure },
+          result.ok ? { status: 'sent' } : { status: 'failed', failure: qualifyFailure(entry, result.failure) },
         ),
       );
     }
     return null;
   };
+}
+
+function qualifyFailure(entry: QueueEntry, failure: Failure): Failure {
+  const isPayment = entry.resource === 'payments' && entry.action === 'create';
+  return isPayment ? qualifyPaymentFailure(failure, entry.body.kind) : failure;
 }
 
 /** A 500 gets a second attempt before it counts as a refusal. */
