@@ -8,14 +8,15 @@ import { Button } from './Button';
 export interface FabProps {
   label: string;
   onPress(): void;
+  disabled?: boolean;
 }
 
 /** The room that scrolling content leaves below its last row, so the button never covers it. */
 export const FAB_CLEARANCE = 88;
 
 /** A screen's create action, pinned within thumb reach. */
-export function Fab({ label, onPress }: FabProps): ReactElement {
-  return <Button label={label} icon="add" onPress={onPress} style={useStyles().fab} />;
+export function Fab({ label, onPress, disabled }: FabProps): ReactElement {
+  return <Button label={label} icon="add" disabled={disabled} onPress={onPress} style={useStyles().fab} />;
 }
 
 const useStyles = createStylesHook((colors) => ({
