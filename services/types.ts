@@ -48,6 +48,8 @@ export interface SketchFiles {
   pick(source: 'camera' | 'gallery', maxCount: number): Promise<PickResult>;
   /** Returns the photos of a pick that Android interrupted by killing the activity. */
   recoverInterruptedPick(): Promise<string[]>;
+  /** Stores a downloaded sketch as if it had been picked, and returns its URI. */
+  save(id: string, jpegBytes: Uint8Array): Promise<string>;
   /** Returns the value that `FormData.append` needs to upload the file. */
   buildUploadPart(uri: string): Promise<Blob>;
   remove(uri: string): Promise<void>;

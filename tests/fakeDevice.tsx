@@ -83,6 +83,7 @@ export function createFakeDevice() {
     sketchFiles: {
       pick: jest.fn(async (): Promise<PickResult> => ({ status: 'picked', uris: [`file:///${randomUUID()}.jpg`] })),
       recoverInterruptedPick: jest.fn(async (): Promise<string[]> => []),
+      save: jest.fn(async (id: string, _jpegBytes: Uint8Array) => `file:///${id}.jpg`),
       buildUploadPart: jest.fn(async (uri: string) => new Blob([uri], { type: 'image/jpeg' })),
       remove: jest.fn(async (_uri: string) => {}),
       removeAll: jest.fn(async () => {}),

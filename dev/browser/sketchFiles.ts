@@ -12,7 +12,7 @@ function chooseFiles(allowsMultiple: boolean): Promise<File[]> {
   });
 }
 
-async function convertToDataUrl(file: File): Promise<string> {
+async function convertToDataUrl(file: Blob): Promise<string> {
   const bitmap = await createImageBitmap(file);
   const canvas = Object.assign(document.createElement('canvas'), fitSketchSize(bitmap));
   const context = canvas.getContext('2d');
@@ -36,6 +36,7 @@ export const sketchFiles: SketchFiles = {
     const response = await fetch(uri);
     return new File([await response.blob()], 'sketch.jpg', { type: 'image/jpeg' });
   },
+  save: (_id, jpegBytes) => convertToDataUrl(new Blob([new Uint8Array(jpegBytes)], { type: 'image/jpeg' })),
   recoverInterruptedPick: async () => [],
   remove: async () => {},
   removeAll: async () => {},

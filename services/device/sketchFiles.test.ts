@@ -126,3 +126,8 @@ test('removeAll deletes the sketches and no other document', async () => {
 
   expect([...files.keys()]).toEqual(['file:///documents/queue.db']);
 });
+
+test('saves downloaded bytes beside the picked sketches', async () => {
+  expect(await sketchFiles.save('a', new Uint8Array([1, 2]))).toBe(STORED_URI);
+  expect([...files]).toEqual([[STORED_URI, new Uint8Array([1, 2])]]);
+});

@@ -70,6 +70,12 @@ export const sketchFiles: SketchFiles = {
     const result = await ImagePicker.getPendingResultAsync();
     return result && 'assets' in result && result.assets ? storeSketches(result.assets) : [];
   },
+  async save(id, jpegBytes) {
+    getSketchDirectory().create({ idempotent: true });
+    const file = getSketchFile(`${id}.jpg`);
+    file.write(jpegBytes);
+    return file.uri;
+  },
   async buildUploadPart(uri) {
     const file = getSketchFile(uri);
     // XMLHttpRequest reports a missing file as a network error, which the write queue would retry without limit.
