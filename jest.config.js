@@ -7,7 +7,7 @@ function createProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/', '\\.stress\\.test\\.ts$'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
     modulePathIgnorePatterns: ['<rootDir>/server/'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     resolver: 'react-native-worklets/jest/resolver',

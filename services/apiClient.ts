@@ -33,6 +33,8 @@ export interface ApiClientOptions {
   tokenStorage: TokenStorage;
   /** The membership that the cache and queue belong to. The server refuses a request made under any other. */
   getMemberId(): string | null;
+  /** The session continues in memory after a failed write, for example to a full disk. */
+  onTokenStorageError(error: unknown): void;
   onSessionExpired(): void;
   onForbidden(failure: Failure): void;
 }
@@ -44,7 +46,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   async function setTokens(nextTokens: Tokens | null): Promise<void> {
     tokens = nextTokens;
-    await (nextTokens ? tokenStorage.save(nextTokens) : tokenStorage.clear());
+    await (nextTokens ? tokenStorage.save(nextTokens) : tokenStorage.clear()).catch(options.onTokenStorageError);
   }
 
   async function exchangeRefreshToken({ refreshToken }: Tokens): Promise<void> {

@@ -23,6 +23,7 @@ export function wireStore({ transport, device, onPermissionDenied }: WiringOptio
     transport,
     tokenStorage: device.tokenStorage,
     getMemberId: (): string | null => store.getState().session.identity?.memberId ?? null,
+    onTokenStorageError: device.crashReporter.captureError,
     onSessionExpired: () => store.dispatch(expireSession()),
     onForbidden: (failure) => {
       if (failure.code === 'no_membership') void store.dispatch(updateAccount());

@@ -49,4 +49,10 @@ export function createPhone(options: PhoneOptions = {}) {
   return { api, apiClient, boutique, device, member, store, signIn };
 }
 
+export async function createSignedInPhone(options: PhoneOptions = {}) {
+  const phone = createPhone(options);
+  await phone.signIn();
+  return phone;
+}
+
 export type Phone = ReturnType<typeof createPhone>;

@@ -3,7 +3,7 @@ import { act, renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '@/components/layout/AppProviders';
 import { FakePushSender } from '@/dev/FakePushSender';
 
-import { API_URL, createPhone, type Phone, type PhoneOptions } from './createPhone';
+import { API_URL, createSignedInPhone, type Phone, type PhoneOptions } from './createPhone';
 
 /** Renders the real routes at `url` on `phone`, which may be signed in or not. */
 export async function renderPhone(phone: Phone, url: string) {
@@ -23,7 +23,5 @@ export async function renderPhone(phone: Phone, url: string) {
 
 /** Signs in, syncs `options.records` and renders the real routes at `url`. Jest's timers are fake afterwards. */
 export async function renderApp(url: string, options: PhoneOptions = {}) {
-  const phone = createPhone(options);
-  await phone.signIn();
-  return renderPhone(phone, url);
+  return renderPhone(await createSignedInPhone(options), url);
 }

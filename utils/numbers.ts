@@ -14,8 +14,8 @@ export function normalizeDigits(text: string): string {
 /** Reads "1,250", "₹ 1,250.50" or "Rs. 500/-". Returns null for anything else, such as "12,5" or "-3". */
 export function parseDecimal(text: string): Big | null {
   const bare = normalizeDigits(text)
-    .replace(/\s/g, '')
-    .replace(/^(₹|rs\.?|inr)|\/-$/gi, '');
+    .trim()
+    .replace(/^(₹|rs\.?|inr)\s*|\s*\/-$/gi, '');
   return DECIMAL.test(bare) && /\d/.test(bare) ? new Big(bare.replace(/,/g, '')) : null;
 }
 

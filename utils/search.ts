@@ -2,11 +2,12 @@ import { normalizeDigits } from './numbers';
 
 const PHONE_QUERY = /^[\d\s+()-]+$/;
 
-/** Folds case and Latin accents. The combining marks of Indic scripts are letters, so they stay. */
+/** Folds case, Latin accents and apostrophes. The combining marks of Indic scripts are letters, so they stay. */
 export function normalizeSearchText(text: string): string {
   return normalizeDigits(text)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/’/g, "'")
     .toLowerCase();
 }
 

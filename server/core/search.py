@@ -12,7 +12,7 @@ _MAX_QUERY_WORD_COUNT = 10
 
 
 def normalize_search_text(text: str) -> str:
-    return _LATIN_ACCENTS.sub("", unicodedata.normalize("NFKD", text)).lower()
+    return _LATIN_ACCENTS.sub("", unicodedata.normalize("NFKD", text)).replace("’", "'").lower()
 
 
 def build_search_filter(query: str) -> Q:

@@ -38,11 +38,11 @@ export function restoreSession(): Thunk {
 export function authenticate(
   send: (repositories: Repositories) => Promise<Schemas['AuthResult']>,
 ): Thunk<Promise<Result<unknown>>> {
-  return async (dispatch, _, { apiClient, device }) => {
+  return async (dispatch, _, { apiClient }) => {
     const result = await dispatch(sendRequest(send));
     if (!result.ok) return result;
     const { accessToken, refreshToken, ...account } = result.value;
-    await apiClient.setTokens({ accessToken, refreshToken }).catch(device.crashReporter.captureError);
+    await apiClient.setTokens({ accessToken, refreshToken });
     await dispatch(openAccount(account));
     return result;
   };

@@ -37,7 +37,7 @@ export function pullChanges(route: PullRoute): Thunk<Promise<Failure | null>> {
 
     runtime.partialPull = null;
     const sentEntries = getState().queue.entries.filter((entry) => pull.sentKeys.includes(entry.idempotencyKey));
-    const isVisibilityReduced = pull.pages.some((page) => (page.reset && startCursor) || page.deleted.clients);
+    const isVisibilityReduced = pull.pages.some((page) => (page.reset && records.cursor) || page.deleted.clients);
     dispatch(pullCompleted({ ...pull, nowMs: Date.now() }));
     await dispatch(persistCache());
     await dispatch(forgetSentEntries(sentEntries));

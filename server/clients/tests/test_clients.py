@@ -60,7 +60,7 @@ def test_search_finds_client_by_updated_name(owner):
     assert search_names(owner, "iyer") == ["Ananya Iyer"]
 
 
-@pytest.mark.parametrize("query", ["RENEE", "souza ren", "200 123", "098200", "+91 98200 12345", "९८२००"])
+@pytest.mark.parametrize("query", ["RENEE", "souza ren", "d’souza", "200 123", "098200", "+91 98200 12345", "९८२००"])
 def test_search_ignores_case_accents_word_order_and_spaces(owner, query):
     create_client(owner, name="Renée D'Souza")
     create_client(owner, name="Kavya Patel", phone="9123456780")
