@@ -38,11 +38,7 @@ export function PaymentFormFields({ form, kind, maxAmount, children }: PaymentFo
         placeholder="0"
         returnKeyType="done"
         hint={`${formatRupees(maxAmount)} ${isRefund ? 'paid so far' : 'still due'}`}
-        trailing={
-          maxAmount.gt(0) ? (
-            <Chip label="In full" onPress={fillMaxAmount} />
-          ) : undefined
-        }
+        trailing={maxAmount.gt(0) ? <Chip label="In full" onPress={fillMaxAmount} /> : undefined}
       />
       {children}
       <FormSegmentedField

@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { Big } from 'big.js';
 
 import type { Invoice, Order } from '@/types';
 import { groupByKey, sortByKey } from '@/utils/collections';
 import { isOrderInvoiceable } from '@/utils/invoices';
+import { sumDecimals } from '@/utils/numbers';
 import { formatOrderNumber } from '@/utils/orders';
 import { buildMatcher, filterByQuery, normalizeSearchText } from '@/utils/search';
 import { joinParts } from '@/utils/text';
@@ -64,3 +66,8 @@ export function selectInvoiceRevision(state: RootState, invoiceId: string): stri
 export function selectIsInvoiceFetched(state: RootState, invoiceId: string): boolean {
   return invoiceId in state.records.fetchedIds;
 }
+
+/** Returns the sum of the invoices' positive balances. */
+export const selectInvoicedBalance = createSelector([selectAll.invoices], (invoices) =>
+  sumDecimals(invoices.map((invoice) => new Big(invoice.balance)).filter((balance) => balance.gt(0))),
+);

@@ -1,0 +1,4 @@
+import { InvoicesScreen } from '@/components/invoices/InvoicesScreen';
+import { requirePermission } from '@/components/layout/requirePermission';
+
+export default requirePermission(InvoicesScreen, 'invoices.read');
