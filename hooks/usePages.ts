@@ -90,3 +90,14 @@ export function useOlderRecords<Resource extends ListedResource>(
     fetchRecordPage(resource, query as ListQuery<Resource>, cursor),
   );
 }
+
+/** Reports the progress of several lists as one, for a single `PagesFooter`. */
+export function mergePages(...lists: Pages<unknown>[]): Pages<unknown> {
+  return {
+    rows: lists.flatMap((list) => list.rows),
+    isLoading: lists.some((list) => list.isLoading),
+    hasMore: lists.some((list) => list.hasMore),
+    failure: lists.find((list) => list.failure)?.failure ?? null,
+    loadMore: () => lists.forEach((list) => list.loadMore()),
+  };
+}
