@@ -14,7 +14,7 @@ import { selectOpenOrdersUsingSet } from '@/store/selectors/measurements';
 import type { MeasurementSet } from '@/types';
 import { formatSetDate } from '@/utils/measurements';
 import { formatCount } from '@/utils/numbers';
-import { formatOrderNumber } from '@/utils/orders';
+import { formatGarmentWithNumber } from '@/utils/tasks';
 import { joinParts } from '@/utils/text';
 
 import { MeasurementFields } from './MeasurementFields';
@@ -42,9 +42,7 @@ function MeasurementEditForm({ measurementSet }: { measurementSet: MeasurementSe
   const { isSubmitting } = useFormState({ control });
   const keypad = useKeypad(form);
   const isUsedByOrders = openOrders.length > 0 && failedEntry?.action !== 'create';
-  const orderNames = openOrders
-    .map((order) => `${order.garmentType} ${formatOrderNumber(order) ?? ''}`.trim())
-    .join(', ');
+  const orderNames = openOrders.map(formatGarmentWithNumber).join(', ');
 
   return (
     <FormScreen
