@@ -7,6 +7,7 @@ export const FAILURE_MESSAGES: Record<string, string> = {
   client_deleted: 'This client has been deleted.',
   client_has_open_orders: 'This client has open orders. Deliver or cancel them first.',
   database_busy: 'The server is busy. Try again in a moment.',
+  deletion_unconfirmed: 'The server hasn’t confirmed yet. A large boutique takes a while, so try again in a minute.',
   failed_dependency: 'An earlier change to this couldn’t be saved. Fix or discard it under Unsent changes first.',
   finishing_not_skippable: 'Finishing can’t be skipped.',
   invalid_credentials: 'That email and password don’t match.',

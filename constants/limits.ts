@@ -8,3 +8,4 @@ export const MAX_MEASUREMENT_CM = 300;
 export const MAX_AMOUNT = '999999999.99';
 export const MAX_QUANTITY = '99999.999';
 export const MAX_PASSWORD_LENGTH = 128;
+export const MAX_REMINDER_LEAD_HOURS = 168;

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/layout/UnavailableScreen';
+export { WelcomeScreen as default } from '@/components/auth/WelcomeScreen';

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { type ReactElement, useMemo } from 'react';
 
+import { OrphanedEntriesPage } from '@/components/auth/OrphanedEntriesPage';
 import { FirstSyncPage } from '@/components/sync/FirstSyncPage';
 import { MembershipContext } from '@/hooks/useMembership';
 import { useAppSelector } from '@/hooks/useStore';
@@ -14,6 +15,8 @@ export function MemberNavigator(): ReactElement {
   const member = useAppSelector(selectMember);
   const boutique = useAppSelector(selectBoutique);
   const membership = useMemo(() => member && boutique && { member, boutique }, [member, boutique]);
+  const orphanedEntries = useAppSelector((state) => state.queue.orphanedEntries);
+  if (orphanedEntries.length > 0) return <OrphanedEntriesPage entries={orphanedEntries} />;
   if (!membership) return <FirstSyncPage />;
   return (
     <MembershipContext value={membership}>

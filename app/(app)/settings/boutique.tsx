@@ -1,0 +1,4 @@
+import { requirePermission } from '@/components/layout/requirePermission';
+import { BoutiqueDetailsScreen } from '@/components/settings/BoutiqueDetailsScreen';
+
+export default requirePermission(BoutiqueDetailsScreen, 'boutique.manage');

@@ -1,0 +1,4 @@
+import { requirePermission } from '@/components/layout/requirePermission';
+import { DeleteBoutiqueScreen } from '@/components/settings/DeleteBoutiqueScreen';
+
+export default requirePermission(DeleteBoutiqueScreen, 'boutique.manage');

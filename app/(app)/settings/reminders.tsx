@@ -1,0 +1,4 @@
+import { requirePermission } from '@/components/layout/requirePermission';
+import { ReminderSettingsScreen } from '@/components/settings/ReminderSettingsScreen';
+
+export default requirePermission(ReminderSettingsScreen, 'boutique.manage');

@@ -1,0 +1,4 @@
+import { requirePermission } from '@/components/layout/requirePermission';
+import { TeamScreen } from '@/components/team/TeamScreen';
+
+export default requirePermission(TeamScreen, 'team.manage');

@@ -1,0 +1,1 @@
+export { CreateBoutiqueScreen as default } from '@/components/auth/CreateBoutiqueScreen';
