@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { type ReactElement, useMemo } from 'react';
 
 import { OrphanedEntriesPage } from '@/components/auth/OrphanedEntriesPage';
+import { useDeviceNotifications } from '@/components/notifications/useDeviceNotifications';
 import { FirstSyncPage } from '@/components/sync/FirstSyncPage';
 import { MembershipContext } from '@/hooks/useMembership';
 import { useAppSelector } from '@/hooks/useStore';
@@ -17,6 +18,7 @@ export function MemberNavigator(): ReactElement {
   const membership = useMemo(() => member && boutique && { member, boutique }, [member, boutique]);
   const orphanedEntries = useAppSelector((state) => state.queue.orphanedEntries);
   if (orphanedEntries.length > 0) return <OrphanedEntriesPage entries={orphanedEntries} />;
+  useDeviceNotifications(membership?.member.id);
   if (!membership) return <FirstSyncPage />;
   return (
     <MembershipContext value={membership}>
