@@ -1,7 +1,7 @@
 import { Big, type BigSource } from 'big.js';
 
 import { ITEM_CATEGORIES } from '@/constants/labels';
-import type { Item, Order } from '@/types';
+import type { Item, Order, PurchaseLine, StockMove } from '@/types';
 
 import { formatRupees, sumDecimals } from './numbers';
 import { isOrderOpen } from './orders';
@@ -48,4 +48,36 @@ export function listReservations(orders: readonly Order[], itemId: string): Rese
       return { order, quantity: sumItemQuantity(reservingLines, itemId) };
     })
     .filter(({ quantity }) => quantity.gt(0));
+}
+
+export interface Removal {
+  item: Item;
+  quantity: Big;
+}
+
+/** Returns the items for which the summed quantity of `lines` exceeds the available quantity. */
+export function listRemovalShortfalls(items: readonly Item[], lines: readonly PurchaseLine[]): Removal[] {
+  return items
+    .filter((item) => lines.some((line) => line.itemId === item.id))
+    .map((item) => ({ item, quantity: sumItemQuantity(lines, item.id) }))
+    .filter(({ item, quantity }) => quantity.gt(item.available));
+}
+
+export type ItemFilter = 'all' | 'low' | Item['category'];
+
+export function filterItems(items: readonly Item[], filter: ItemFilter): readonly Item[] {
+  if (filter === 'all') return items;
+  return items.filter((item) => (filter === 'low' ? isLowOnStock(item) : item.category === filter));
+}
+
+export function describeStockMove({ reason, qty, orderNumber }: StockMove): string {
+  const isIncrease = new Big(qty).gt(0);
+  const order = orderNumber ? `#${orderNumber}` : 'an order';
+  return {
+    purchase: isIncrease ? 'Purchased' : 'Purchase voided',
+    reserve: `Reserved for ${order}`,
+    release: `Released from ${order}`,
+    consume: `Used for ${order}`,
+    adjust: isIncrease ? 'Added' : 'Removed',
+  }[reason];
 }

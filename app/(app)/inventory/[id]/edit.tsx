@@ -1,0 +1,4 @@
+import { ItemEditScreen } from '@/components/inventory/ItemFormScreen';
+import { requirePermission } from '@/components/layout/requirePermission';
+
+export default requirePermission(ItemEditScreen, 'inventory.add');

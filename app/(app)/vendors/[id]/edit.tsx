@@ -1,0 +1,4 @@
+import { requirePermission } from '@/components/layout/requirePermission';
+import { VendorEditScreen } from '@/components/vendors/VendorFormScreen';
+
+export default requirePermission(VendorEditScreen, 'purchases.write');

@@ -1,0 +1,75 @@
+import { Big } from 'big.js';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { FormChipsField } from '@/components/forms/ChoiceFields';
+import { FormFooter } from '@/components/forms/FormFooter';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { FormTextField } from '@/components/forms/TextFields';
+import { goBack } from '@/components/layout/navigation';
+import { RecordGate } from '@/components/layout/RecordGate';
+import { NoAccessScreen } from '@/components/layout/UnavailableScreen';
+import { FailedEntryNotice } from '@/components/sync/SyncBadge';
+import { Card } from '@/components/ui/Card';
+import { GST_RATE_OPTIONS } from '@/constants/gst';
+import { useMembership, usePermission } from '@/hooks/useMembership';
+import type { Item } from '@/types';
+
+import { ItemIdentityFields, ItemPriceFields, ItemStockFields } from './ItemFields';
+import { useItemForm } from './useItemForm';
+
+export function NewItemScreen(): ReactElement {
+  return <ItemForm onSaved={(itemId) => router.replace(`/inventory/${itemId}`)} />;
+}
+
+export function ItemEditScreen(): ReactElement {
+  return (
+    <RecordGate resource="items" title="Edit item">
+      {(item) => <ItemForm item={item} onSaved={goBack} />}
+    </RecordGate>
+  );
+}
+
+function ItemForm({ item, onSaved }: { item?: Item; onSaved(itemId: string): void }): ReactElement {
+  const { boutique } = useMembership();
+  const canWrite = usePermission('inventory.write');
+  const { itemId, control, failedEntry, submit } = useItemForm({ item, onSaved });
+  const gstRate = useWatch({ control, name: 'gstRate' });
+  // inventory.add permits correcting a failed create, but not editing.
+  if (item && !canWrite && failedEntry?.action !== 'create') return <NoAccessScreen />;
+  // The server refuses a unit change once the item has stock moves.
+  const isUnitLocked = item && !failedEntry && new Big(item.onHand).gt(0);
+
+  return (
+    <FormScreen
+      control={control}
+      title={item ? 'Edit item' : 'New item'}
+      subtitle={item?.name}
+      footer={<FormFooter control={control} label="Save item" onPress={submit} />}
+    >
+      <FailedEntryNotice entry={failedEntry} />
+      <Card>
+        <ItemIdentityFields control={control} itemId={itemId} isUnitLocked={isUnitLocked} />
+        <ItemStockFields control={control} hasOpeningStock={!item} />
+      </Card>
+      <Card>
+        <ItemPriceFields control={control} hasCostPrice />
+        <FormChipsField
+          control={control}
+          name="gstRate"
+          label="GST rate"
+          options={GST_RATE_OPTIONS}
+          warning={gstRate > 0 && !boutique.gstin ? 'Only a shop with a GSTIN may charge GST.' : undefined}
+        />
+        <FormTextField
+          control={control}
+          name="hsnSac"
+          label="HSN code"
+          inputMode="numeric"
+          hint="Optional. Orders start with this code and rate."
+        />
+      </Card>
+    </FormScreen>
+  );
+}

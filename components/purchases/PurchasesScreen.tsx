@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { type ReactElement, useDeferredValue, useState } from 'react';
+
+import { ListScreen } from '@/components/layout/ListScreen';
+import { Button } from '@/components/ui/Button';
+import { MessageState, NoMatchesState } from '@/components/ui/MessageState';
+import { SearchField } from '@/components/ui/SearchField';
+import { usePermission } from '@/hooks/useMembership';
+import { useOlderRecords } from '@/hooks/usePages';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectMatchingPurchases, selectSpentThisMonth } from '@/store/selectors/purchases';
+import { selectAll } from '@/store/selectors/tables';
+import { formatRupees } from '@/utils/numbers';
+
+import { PurchaseRow } from './PurchaseRow';
+
+export function PurchasesScreen(): ReactElement {
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const pages = useOlderRecords('purchases', {});
+  const purchases = useAppSelector((state) => selectMatchingPurchases(state, deferredQuery));
+  const hasPurchases = useAppSelector((state) => selectAll.purchases(state).length > 0);
+  const spentThisMonth = useAppSelector(selectSpentThisMonth);
+  const createAction = usePermission('purchases.write') && {
+    label: 'New purchase',
+    icon: 'add' as const,
+    onPress: () => router.push('/purchases/new'),
+  };
+
+  return (
+    <ListScreen
+      title="Purchases"
+      subtitle={hasPurchases && `${formatRupees(spentThisMonth)} this month`}
+      actions={
+        <Button
+          compact
+          variant="tinted"
+          icon="storefront-outline"
+          label="Vendors"
+          onPress={() => router.push('/vendors')}
+        />
+      }
+      toolbar={
+        hasPurchases && <SearchField label="Search vendor, item or bill" value={query} onChangeText={setQuery} />
+      }
+      layout="rows"
+      rows={purchases}
+      pages={pages}
+      filterKey={deferredQuery}
+      renderRow={(purchase) => <PurchaseRow purchase={purchase} />}
+      empty={
+        hasPurchases ? (
+          <NoMatchesState message={pages.hasMore ? 'It may be among the older purchases.' : 'Try fewer letters.'} />
+        ) : (
+          <MessageState
+            icon="cart-outline"
+            title={pages.failure ? 'No recent purchases' : 'No purchases yet'}
+            message="Enter a vendor’s bill, and your stock goes up by itself."
+            action={createAction}
+          />
+        )
+      }
+      fab={hasPurchases && createAction}
+    />
+  );
+}
