@@ -3,15 +3,19 @@ import { Big } from 'big.js';
 import type { Order } from '@/types';
 
 import { shiftDate } from './dates';
+import { normalizeDigits } from './numbers';
 import { isOrderBillable, isOrderLate, isOrderOpen } from './orders';
+import { isOrderDeliverable } from './orderSteps';
 
 export const ORDER_FILTERS = ['open', 'late', 'week', 'ready', 'unpaid', 'draft', 'delivered', 'cancelled'] as const;
 export type OrderFilter = (typeof ORDER_FILTERS)[number];
 
 const WEEK_DAY_COUNT = 7;
 
-export function parseOrderFilter(value: string | undefined): OrderFilter {
-  return ORDER_FILTERS.find((filter) => filter === value) ?? 'open';
+/** Reads "142" or "#142". Returns null for any other text. */
+export function parseOrderNumber(text: string): number | null {
+  const digits = /^#?\s*(\d{1,9})$/.exec(normalizeDigits(text).trim())?.[1];
+  return digits ? Number(digits) : null;
 }
 
 /** Whether the filter also covers orders outside the working set, which the server lists page by page. */
@@ -31,8 +35,7 @@ export function buildOrderPredicate(filter: OrderFilter, today: string): (order:
       return (order) => isOrderLate(order, today);
     case 'week': {
       const endDate = shiftDate(today, WEEK_DAY_COUNT);
-      return (order) =>
-        isOrderOpen(order) && order.status !== 'draft' && order.deadline >= today && order.deadline < endDate;
+      return (order) => isOrderDeliverable(order) && order.deadline >= today && order.deadline < endDate;
     }
     case 'unpaid':
       return isOrderUnpaid;

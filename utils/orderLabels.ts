@@ -5,9 +5,10 @@ import { ORDER_STATUSES, STAGES } from '@/constants/labels';
 import type { Tone } from '@/theme/tokens';
 import type { Order } from '@/types';
 
-import { formatDate, formatDueDate, formatPastDate, getIndiaDate } from './dates';
+import { countDaysBetween, formatDate, formatDueDate, formatPastDate, getIndiaDate } from './dates';
 import { formatRupees } from './numbers';
 import { formatOrderNumber, isOrderInProgress } from './orders';
+import { joinParts } from './text';
 
 /** Returns "Order #142", or "New order" until the order has synced. */
 export function formatOrderTitle(order: Order): string {
@@ -29,6 +30,15 @@ export function describeOrderDate(order: Order, today: string): string {
   return isOrderInProgress(order) || order.deadline >= today
     ? formatDueDate(order.deadline, today)
     : `Was due ${formatDate(order.deadline)}`;
+}
+
+/** Returns "Due Thu, 14 Jan · in 4 days" while the order is being made. */
+export function describeDeadline(order: Order, today: string): string {
+  if (!isOrderInProgress(order)) return describeOrderDate(order, today);
+  const dayCount = countDaysBetween(today, order.deadline);
+  const distance =
+    dayCount < 0 ? formatDueDate(order.deadline, today) : (['today', 'tomorrow'][dayCount] ?? `in ${dayCount} days`);
+  return joinParts(`Due ${formatDate(order.deadline)}`, distance);
 }
 
 /** Whether the order was cancelled with money paid that is neither refunded nor kept yet. */

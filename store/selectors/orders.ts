@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Big } from 'big.js';
 
-import type { Order } from '@/types';
+import type { Invoice, Order } from '@/types';
 import { sortByKey } from '@/utils/collections';
 import { sumDecimals } from '@/utils/numbers';
 import { buildOrderPredicate, isHistoryFilter, ORDER_FILTERS, type OrderFilter } from '@/utils/orderFilters';
@@ -73,3 +73,19 @@ export const selectMatchingOrders: (state: RootState, query: string) => Order[] 
     return index.filter((row) => isMatch(row.searchText)).map((row) => row.order);
   },
 );
+
+/** Returns the order's invoices, void ones included, newest first. */
+export const selectOrderInvoices: (state: RootState, orderId: string) => Invoice[] = createSelector(
+  [selectAll.invoices, (_: RootState, orderId: string) => orderId],
+  (invoices, orderId) =>
+    sortByKey(
+      invoices.filter((invoice) => invoice.orderId === orderId),
+      (invoice) => invoice.issuedAt,
+      'descending',
+    ),
+);
+
+/** Whether the order is older than the working set, so that its tasks, payments and invoices are not cached. */
+export function selectIsOrderFetched(state: RootState, orderId: string): boolean {
+  return orderId in state.records.fetchedIds;
+}

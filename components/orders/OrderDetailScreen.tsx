@@ -1,0 +1,104 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { PagesFooter } from '@/components/layout/PagesFooter';
+import { RecordGate } from '@/components/layout/RecordGate';
+import { Screen } from '@/components/layout/Screen';
+import { SyncNotice } from '@/components/sync/SyncBadge';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useMembership, usePermission } from '@/hooks/useMembership';
+import { useOlderRecords } from '@/hooks/usePages';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectClientName } from '@/store/selectors/clients';
+import { selectIsOrderFetched } from '@/store/selectors/orders';
+import type { Order } from '@/types';
+import { formatOrderTitle } from '@/utils/orderLabels';
+import { findUnsyncedReason, listNextSteps } from '@/utils/orderSteps';
+
+import { AdvanceNotice } from './AdvanceNotice';
+import { OrderDesignCard } from './OrderDesignCard';
+import { OrderFooter } from './OrderFooter';
+import { OrderLinesCard } from './OrderLinesCard';
+import { OrderMenu } from './OrderMenu';
+import { OrderMoneyCard } from './OrderMoneyCard';
+import { OrderSheet } from './OrderSheet';
+import { OrderSummaryCard } from './OrderSummaryCard';
+import { AppointmentsSection, ClientSection, InvoicesSection, PaymentsSection } from './RelatedSections';
+import { SavedOrderNotice } from './SavedOrderNotice';
+import type { OrderSheetName } from './types';
+
+/** Fetches the related records of an order from outside the working set, and shows the progress or the failure. */
+function OlderRecordsLoader({ order }: { order: Order }): ReactElement | null {
+  const query = { orderId: order.id };
+  const lists = [
+    useOlderRecords('tasks', query),
+    useOlderRecords('payments', usePermission('payments.read') ? query : null),
+    useOlderRecords('invoices', usePermission('invoices.read') ? query : null),
+    useOlderRecords('appointments', usePermission('appointments.read') ? { clientId: order.clientId } : null),
+  ];
+  const pendingList = lists.find((list) => list.isLoading || list.failure);
+  const retryFailedLists = () => lists.filter((list) => list.failure).forEach((list) => list.loadMore());
+  return pendingList ? <PagesFooter pages={{ ...pendingList, loadMore: retryFailedLists }} /> : null;
+}
+
+function OrderDetail({ order }: { order: Order }): ReactElement {
+  const { isNew } = useLocalSearchParams<{ isNew?: string }>();
+  const { member } = useMembership();
+  const canReadPrices = usePermission('prices.read');
+  const canWrite = usePermission('orders.write');
+  const clientName = useAppSelector((state) => selectClientName(state, order.clientId));
+  const isFetched = useAppSelector((state) => selectIsOrderFetched(state, order.id));
+  const [sheetName, setSheetName] = useState<OrderSheetName | null>(null);
+  const partProps = { order, onOpenSheet: setSheetName };
+  const steps = listNextSteps(order, member.permissions);
+  // Deleting a client erases the link.
+  const hasLink = Boolean(order.trackingUrl || findUnsyncedReason(order));
+
+  return (
+    <Screen
+      refresh
+      title={formatOrderTitle(order)}
+      subtitle={clientName}
+      actions={
+        canReadPrices && (
+          <>
+            {hasLink && <IconButton icon="link-outline" label="Customer link" onPress={() => setSheetName('link')} />}
+            <OrderMenu {...partProps} />
+          </>
+        )
+      }
+      footer={steps.length > 0 && <OrderFooter {...partProps} steps={steps} />}
+    >
+      <SyncNotice recordId={order.id} />
+      {canWrite && isNew === '1' && <SavedOrderNotice {...partProps} />}
+      <OrderSummaryCard order={order} />
+      {canWrite && order.status === 'ready' && (
+        <Button
+          label="Tell her it’s ready"
+          icon="logo-whatsapp"
+          variant="tinted"
+          onPress={() => setSheetName('message')}
+        />
+      )}
+      {canReadPrices &&
+        (order.status === 'cancelled' ? <AdvanceNotice {...partProps} /> : <OrderMoneyCard {...partProps} />)}
+      <InvoicesSection order={order} />
+      <OrderDesignCard order={order} />
+      <OrderLinesCard order={order} />
+      <PaymentsSection order={order} />
+      <AppointmentsSection {...partProps} />
+      <ClientSection order={order} />
+      {isFetched && <OlderRecordsLoader order={order} />}
+      {sheetName && <OrderSheet name={sheetName} order={order} onClose={() => setSheetName(null)} />}
+    </Screen>
+  );
+}
+
+export function OrderDetailScreen(): ReactElement {
+  return (
+    <RecordGate resource="orders" title="Order">
+      {(order) => <OrderDetail order={order} />}
+    </RecordGate>
+  );
+}
