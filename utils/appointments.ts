@@ -12,10 +12,14 @@ import {
 } from './dates';
 import { formatCount } from './numbers';
 
+export const MIN_DURATION_MIN = 15;
+export const DEFAULT_DURATION_MIN = 30;
+export const MAX_DURATION_MIN = 240;
+
 /** The hours within which a start time is suggested. Any other time can still be booked. */
 export const OPENING_HOUR = 10;
-const CLOSING_HOUR = 20;
-const HOUR_MS = 60 * MINUTE_MS;
+export const CLOSING_HOUR = 20;
+export const HOUR_MS = 60 * MINUTE_MS;
 const START_STEP_MS = 15 * MINUTE_MS;
 
 export interface Interval {

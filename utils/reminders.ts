@@ -1,8 +1,10 @@
 import type { Appointment, Boutique, Client, Order } from '@/types';
 
-import { formatClockTime } from './appointments';
-import { formatDate, formatInstant, getIndiaDate, MINUTE_MS, toEpochMs } from './dates';
+import { formatClockTime, HOUR_MS } from './appointments';
+import { formatDate, formatInstant, getIndiaDate, toEpochMs } from './dates';
 import { getFirstName } from './text';
+
+export type MessageKind = 'reminder' | 'moved';
 
 export interface ReminderContext {
   appointment: Appointment;
@@ -11,7 +13,7 @@ export interface ReminderContext {
 }
 
 function getDueAtMs({ appointment, boutique }: ReminderContext): number {
-  return toEpochMs(appointment.start) - boutique.reminderLeadHours * 60 * MINUTE_MS;
+  return toEpochMs(appointment.start) - boutique.reminderLeadHours * HOUR_MS;
 }
 
 export function isUpcoming(appointment: Appointment, nowMs: number): boolean {
@@ -55,7 +57,7 @@ export function describeReminder(context: ReminderContext, nowMs: number): { tit
 }
 
 export function buildAppointmentMessage(
-  kind: 'reminder' | 'moved',
+  kind: MessageKind,
   { appointment, boutique, client }: ReminderContext,
   order: Order | undefined,
 ): string {

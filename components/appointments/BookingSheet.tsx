@@ -18,22 +18,22 @@ import { getIndiaDate, getIndiaTime } from '@/utils/dates';
 import { BookingExtras } from './BookingExtras';
 import { ClientOverlapNotice, ConflictNotice } from './BookingNotices';
 import { DurationField } from './DurationField';
-import { type BookingOptions, useBookingForm } from './useBookingForm';
+import { type BookingOptions, type SavedBooking, useBookingForm } from './useBookingForm';
 
 const TYPE_OPTIONS = listOptions(APPOINTMENT_TYPES);
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
 interface BookingSheetProps extends BookingOptions {
-  /** Called after the sheet has closed, if saving changed the appointment's start. */
-  onMoved?(): void;
+  /** Called after the sheet has closed. */
+  onSaved?(booking: SavedBooking): void;
   onClose(): void;
 }
 
-export function BookingSheet({ onMoved, onClose, ...options }: BookingSheetProps): ReactElement {
+export function BookingSheet({ onSaved, onClose, ...options }: BookingSheetProps): ReactElement {
   const { appointment, prefill } = options;
-  const { form, failedEntry, slot, bookedSlots, submit } = useBookingForm(options, (hasMoved) => {
+  const { form, failedEntry, slot, bookedSlots, submit } = useBookingForm(options, (booking) => {
     onClose();
-    if (hasMoved && onMoved) runAfterSheetCloses(onMoved);
+    runAfterSheetCloses(() => onSaved?.(booking));
   });
   const { control, setValue } = form;
   const nowMs = useNowMs();

@@ -1,18 +1,18 @@
 import { z } from 'zod';
 
 import type { Appointment } from '@/types';
+import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/utils/appointments';
 import { notesSchema } from '@/utils/fieldSchemas';
 import { normalizeDigits } from '@/utils/numbers';
 
-export const DEFAULT_DURATION_MIN = 30;
-const DURATION_MESSAGE = 'Enter 15 to 240 minutes.';
+const DURATION_MESSAGE = `Enter ${MIN_DURATION_MIN} to ${MAX_DURATION_MIN} minutes.`;
 
 export const durationSchema = z
   .string()
   .overwrite((text) => normalizeDigits(text).trim())
   .regex(/^\d+$/, DURATION_MESSAGE)
   .transform(Number)
-  .pipe(z.number(DURATION_MESSAGE).min(15, DURATION_MESSAGE).max(240, DURATION_MESSAGE));
+  .pipe(z.number(DURATION_MESSAGE).min(MIN_DURATION_MIN, DURATION_MESSAGE).max(MAX_DURATION_MIN, DURATION_MESSAGE));
 
 export const bookingSchema = z.object({
   clientId: z.string().min(1, 'Choose a client.'),

@@ -13,21 +13,17 @@ import { selectMemberId, selectRecord } from '@/store/selectors/tables';
 import type { RootState } from '@/store/types';
 import type { Appointment } from '@/types';
 import type { Write } from '@/types/writes';
-import { getMidnightMs, type Slot, suggestStartMs } from '@/utils/appointments';
+import { DEFAULT_DURATION_MIN, getMidnightMs, type Slot, suggestStartMs } from '@/utils/appointments';
 import { pickChangedFields } from '@/utils/collections';
 import { buildInstant, getIndiaDate, getIndiaTime, type Instant } from '@/utils/dates';
 
-import {
-  type BookingInput,
-  bookingSchema,
-  type BookingValues,
-  DEFAULT_DURATION_MIN,
-  durationSchema,
-} from './bookingSchema';
+import { type BookingInput, bookingSchema, type BookingValues, durationSchema } from './bookingSchema';
 
 export type BookingForm = UseFormReturn<BookingInput, unknown, BookingValues>;
 
-export interface BookingPrefill extends Partial<Pick<Appointment, 'clientId' | 'orderId' | 'type' | 'staffId'>> {
+export interface BookingPrefill extends Partial<
+  Pick<Appointment, 'clientId' | 'orderId' | 'type' | 'staffId' | 'durationMin'>
+> {
   start?: Instant;
   /** Without `start`, the form opens at the first free time on this date. */
   date?: string;
@@ -39,6 +35,12 @@ export interface BookingOptions {
   appointment?: Appointment;
   /** Saving also returns `appointment` to scheduled. */
   isReopening?: boolean;
+}
+
+export interface SavedBooking {
+  date: string;
+  /** Whether an existing appointment's start changed. */
+  hasMoved: boolean;
 }
 
 interface BookingState {
@@ -87,7 +89,7 @@ function useBookedSlots(ownId: string): [Appointment[], (conflict: Appointment) 
 
 export function useBookingForm(
   { prefill, appointment, isReopening }: BookingOptions,
-  onSaved: (hasMoved: boolean) => void,
+  onSaved: (booking: SavedBooking) => void,
 ): BookingState {
   const store = useAppStore();
   const { generateId } = useDevice();
@@ -117,10 +119,11 @@ export function useBookingForm(
         : { ...target, action: 'create', body: fields };
       const result = await submitWrites([write], original ? 'Appointment saved' : 'Appointment booked');
       if (result.status !== 'refused' || !result.failure.conflict) return result;
-      addConflict(result.failure.conflict);
+      // The OpenAPI file types `conflict` as a plain object.
+      addConflict(result.failure.conflict as Appointment);
       return null;
     },
-    onSaved: () => onSaved(Boolean(original) && !isStartUnchanged),
+    onSaved: () => onSaved({ date, hasMoved: Boolean(original) && !isStartUnchanged }),
     fieldsByError: { start: 'date' },
   });
 

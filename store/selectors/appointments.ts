@@ -73,3 +73,12 @@ export function selectStaffName(state: RootState, staffId: string): string {
 export function selectIsStaffBookable(state: RootState, staffId: string): boolean {
   return selectBookableStaff(state).some((member) => member.id === staffId);
 }
+
+/** The bookable members, then the others who still have a scheduled appointment. */
+export const selectCalendarStaff: (state: RootState) => Member[] = createSelector(
+  [selectBookableStaff, selectAll.members, selectBlockingAppointments],
+  (bookableStaff, members, appointments) => {
+    const bookedIds = new Set(appointments.map((appointment) => appointment.staffId));
+    return [...new Set([...bookableStaff, ...members.filter(({ id }) => bookedIds.has(id))])];
+  },
+);

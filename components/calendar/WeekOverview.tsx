@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
+import { APPOINTMENT_TYPES } from '@/constants/labels';
+import { createStylesHook, useTheme } from '@/contexts/ThemeContext';
+import { radius, spacing } from '@/theme/tokens';
+import { getEndMs, getMidnightMs, hasOverlap, HOUR_MS, isAppointmentActive } from '@/utils/appointments';
+import { findHourRange, formatHour } from '@/utils/calendarLayout';
+import { type Instant, toEpochMs } from '@/utils/dates';
+
+import { DayButton } from './DayButton';
+import type { CalendarDay } from './useCalendarWeek';
+
+const TRACK_HEIGHT = 130;
+
+interface WeekOverviewProps {
+  days: readonly CalendarDay[];
+  onSelect(date: string): void;
+}
+
+/** The week at a glance: each day is a track from morning to evening, with a bar for each appointment. */
+export function WeekOverview({ days, onSelect }: WeekOverviewProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const hourRange = findHourRange(days);
+  return (
+    <Card style={styles.card}>
+      <Row gap="none">
+        {days.map((day) => (
+          <DayButton key={day.date} day={day} onPress={() => onSelect(day.date)}>
+            <DayTrack day={day} {...hourRange} />
+          </DayButton>
+        ))}
+      </Row>
+      <Row wrap gap="sm" justify="space-between" style={styles.legend}>
+        <Row gap="sm">
+          {Object.values(APPOINTMENT_TYPES).map(({ label, tone }) => (
+            <Row key={label} gap="xs">
+              <View style={[styles.swatch, { backgroundColor: colors[tone] }]} />
+              <Text variant="caption" tone="secondary">
+                {label}
+              </Text>
+            </Row>
+          ))}
+        </Row>
+        <Text variant="caption" tone="secondary">
+          {`${formatHour(hourRange.startHour)} to ${formatHour(hourRange.endHour)}`}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+function DayTrack({ day, startHour, endHour }: { day: CalendarDay; startHour: number; endHour: number }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const appointments = day.appointments.filter(isAppointmentActive);
+  const trackStartMs = getMidnightMs(day.date) + startHour * HOUR_MS;
+  const getOffset = (instant: Instant) =>
+    (TRACK_HEIGHT * (toEpochMs(instant) - trackStartMs)) / ((endHour - startHour) * HOUR_MS);
+
+  return (
+    <View style={styles.track}>
+      {appointments.map((appointment) => {
+        const concurrent = appointments.filter((other) => hasOverlap(other, appointment));
+        const top = getOffset(appointment.start);
+        return (
+          <View
+            key={appointment.id}
+            style={[
+              styles.bar,
+              {
+                top,
+                height: getOffset(getEndMs(appointment)) - top,
+                left: `${(100 * concurrent.indexOf(appointment)) / concurrent.length}%`,
+                width: `${100 / concurrent.length}%`,
+                backgroundColor: colors[APPOINTMENT_TYPES[appointment.type].tone],
+              },
+            ]}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { padding: spacing.xs, gap: 0 },
+  track: {
+    alignSelf: 'stretch',
+    height: TRACK_HEIGHT,
+    marginHorizontal: 6,
+    marginTop: spacing.xs,
+    borderRadius: 6,
+    backgroundColor: colors.input,
+    overflow: 'hidden',
+  },
+  bar: { position: 'absolute', minHeight: 4, borderRadius: 2 },
+  legend: { padding: spacing.sm },
+  swatch: { width: 8, height: 8, borderRadius: radius.pill },
+}));
