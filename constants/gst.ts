@@ -7,6 +7,8 @@ export const GST_RATE_OPTIONS = GST_RATES.map((value) => ({ value, label: `${val
 export const STITCHING_SAC = '998822';
 export const DEFAULT_GST_RATE: GstRate = 5;
 
+export const UNREGISTERED_GST_MESSAGE = 'Your boutique has no GSTIN. Only a registered shop may charge GST.';
+
 /** Union territories without a legislature, where SGST is labelled UTGST. */
 export const UTGST_STATE_CODES: readonly StateCode[] = ['04', '26', '31', '35', '38', '97'];
 
