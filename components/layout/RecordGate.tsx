@@ -12,6 +12,8 @@ import { NotFoundScreen } from './UnavailableScreen';
 
 interface RecordGateProps<Resource extends ListedResource> {
   resource: Resource;
+  /** Defaults to the route's `id`. */
+  recordId?: string;
   /** The header's title until the record is there. */
   title: string;
   children(record: RecordOf<Resource>): ReactElement;
@@ -20,10 +22,12 @@ interface RecordGateProps<Resource extends ListedResource> {
 /** Resolves the route's `id` to a record, and shows the loading, failure and not-found states on the way. */
 export function RecordGate<Resource extends ListedResource>({
   resource,
+  recordId,
   title,
   children,
 }: RecordGateProps<Resource>): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id: routeId } = useLocalSearchParams<{ id: string }>();
+  const id = recordId ?? routeId;
   const { record, failure, retry } = useLoadedRecord(resource, id);
   if (record) return <Fragment key={id}>{children(record)}</Fragment>;
   if (failure?.status === 404) return <NotFoundScreen />;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createStylesHook, useTheme } from '@/contexts/ThemeContext';
@@ -56,7 +56,7 @@ export function ChipGroup<Value extends string | number>({
 }: ChoiceProps<Value> & { wrap?: boolean }): ReactElement {
   const styles = useStyles();
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, wrap ? styles.wrapped : styles.scrolled]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, wrap && styles.wrapped]}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -67,15 +67,21 @@ export function ChipGroup<Value extends string | number>({
       ))}
     </View>
   );
-  if (wrap) return group;
+  return wrap ? group : <ChipScroller>{group}</ChipScroller>;
+}
+
+/** Scrolls a row of chips sideways, to the screen's edges. */
+export function ChipScroller({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
+      contentContainerStyle={styles.scrolled}
     >
-      {group}
+      {children}
     </ScrollView>
   );
 }
