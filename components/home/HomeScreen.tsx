@@ -1,21 +1,47 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
-import { Hero } from '@/components/ui/Hero';
-import { Text } from '@/components/ui/Text';
+import { InboxButton } from '@/components/notifications/InboxButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { useToday } from '@/hooks/useClock';
-import { useMembership } from '@/hooks/useMembership';
-import { heroColors } from '@/theme/tokens';
+import { useMembership, usePermission } from '@/hooks/useMembership';
 import { formatDate } from '@/utils/dates';
-import { getFirstName } from '@/utils/text';
+import { hasPersonalTaskList } from '@/utils/tasks';
+
+import { FirstSteps } from './FirstSteps';
+import { HomeFigures } from './HomeFigures';
+import { HomeHero } from './HomeHero';
+import { HomeNotices } from './HomeNotices';
+import { NextTasks, ReadyOrders, TodayAppointments, UndecidedAdvances } from './HomeSections';
+import { ModuleTiles } from './ModuleTiles';
 
 export function HomeScreen(): ReactElement {
   const { member, boutique } = useMembership();
+  const canReadAppointments = usePermission('appointments.read');
+  const canDeliver = usePermission('orders.write');
+  const canRefund = usePermission('payments.refund');
   return (
-    <Screen refresh title={boutique.name} subtitle={formatDate(useToday(), 'long')}>
-      <Hero>
-        <Text variant="title" color={heroColors.text}>{`Hello, ${getFirstName(member.name)}`}</Text>
-      </Hero>
+    <Screen
+      refresh
+      title={boutique.name}
+      subtitle={formatDate(useToday(), 'long')}
+      actions={
+        <>
+          <IconButton icon="search-outline" label="Search" onPress={() => router.push('/search')} />
+          <InboxButton />
+        </>
+      }
+    >
+      <HomeHero />
+      <HomeNotices />
+      <HomeFigures />
+      <FirstSteps />
+      {hasPersonalTaskList(member) && <NextTasks />}
+      {canReadAppointments && <TodayAppointments />}
+      <ModuleTiles />
+      {canRefund && <UndecidedAdvances />}
+      {canDeliver && <ReadyOrders />}
     </Screen>
   );
 }

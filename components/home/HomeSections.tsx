@@ -1,0 +1,106 @@
+import { type Href, router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppointmentRow } from '@/components/appointments/AppointmentRow';
+import { OrderRow } from '@/components/orders/OrderRow';
+import { TaskCard } from '@/components/production/TaskCard';
+import { Card, RowsCard } from '@/components/ui/Card';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import type { TextButtonProps } from '@/components/ui/TextButton';
+import { useToday } from '@/hooks/useClock';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectAppointmentsOn } from '@/store/selectors/appointments';
+import { selectOrdersByFilter, selectReadyOrders } from '@/store/selectors/orders';
+import { selectTaskLists } from '@/store/selectors/tasks';
+import type { Order } from '@/types';
+import { isAdvanceUndecided } from '@/utils/orderLabels';
+
+const MAX_APPOINTMENT_COUNT = 5;
+const MAX_PREVIEW_COUNT = 3;
+
+function buildListLink(rowCount: number, listName: string, href: Href): TextButtonProps {
+  const label = rowCount > MAX_PREVIEW_COUNT ? `See all ${rowCount}` : 'See all';
+  return { label, accessibilityLabel: `${label}: ${listName}`, onPress: () => router.navigate(href) };
+}
+
+function EmptyCard({ message }: { message: string }): ReactElement {
+  return (
+    <Card>
+      <Text tone="secondary">{message}</Text>
+    </Card>
+  );
+}
+
+export function TodayAppointments(): ReactElement {
+  const today = useToday();
+  const appointments = useAppSelector((state) => selectAppointmentsOn(state, today));
+  const scheduled = appointments.filter((appointment) => appointment.status === 'scheduled');
+  const label = scheduled.length > MAX_APPOINTMENT_COUNT ? `See all ${scheduled.length}` : 'Calendar';
+  return (
+    <>
+      <SectionTitle title="Today" action={{ label, onPress: () => router.navigate('/calendar') }} />
+      {scheduled.length === 0 ? (
+        <EmptyCard message={appointments.length > 0 ? 'No more appointments today.' : 'Nothing booked for today.'} />
+      ) : (
+        <RowsCard>
+          {scheduled.slice(0, MAX_APPOINTMENT_COUNT).map((appointment) => (
+            <AppointmentRow key={appointment.id} appointment={appointment} />
+          ))}
+        </RowsCard>
+      )}
+    </>
+  );
+}
+
+/** A tailor's own tasks, or the unassigned ones once none of those is left. */
+export function NextTasks(): ReactElement {
+  const { todo, unassigned } = useAppSelector(selectTaskLists);
+  const isShowingUnassigned = todo.length === 0 && unassigned.length > 0;
+  const rows = isShowingUnassigned ? unassigned : todo;
+  const title = isShowingUnassigned ? 'Tasks you can take' : 'Your next tasks';
+  const href = isShowingUnassigned ? '/tasks?filter=unassigned' : '/tasks?filter=todo';
+  return (
+    <>
+      <SectionTitle title={title} action={buildListLink(rows.length, title, href)} />
+      {rows.length === 0 && <EmptyCard message="You’re all caught up. New tasks appear here." />}
+      {rows.slice(0, MAX_PREVIEW_COUNT).map(({ task }) => (
+        <TaskCard key={task.id} task={task} />
+      ))}
+    </>
+  );
+}
+
+export function ReadyOrders(): ReactElement | null {
+  const orders = useAppSelector(selectReadyOrders);
+  const title = 'Ready, not collected';
+  if (orders.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={title} action={buildListLink(orders.length, title, '/orders?filter=ready')} />
+      <OrderRows orders={orders.slice(0, MAX_PREVIEW_COUNT)} />
+    </>
+  );
+}
+
+/** Cancelled orders whose advance is neither refunded nor kept yet. */
+export function UndecidedAdvances(): ReactElement | null {
+  const orders = useAppSelector((state) => selectOrdersByFilter(state).cancelled).filter(isAdvanceUndecided);
+  if (orders.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title="Refund or keep the advance?" />
+      <OrderRows orders={orders} />
+    </>
+  );
+}
+
+function OrderRows({ orders }: { orders: Order[] }): ReactElement {
+  return (
+    <RowsCard>
+      {orders.map((order) => (
+        <OrderRow key={order.id} order={order} />
+      ))}
+    </RowsCard>
+  );
+}

@@ -1,0 +1,40 @@
+import { useDeferredValue } from 'react';
+
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { usePermission } from '@/hooks/useMembership';
+import { mergePages, type Pages, useOlderRecords } from '@/hooks/usePages';
+import { useAppSelector } from '@/hooks/useStore';
+import { type SearchResults, selectSearchResults } from '@/store/selectors/search';
+import { normalizeDigits } from '@/utils/numbers';
+import { parseOrderNumber } from '@/utils/orderFilters';
+
+interface SearchState {
+  /** Null until something is typed. */
+  results: SearchResults | null;
+  /** The requests for orders and invoices that are older than the cache. */
+  pages: Pages<unknown>;
+}
+
+/** Every invoice number contains a digit, so other text needs no request. */
+function isPossibleInvoiceNumber(query: string): boolean {
+  return /\d/.test(query) && !query.startsWith('#') && query.length <= MAX_NAME_LENGTH;
+}
+
+export function useSearch(text: string): SearchState {
+  const query = normalizeDigits(text).trim().replace(/^#\s+/, '#');
+  const deferredQuery = useDeferredValue(query);
+  const results = useAppSelector((state) => (deferredQuery ? selectSearchResults(state, deferredQuery) : null));
+
+  const canReadInvoices = usePermission('invoices.read');
+  const serverQuery = useDebouncedValue(query);
+  const number = parseOrderNumber(serverQuery);
+  const pages = mergePages(
+    useOlderRecords('orders', number === null ? null : { number }),
+    useOlderRecords(
+      'invoices',
+      canReadInvoices && isPossibleInvoiceNumber(serverQuery) ? { search: serverQuery } : null,
+    ),
+  );
+  return { results, pages: { ...pages, isLoading: pages.isLoading || serverQuery !== query } };
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { QueueEntry } from '@/store/queue/entry';
+import { retryEntry } from '@/store/queue/submit';
+import { formatInstant } from '@/utils/dates';
+import { joinParts } from '@/utils/text';
+
+import { FailureDetails } from './FailureDetails';
+import { selectFixTarget } from './fixTarget';
+import { useDiscardEntry } from './useDiscardEntry';
+
+interface UnsentEntryCardProps {
+  entry: QueueEntry;
+  /** Whether the entry waits for a failed one. */
+  isHeld: boolean;
+  onFix(): unknown;
+}
+
+export function UnsentEntryCard({ entry, isHeld, onFix }: UnsentEntryCardProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const discard = useDiscardEntry();
+  const isFixable = useAppSelector((state) => selectFixTarget(state, entry) !== undefined);
+  const { summary, failure } = entry;
+
+  return (
+    <Column role="group" aria-label={joinParts(summary.title, summary.detail)}>
+      <Card>
+        <Row align="flex-start" gap="sm">
+          <Column fill gap="none">
+            <Text variant="strong">{summary.title}</Text>
+            {summary.detail ? <Text>{summary.detail}</Text> : null}
+            <Text variant="caption" tone="secondary">{`Entered ${formatInstant(entry.createdAt)}`}</Text>
+          </Column>
+          {failure ? <Badge label="Not saved" tone="danger" /> : <Badge label="Pending sync" tone="warning" />}
+        </Row>
+        {failure && <FailureDetails failure={failure} />}
+        {isHeld && <Text tone="secondary">Waiting for an earlier change that couldn’t be saved.</Text>}
+        <Row gap="sm" justify="flex-end">
+          <Button
+            fill={Boolean(failure)}
+            compact={!failure}
+            label="Discard"
+            variant="outline"
+            onPress={() => discard(entry)}
+          />
+          {failure &&
+            (isFixable ? (
+              <Button fill label="Fix" onPress={onFix} />
+            ) : (
+              <Button fill label="Try again" variant="tinted" onPress={() => dispatch(retryEntry(entry))} />
+            ))}
+        </Row>
+      </Card>
+    </Column>
+  );
+}

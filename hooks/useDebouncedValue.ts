@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+const DEBOUNCE_MS = 250;
+
+/** Returns `value` once it has stopped changing, so that typing sends one request rather than one for each key. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timeout = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
+    return () => clearTimeout(timeout);
+  }, [value]);
+  return debouncedValue;
+}
