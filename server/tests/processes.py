@@ -1,7 +1,9 @@
 """Runs the server's commands as processes with production settings, on the test database and MEDIA_ROOT."""
 
+import json
 import os
 import re
+import signal
 import subprocess
 import sys
 import time
@@ -37,6 +39,11 @@ class ServerProcess:
     def wait_for_output(self, pattern):
         return wait_until(lambda: re.search(pattern, self.read_output()))
 
+    def kill_group(self):
+        """Send SIGKILL to the process and its workers."""
+        os.killpg(self.popen.pid, signal.SIGKILL)
+        self.wait_for_exit()
+
     def wait_for_exit(self):
         return self.popen.wait(TIMEOUT_SECONDS)
 
@@ -63,6 +70,7 @@ def start_process(*arguments, **environment):
             env=_build_environment(environment),
             stdout=output_file,
             stderr=output_file,
+            process_group=0,
         ) as popen,
     ):
         try:
@@ -78,9 +86,10 @@ def run_process(*arguments, **environment):
 
 
 @contextmanager
-def start_gunicorn(**environment):
+def start_gunicorn(worker_count=1, **environment):
     """Yield the process and its port, once it answers requests."""
-    with start_process("-m", "gunicorn", "config.wsgi", "--bind=127.0.0.1:0", "--workers=1", **environment) as process:
+    arguments = ("-m", "gunicorn", "config.wsgi", "--bind=127.0.0.1:0", f"--workers={worker_count}")
+    with start_process(*arguments, **environment) as process:
         port = int(process.wait_for_output(r"Listening at: http://127\.0\.0\.1:(\d+)")[1])
         assert request_status(port, "/health") == 200
         yield process, port
@@ -90,3 +99,11 @@ def request_status(port, path, headers=None):
     with closing(HTTPConnection("127.0.0.1", port, timeout=TIMEOUT_SECONDS)) as http_connection:
         http_connection.request("GET", path, headers=headers or {})
         return http_connection.getresponse().status
+
+
+def post_json(port, path, body, headers):
+    """Return the response's status and JSON."""
+    with closing(HTTPConnection("127.0.0.1", port, timeout=TIMEOUT_SECONDS)) as http_connection:
+        http_connection.request("POST", path, json.dumps(body), {**headers, "Content-Type": "application/json"})
+        response = http_connection.getresponse()
+        return response.status, json.load(response)
