@@ -5,12 +5,11 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
 import { FAILURE_MESSAGES } from '@/constants/errorMessages';
+import { UNREGISTERED_GST_MESSAGE } from '@/constants/gst';
 import { useMembership, usePermission } from '@/hooks/useMembership';
 import type { Client } from '@/types';
 import { BUYER_ADDRESS_THRESHOLD, type InvoiceFigures, isTaxCharged } from '@/utils/invoices';
 import { formatRupees } from '@/utils/numbers';
-
-const BOUTIQUE_SETTINGS_HREF: Href = '/settings';
 
 interface IssueNoticesProps {
   figures: InvoiceFigures;
@@ -23,26 +22,24 @@ export function IssueNotices({ figures, client, onNavigate }: IssueNoticesProps)
   const { boutique } = useMembership();
   const canEditBoutique = usePermission('boutique.manage');
   const canEditClient = usePermission('clients.write');
-  const renderSettingsChip = (label: string) =>
-    canEditBoutique && <Chip label={label} onPress={() => onNavigate(BOUTIQUE_SETTINGS_HREF)} />;
+  const renderSettingsChip = (label: string, href: Href) =>
+    canEditBoutique && <Chip label={label} onPress={() => onNavigate(href)} />;
 
   return (
     <>
       {boutique.isInvoicingHeld && (
         <Notice tone="danger" title="Invoicing is on hold" message={FAILURE_MESSAGES.invoicing_held}>
-          {renderSettingsChip('Confirm the number')}
+          {renderSettingsChip('Confirm the number', '/settings/invoicing')}
         </Notice>
       )}
       {figures.lines.length === 0 && <Notice tone="danger" message={FAILURE_MESSAGES.no_charged_lines} />}
-      {!boutique.gstin && isTaxCharged(figures) && (
-        <Notice tone="warning" message="Your boutique has no GSTIN. Only a registered shop may charge GST." />
-      )}
+      {!boutique.gstin && isTaxCharged(figures) && <Notice tone="warning" message={UNREGISTERED_GST_MESSAGE} />}
       {!boutique.address && (
         <Notice
           tone="info"
           message={`Your boutique’s address won’t be on this invoice.${canEditBoutique ? '' : ' The owner can add it in Settings.'}`}
         >
-          {renderSettingsChip('Add boutique address')}
+          {renderSettingsChip('Add boutique address', '/settings/boutique')}
         </Notice>
       )}
       {client && !client.address && new Big(figures.taxable).gte(BUYER_ADDRESS_THRESHOLD) && (

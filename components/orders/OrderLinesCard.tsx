@@ -18,7 +18,7 @@ import { isInterstateSupply } from '@/utils/orders';
 import { joinParts } from '@/utils/text';
 import { calculateLineValue, calculateTotals } from '@/utils/totals';
 
-function LineRow({ line }: { line: OrderLine }): ReactElement {
+export function OrderLineRow({ line, onPress }: { line: OrderLine; onPress?(): void }): ReactElement {
   const isService = line.kind === 'service';
   const quantity = isService ? formatDecimal(line.qty) : formatQuantity(line.qty, line.unit);
   const unitPrice = line.clientSupplied ? undefined : line.unitPrice;
@@ -32,6 +32,7 @@ function LineRow({ line }: { line: OrderLine }): ReactElement {
           : joinParts(formatQuantity(line.qty, line.unit), line.clientSupplied && 'Client-supplied')
       }
       subtitleLineCount={2}
+      onPress={onPress}
       trailing={unitPrice ? <Text variant="strong">{formatRupees(calculateLineValue(line))}</Text> : null}
     />
   );
@@ -78,7 +79,7 @@ export function OrderLinesCard({ order }: { order: Order }): ReactElement | null
       <SectionTitle title="Items and services" />
       <RowsCard>
         {order.lines.map((line, index) => (
-          <LineRow key={index} line={line} />
+          <OrderLineRow key={index} line={line} />
         ))}
         {canReadPrices && <TotalRows order={order} />}
       </RowsCard>
