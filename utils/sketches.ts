@@ -2,3 +2,12 @@
 export function isUploadedSketch(url: string): boolean {
   return url.startsWith('/');
 }
+
+export interface Sketch {
+  id: string;
+  url: string;
+}
+
+export function buildSketchUrl(orderId: string, sketchId: string): string {
+  return `/orders/${orderId}/sketches/${sketchId}`;
+}

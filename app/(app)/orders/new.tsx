@@ -1,0 +1,4 @@
+import { requirePermission } from '@/components/layout/requirePermission';
+import { NewOrderScreen } from '@/components/orderForm/OrderFormScreen';
+
+export default requirePermission(NewOrderScreen, 'orders.write');
