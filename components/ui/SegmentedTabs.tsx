@@ -8,7 +8,7 @@ import type { ChoiceProps } from './Chips';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** One choice among two to four options that share the width. */
+/** One choice among two to five short options that share the width. */
 export function SegmentedTabs<Value extends string>({
   label,
   options,
