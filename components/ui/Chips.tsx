@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView, View, type ViewProps } from 'react-native';
 
 import { createStylesHook, useTheme } from '@/contexts/ThemeContext';
 import { radius, sizes, spacing } from '@/theme/tokens';
@@ -25,9 +25,10 @@ interface ChipProps {
   onPress(): void;
   /** Leave it undefined for a chip that is an action rather than a choice. */
   isSelected?: boolean;
+  onLayout?: ViewProps['onLayout'];
 }
 
-export function Chip({ label, onPress, isSelected }: ChipProps): ReactElement {
+export function Chip({ label, onPress, isSelected, onLayout }: ChipProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -35,6 +36,7 @@ export function Chip({ label, onPress, isSelected }: ChipProps): ReactElement {
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
@@ -55,6 +57,7 @@ export function ChipGroup<Value extends string | number>({
   wrap,
 }: ChoiceProps<Value> & { wrap?: boolean }): ReactElement {
   const styles = useStyles();
+  const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
   const group = (
     <View role="radiogroup" aria-label={label} style={[styles.group, wrap && styles.wrapped]}>
       {options.map((option) => (
@@ -63,18 +66,38 @@ export function ChipGroup<Value extends string | number>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={
+            wrap
+              ? undefined
+              : ({ nativeEvent: { layout } }) => setChipOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
+          }
         />
       ))}
     </View>
   );
-  return wrap ? group : <ChipScroller>{group}</ChipScroller>;
+  return wrap ? group : <ChipScroller selectedOffset={chipOffsets[value ?? '']}>{group}</ChipScroller>;
 }
 
-/** Scrolls a row of chips sideways, to the screen's edges. */
-export function ChipScroller({ children }: { children: ReactNode }): ReactElement {
+/** The width that stays in sight before the selected chip. */
+const LEADING_WIDTH = 120;
+
+/** Scrolls a row of chips sideways, to the screen's edges, and brings the chip at `selectedOffset` into sight. */
+export function ChipScroller({
+  children,
+  selectedOffset,
+}: {
+  children: ReactNode;
+  selectedOffset?: number;
+}): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (selectedOffset !== undefined)
+      scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - LEADING_WIDTH, 0) });
+  }, [selectedOffset]);
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
