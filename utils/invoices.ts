@@ -27,6 +27,11 @@ export interface BreakdownRow {
   value: string;
 }
 
+/** Returns 87 for "SB/26-27/0087". The sequence continues across prefixes and financial years. */
+export function getInvoiceSequence(invoice: Invoice): number {
+  return Number(invoice.number.split('/').at(-1));
+}
+
 export function hasChargedLines(order: Order): boolean {
   return order.lines.some((line) => !line.clientSupplied);
 }

@@ -1,5 +1,6 @@
 import { Big } from 'big.js';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { RecordGate } from '@/components/layout/RecordGate';
 import { Screen } from '@/components/layout/Screen';
@@ -102,6 +103,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
         <Row gap="sm">
           <Button
             fill
+            style={mainAction && styles.narrowButton}
             label="Share"
             icon="logo-whatsapp"
             variant={mainAction || isVoid ? 'tinted' : 'primary'}
@@ -127,3 +129,6 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
     </Screen>
   );
 }
+
+// Leaves the main action room for its label on a 320-point screen.
+const styles = StyleSheet.create({ narrowButton: { flex: 0.6 } });

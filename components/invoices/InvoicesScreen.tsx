@@ -69,7 +69,7 @@ export function InvoicesScreen(): ReactElement {
         hasToolbar && (
           <>
             <SearchField label="Search by number or client" value={query} onChangeText={setQuery} />
-            <ChipGroup label="Status" options={filterOptions} value={filter} onChange={setFilter} />
+            <ChipGroup<InvoiceFilter> label="Status" options={filterOptions} value={filter} onChange={setFilter} />
           </>
         )
       }

@@ -36,7 +36,7 @@ export function useInvoiceList(filter: InvoiceFilter, query: string): InvoiceLis
   const filteredQuery = buildListQuery(filter, query, clientId);
   const allPages = useOlderRecords('invoices', {});
   const filteredPages = useOlderRecords('invoices', filteredQuery);
-  const deliveryPages = useOlderRecords('orders', { status: ['delivered'], hasInvoice: false, newestFirst: true });
+  const deliveryPages = useOlderRecords('orders', { status: 'delivered', hasInvoice: false, newestFirst: true });
 
   const rows = useMemo(() => {
     if (filter === 'uninvoiced') return matchingDeliveries;
@@ -72,7 +72,7 @@ function selectSearchedClientId(state: RootState, query: string): string | undef
 function buildListQuery(filter: InvoiceFilter, query: string, clientId?: string): ListQuery<'invoices'> | null {
   const search = normalizeDigits(query).trim().slice(0, MAX_NAME_LENGTH);
   if (filter === 'uninvoiced' || isCached(filter) || (filter === 'all' && !search)) return null;
-  return { status: filter === 'all' ? undefined : [filter], ...(clientId ? { clientId } : { search }) };
+  return { status: filter === 'all' ? undefined : filter, ...(clientId ? { clientId } : { search }) };
 }
 
 function formatChipLabel(label: string, loadedCount: number, hasMore: boolean): string {

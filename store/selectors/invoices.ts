@@ -3,7 +3,7 @@ import { Big } from 'big.js';
 
 import type { Invoice, Order } from '@/types';
 import { groupByKey, sortByKey } from '@/utils/collections';
-import { isOrderInvoiceable } from '@/utils/invoices';
+import { getInvoiceSequence, isOrderInvoiceable } from '@/utils/invoices';
 import { sumDecimals } from '@/utils/numbers';
 import { formatOrderNumber } from '@/utils/orders';
 import { buildMatcher, filterByQuery, normalizeSearchText } from '@/utils/search';
@@ -15,7 +15,7 @@ import { selectAll, selectById } from './tables';
 const selectQuery = (_: RootState, query: string) => query;
 
 const selectInvoiceIndex = createSelector([selectAll.invoices], (invoices) =>
-  sortByKey(invoices, (invoice) => `${invoice.issuedAt} ${invoice.number}`, 'descending').map((invoice) => ({
+  sortByKey(invoices, getInvoiceSequence, 'descending').map((invoice) => ({
     invoice,
     searchText: normalizeSearchText(`${invoice.number} ${invoice.buyer.name}`),
   })),
