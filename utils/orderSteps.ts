@@ -1,16 +1,16 @@
 /** What can be done next with an order, and what prevents it. */
-import type { Order, OrderLine, OrderStatus, Permission } from '@/types';
+import type { Order, OrderStatus, Permission } from '@/types';
 
 import { isOrderInvoiceable } from './invoices';
 import { UNASSIGNED_ORDER_NUMBER } from './orders';
 
-export type OrderStep = 'edit' | 'confirm' | 'shareWithTailor' | 'issueInvoice' | 'deliver' | 'repeat' | 'jobCard';
+export type NextStep = 'edit' | 'confirm' | 'shareWithTailor' | 'issueInvoice' | 'deliver' | 'repeat' | 'jobCard';
 
 export const UNSYNCED_REASON = 'Available once this order has synced.';
 
 const MAX_STEP_COUNT = 2;
 
-const STEPS_BY_STATUS: Record<OrderStatus, OrderStep[]> = {
+const STEPS_BY_STATUS: Record<OrderStatus, NextStep[]> = {
   draft: ['edit', 'confirm'],
   confirmed: ['shareWithTailor', 'issueInvoice', 'deliver'],
   in_production: ['shareWithTailor', 'issueInvoice', 'deliver'],
@@ -20,17 +20,13 @@ const STEPS_BY_STATUS: Record<OrderStatus, OrderStep[]> = {
 };
 
 /** Returns the actions of the detail screen's footer, the main one last. */
-export function listNextSteps(order: Order, permissions: readonly Permission[]): OrderStep[] {
+export function listNextSteps(order: Order, permissions: readonly Permission[]): NextStep[] {
   if (!permissions.includes('prices.read')) return ['jobCard'];
-  const isAllowed = (step: OrderStep) =>
+  const isAllowed = (step: NextStep) =>
     step === 'issueInvoice'
       ? permissions.includes('invoices.issue') && isOrderInvoiceable(order)
       : permissions.includes('orders.write');
   return STEPS_BY_STATUS[order.status].filter(isAllowed).slice(0, MAX_STEP_COUNT);
-}
-
-export function reservesStock(lines: readonly Partial<Pick<OrderLine, 'itemId' | 'clientSupplied'>>[]): boolean {
-  return lines.some((line) => line.itemId && !line.clientSupplied);
 }
 
 /** The `disabledReason` of an action that needs the order's number, link or documents from the server. */

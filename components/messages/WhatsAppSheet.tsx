@@ -11,7 +11,7 @@ import type { Client } from '@/types';
 import { buildWhatsAppUrl, formatPhone } from '@/utils/phones';
 import { joinParts } from '@/utils/text';
 
-const PREVIEW_LINE_COUNT = 9;
+const PREVIEW_LINE_COUNT = 11;
 
 export interface WhatsAppMessage {
   label: string;
@@ -57,7 +57,7 @@ export function WhatsAppSheet({ client, messages, onOpened, onClose }: WhatsAppS
     >
       {!phone && <Notice tone="warning" message="This client has no phone number." />}
       {messages.length > 1 && (
-        <ChipGroup
+        <ChipGroup<string>
           wrap
           label="Kind of message"
           options={messages.map(({ label }) => ({ value: label, label }))}

@@ -18,7 +18,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { useSubmitWrites } from '@/hooks/useWrites';
 import type { Payment } from '@/types';
 import { formatRupees } from '@/utils/numbers';
-import { reservesStock } from '@/utils/orderSteps';
+import { needsMoreStock } from '@/utils/orderLines';
 import { formatGarmentWithNumber } from '@/utils/tasks';
 
 import type { OrderSheetProps } from './types';
@@ -73,7 +73,7 @@ export function CancelOrderSheet({ order: currentOrder, onClose }: OrderSheetPro
 
   const consequences = [
     order.status === 'draft' ? 'The draft closes.' : 'Work on it stops.',
-    order.status !== 'draft' && reservesStock(order.lines) && 'Its reserved stock becomes available again.',
+    order.status !== 'draft' && needsMoreStock(order.lines, []) && 'Its reserved stock becomes available again.',
     'A cancelled order can’t be reopened.',
   ];
   return (

@@ -1,11 +1,14 @@
 import { Big } from 'big.js';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { IssueInvoiceSheet } from '@/components/invoices/IssueInvoiceSheet';
 import { useIssueAction } from '@/components/invoices/useIssueAction';
 import { PaymentSheet } from '@/components/payments/PaymentSheet';
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { RowsCard } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { STAGES } from '@/constants/labels';
@@ -15,6 +18,7 @@ import { useEnqueueWrites } from '@/hooks/useWrites';
 import { showToast } from '@/services/toasts';
 import { selectClientName } from '@/store/selectors/clients';
 import { selectOrderTasks } from '@/store/selectors/tasks';
+import { spacing } from '@/theme/tokens';
 import type { Write } from '@/types/writes';
 import { isOrderInvoiceable } from '@/utils/invoices';
 import { formatRupees } from '@/utils/numbers';
@@ -24,19 +28,22 @@ import { joinParts } from '@/utils/text';
 
 import type { OrderSheetProps } from './types';
 
-function OpenCheck({
-  title,
-  message,
-  action,
-}: {
+interface CheckRowProps {
   title: string;
-  message?: string;
-  action: ButtonProps | false;
-}): ReactElement {
+  detail?: string;
+  isPassed?: boolean;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'disabled'> | false;
+}
+
+function CheckRow({ title, detail, isPassed, action }: CheckRowProps): ReactElement {
   return (
-    <Notice tone="warning" title={title} message={message}>
-      {action && <Button compact variant="outline" {...action} icon={undefined} />}
-    </Notice>
+    <ListRow
+      leading={<IconTile icon={isPassed ? 'checkmark' : 'alert'} tone={isPassed ? 'success' : 'warning'} size={32} />}
+      title={title}
+      subtitle={detail}
+      subtitleLineCount={4}
+      trailing={action && <Button {...action} compact icon={undefined} variant="tinted" style={styles.action} />}
+    />
   );
 }
 
@@ -77,40 +84,43 @@ export function DeliverSheet({ order, onClose }: OrderSheetProps): ReactElement 
         <Button
           label={isSettled ? 'Mark delivered' : 'Deliver anyway'}
           icon="bag-check-outline"
-          variant={isSettled ? 'primary' : 'tinted'}
+          variant={isSettled ? 'primary' : 'outline'}
           onPress={deliverOrder}
         />
       }
     >
-      {isUnfinished ? (
-        <OpenCheck
-          title="Work isn’t finished"
-          message={openTasks.map((task) => STAGES[task.stage].label).join(', ')}
-          action={canCompleteTasks && openTasks.length > 0 && { label: 'Mark all done', onPress: completeTasks }}
-        />
-      ) : (
-        <Notice tone="success" title="Work is finished" />
-      )}
-      {isInvoiceMissing && (
-        <OpenCheck title="No invoice yet" action={{ ...issueAction, onPress: () => setNestedSheet('invoice') }} />
-      )}
-      {order.invoiceId ? <Notice tone="success" title="Invoice is issued" /> : null}
-      {balance.gt(0) && (
-        <OpenCheck
-          title={`${formatRupees(balance)} still due`}
-          action={{ label: 'Record payment', onPress: () => setNestedSheet('payment') }}
-        />
-      )}
-      {balance.lt(0) && (
-        <OpenCheck
-          title={`${formatRupees(balance.abs())} refund due`}
-          action={canRefund && { label: 'Record refund', onPress: () => setNestedSheet('refund') }}
-        />
-      )}
-      {balance.eq(0) && <Notice tone="success" title="Nothing to pay" />}
+      <RowsCard>
+        {isUnfinished ? (
+          <CheckRow
+            title="Work isn’t finished"
+            detail={openTasks.map((task) => STAGES[task.stage].label).join(', ')}
+            action={canCompleteTasks && openTasks.length > 0 && { label: 'Mark all done', onPress: completeTasks }}
+          />
+        ) : (
+          <CheckRow isPassed title="Work is finished" />
+        )}
+        {isInvoiceMissing && (
+          <CheckRow title="No invoice yet" action={{ ...issueAction, onPress: () => setNestedSheet('invoice') }} />
+        )}
+        {order.invoiceId ? <CheckRow isPassed title="Invoice is issued" /> : null}
+        {balance.gt(0) && (
+          <CheckRow
+            title={`${formatRupees(balance)} still due`}
+            action={{ label: 'Record payment', onPress: () => setNestedSheet('payment') }}
+          />
+        )}
+        {balance.lt(0) && (
+          <CheckRow
+            title={`${formatRupees(balance.abs())} refund due`}
+            action={canRefund && { label: 'Record refund', onPress: () => setNestedSheet('refund') }}
+          />
+        )}
+        {balance.eq(0) && <CheckRow isPassed title="Nothing to pay" />}
+      </RowsCard>
       <Text variant="caption" tone="secondary">
         Delivery can’t be undone. The invoice and payments can still be added afterwards.
       </Text>
+      {/* Without onIssued, the invoice would open and interrupt the hand-over. */}
       {nestedSheet === 'invoice' && (
         <IssueInvoiceSheet order={order} onIssued={() => undefined} onClose={closeNestedSheet} />
       )}
@@ -120,3 +130,5 @@ export function DeliverSheet({ order, onClose }: OrderSheetProps): ReactElement 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ action: { maxWidth: '45%', paddingHorizontal: spacing.md } });

@@ -8,7 +8,7 @@ import { SyncNotice } from '@/components/sync/SyncBadge';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMembership, usePermission } from '@/hooks/useMembership';
-import { useOlderRecords } from '@/hooks/usePages';
+import { mergePages, useOlderRecords } from '@/hooks/usePages';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectClientName } from '@/store/selectors/clients';
 import { selectIsOrderFetched } from '@/store/selectors/orders';
@@ -29,17 +29,15 @@ import { SavedOrderNotice } from './SavedOrderNotice';
 import type { OrderSheetName } from './types';
 
 /** Fetches the related records of an order from outside the working set, and shows the progress or the failure. */
-function OlderRecordsLoader({ order }: { order: Order }): ReactElement | null {
+function OlderRecordsLoader({ order }: { order: Order }): ReactElement {
   const query = { orderId: order.id };
-  const lists = [
+  const pages = mergePages(
     useOlderRecords('tasks', query),
     useOlderRecords('payments', usePermission('payments.read') ? query : null),
     useOlderRecords('invoices', usePermission('invoices.read') ? query : null),
     useOlderRecords('appointments', usePermission('appointments.read') ? { clientId: order.clientId } : null),
-  ];
-  const pendingList = lists.find((list) => list.isLoading || list.failure);
-  const retryFailedLists = () => lists.filter((list) => list.failure).forEach((list) => list.loadMore());
-  return pendingList ? <PagesFooter pages={{ ...pendingList, loadMore: retryFailedLists }} /> : null;
+  );
+  return <PagesFooter pages={pages} />;
 }
 
 function OrderDetail({ order }: { order: Order }): ReactElement {

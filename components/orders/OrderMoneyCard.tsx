@@ -27,7 +27,7 @@ export function OrderMoneyCard({ order, onOpenSheet }: OrderPartProps): ReactEle
       <Row justify="space-between">
         <Column accessible gap="none">
           <Text variant="caption" tone={isRefundDue ? 'warning' : 'secondary'}>
-            {isRefundDue ? 'Refund due' : 'Balance due'}
+            {isRefundDue ? 'Refund due' : balance.gt(0) && order.status !== 'draft' ? 'Balance due' : 'Balance'}
           </Text>
           <Text variant="title" tone={isRefundDue ? 'warning' : balance.eq(0) ? 'success' : undefined}>
             {balance.eq(0) ? 'Paid in full' : formatRupees(balance.abs())}

@@ -30,7 +30,7 @@ export function OrderSummaryCard({ order }: { order: Order }): ReactElement {
           <Badge {...ORDER_STATUSES[order.status]} />
         </Column>
       </Row>
-      <StageTracker order={order} />
+      {order.status !== 'cancelled' && <StageTracker order={order} />}
     </Card>
   );
 }

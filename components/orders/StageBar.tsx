@@ -11,7 +11,7 @@ import type { Order } from '@/types';
 
 const DASH_COUNT = 7;
 
-/** One segment for each stage: filled when done and dashed when started. The card's badge says the same in words. */
+/** One segment for each stage: filled when done, dashed when active, faint when skipped. The card's badge says the same in words. */
 export function StageBar({ order }: { order: Order }): ReactElement {
   const styles = useStyles();
   const tasks = useAppSelector((state) => selectOrderTasks(state, order.id));
@@ -19,10 +19,16 @@ export function StageBar({ order }: { order: Order }): ReactElement {
   return (
     <Row aria-hidden gap="xs">
       {STAGE_SEQUENCE.map((stage) => {
-        const status = isFinished ? 'done' : tasks.find((task) => task.stage === stage)?.status;
+        const task = tasks.find((row) => row.stage === stage);
+        const isCurrent = order.status === 'in_production' && stage === order.currentStage;
+        const isDone = isFinished || (task?.status === 'done' && !task.isSkipped);
+        const isActive = !isDone && (isCurrent || task?.status === 'started');
         return (
-          <View key={stage} style={[styles.segment, status === 'done' && styles.filled]}>
-            {status === 'started' &&
+          <View
+            key={stage}
+            style={[styles.segment, isDone && styles.filled, !isDone && task?.isSkipped && styles.skipped]}
+          >
+            {isActive &&
               Array.from({ length: DASH_COUNT }, (_, index) => (
                 <View key={index} style={[styles.dash, styles.filled]} />
               ))}
@@ -43,6 +49,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.input,
   },
+  skipped: { backgroundColor: colors.brand, opacity: 0.3 },
   dash: { flex: 1 },
   filled: { backgroundColor: colors.brand },
 }));
