@@ -1,5 +1,6 @@
 import type { APIRequestContext } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 
 import type {
   Appointment,
@@ -136,6 +137,14 @@ export class Account implements Credentials {
   async createConfirmedOrder(client: RecordReference, fields: Fields = {}): Promise<Order> {
     const draft = await this.createOrder(client, fields);
     return this.post(`/orders/${draft.id}/confirm`);
+  }
+
+  async addSketch(order: RecordReference): Promise<void> {
+    await this.request.post(`${API_URL}/orders/${order.id}/sketches`, {
+      headers: { Authorization: `Bearer ${this.session.accessToken}` },
+      multipart: { file: createReadStream('assets/logo.png') },
+      failOnStatusCode: true,
+    });
   }
 
   async getTask(order: RecordReference, stage: Task['stage']): Promise<Task> {
