@@ -6,10 +6,9 @@ import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { type Pages, useOlderRecords } from '@/hooks/usePages';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ListQuery } from '@/repositories/records';
-import { selectMatchingClients } from '@/store/selectors/clients';
+import { selectSearchedClientId } from '@/store/selectors/clients';
 import { selectInvoicesByQuery, selectInvoicesByStatus, selectUninvoicedDeliveries } from '@/store/selectors/invoices';
 import { selectAll } from '@/store/selectors/tables';
-import type { RootState } from '@/store/types';
 import type { Invoice, Order } from '@/types';
 import { normalizeDigits } from '@/utils/numbers';
 
@@ -59,13 +58,6 @@ export function useInvoiceList(filter: InvoiceFilter, query: string): InvoiceLis
 /** The working set holds every invoice that has a balance, however old. */
 function isCached(filter: InvoiceFilter): boolean {
   return filter === 'unpaid' || filter === 'partial';
-}
-
-/** The server searches only numbers, so older invoices are found by name once the name identifies one client. */
-function selectSearchedClientId(state: RootState, query: string): string | undefined {
-  if (!query.trim() || /\d/.test(normalizeDigits(query))) return undefined;
-  const clients = selectMatchingClients(state, query);
-  return clients.length === 1 ? clients[0]?.id : undefined;
 }
 
 /** Returns null if the filter and the search need no request of their own. */

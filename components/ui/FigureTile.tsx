@@ -37,7 +37,7 @@ export function FigureTile({ icon, tone, value, label, onPress }: FigureTileProp
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '47%',
+    minWidth: '48.5%',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,7 +3,7 @@ import { Big } from 'big.js';
 
 import type { Client } from '@/types';
 import { groupByKey, sortByKey } from '@/utils/collections';
-import { sumDecimals } from '@/utils/numbers';
+import { normalizeDigits, sumDecimals } from '@/utils/numbers';
 import { isOrderBillable, isOrderOpen } from '@/utils/orders';
 import { buildMatcher, normalizeSearchText } from '@/utils/search';
 
@@ -32,6 +32,13 @@ export const selectMatchingClients: (state: RootState, query: string) => Client[
     return index.filter((row) => isMatch(row.searchText)).map((row) => row.client);
   },
 );
+
+/** The server searches only numbers, so older records are found by name once the name identifies one client. */
+export function selectSearchedClientId(state: RootState, query: string): string | undefined {
+  if (!query.trim() || /\d/.test(normalizeDigits(query))) return undefined;
+  const clients = selectMatchingClients(state, query);
+  return clients.length === 1 ? clients[0]?.id : undefined;
+}
 
 const selectOrdersByClient = createSelector([selectAll.orders], (orders) =>
   groupByKey(orders, (order) => order.clientId),
