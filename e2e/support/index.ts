@@ -9,7 +9,7 @@ export { expect };
 export { buildLine, buildUniqueEmail, TEST_PASSWORD, type Account } from './account';
 export { TEST_GSTIN } from './api';
 export { getIndiaDate, getIndiaDateTime } from './dates';
-export { signIn } from './phone';
+export { signIn, submitSignInForm } from './phone';
 export { API_URL } from './servers';
 
 interface Fixtures {

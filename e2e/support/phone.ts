@@ -25,8 +25,13 @@ export async function configurePhone(context: BrowserContext, errors: string[]):
   });
 }
 
-export async function signIn(page: Page, { email, password }: Credentials): Promise<void> {
+export async function signIn(page: Page, credentials: Credentials): Promise<void> {
   await page.goto('/');
+  await submitSignInForm(page, credentials);
+}
+
+/** Signs in without reloading the page, so the store keeps its state. */
+export async function submitSignInForm(page: Page, { email, password }: Credentials): Promise<void> {
   // The first render evaluates the whole bundle, which takes longer than an ordinary action.
   await page.getByRole('textbox', { name: 'Email', exact: true }).fill(email, { timeout: 60_000 });
   await page.getByLabel('Password', { exact: true }).fill(password);
