@@ -14,7 +14,7 @@ interface FlexProps extends ViewProps {
 
 function buildStyle({ gap = 'md', align, justify, fill, wrap }: FlexProps): FlexStyle {
   return {
-    gap: gap === 'none' ? 0 : spacing[gap],
+    gap: gap === 'none' ? undefined : spacing[gap],
     alignItems: align,
     justifyContent: justify,
     flex: fill ? 1 : undefined,
