@@ -32,6 +32,10 @@ export interface Slot extends Interval {
   staffId: string;
 }
 
+function roundUp(instantMs: number, stepMs: number): number {
+  return Math.ceil(instantMs / stepMs) * stepMs;
+}
+
 export function getEndMs({ start, durationMin }: Interval): number {
   return toEpochMs(start) + durationMin * MINUTE_MS;
 }
@@ -56,14 +60,16 @@ export function findConflict<Booked extends Slot>(bookedSlots: readonly Booked[]
 /** Returns the earliest start, from `slot.start` on, at which the whole slot is free. */
 export function findFreeStartMs(bookedSlots: readonly Slot[], slot: Slot): number {
   const conflict = findConflict(bookedSlots, slot);
-  return conflict ? findFreeStartMs(bookedSlots, { ...slot, start: getEndMs(conflict) }) : toEpochMs(slot.start);
+  if (!conflict) return toEpochMs(slot.start);
+  // The API accepts a start with seconds, which the booking form cannot hold.
+  return findFreeStartMs(bookedSlots, { ...slot, start: roundUp(getEndMs(conflict), MINUTE_MS) });
 }
 
 /** Like `findFreeStartMs`, but rounds up to a quarter hour and stays within opening hours. */
 export function suggestStartMs(bookedSlots: readonly Slot[], slot: Slot): number {
   const date = getIndiaDate(slot.start);
   const midnightMs = getMidnightMs(date);
-  const roundedMs = Math.ceil(toEpochMs(slot.start) / START_STEP_MS) * START_STEP_MS;
+  const roundedMs = roundUp(toEpochMs(slot.start), START_STEP_MS);
   const start = findFreeStartMs(bookedSlots, {
     ...slot,
     start: Math.max(roundedMs, midnightMs + OPENING_HOUR * HOUR_MS),

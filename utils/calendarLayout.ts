@@ -1,5 +1,6 @@
 /** The geometry of the calendar, in points from the top of a day. */
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import type { ViewStyle } from 'react-native';
 
 import { sizes } from '@/theme/tokens';
 import type { Appointment } from '@/types';
@@ -67,11 +68,15 @@ export function buildTimeScale(date: string, intervals: readonly Interval[]): Ti
 }
 
 /** Positions the appointments of one column, side by side where they overlap. */
-export function layOutBlocks(appointments: readonly Appointment[], getOffset: TimeScale): Block[] {
+export function layOutBlocks(
+  appointments: readonly Appointment[],
+  getOffset: TimeScale,
+  minHeight: number = sizes.touchTarget,
+): Block[] {
   const clusters: { blocks: Omit<Block, 'laneCount'>[]; laneBottoms: number[] }[] = [];
   for (const appointment of sortByKey(appointments, ({ start }) => toEpochMs(start))) {
     const top = getOffset(appointment.start);
-    const height = Math.max(getOffset(getEndMs(appointment)) - top, sizes.touchTarget);
+    const height = Math.max(getOffset(getEndMs(appointment)) - top, minHeight);
     let cluster = clusters.at(-1);
     if (!cluster?.laneBottoms.some((bottom) => bottom > top)) {
       cluster = { blocks: [], laneBottoms: [] };
@@ -87,6 +92,11 @@ export function layOutBlocks(appointments: readonly Appointment[], getOffset: Ti
     const emptyLaneCount = blocks.every(({ appointment }) => appointment.status === 'cancelled') ? 1 : 0;
     return blocks.map((block) => ({ ...block, laneCount: laneBottoms.length + emptyLaneCount }));
   });
+}
+
+/** Returns the absolute position of a block within its column. */
+export function getBlockFrame({ top, height, laneIndex, laneCount }: Block): ViewStyle {
+  return { top, height, left: `${(100 * laneIndex) / laneCount}%`, width: `${100 / laneCount}%` };
 }
 
 export interface FreeSlot extends Slot {

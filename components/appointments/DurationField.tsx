@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormQuantityField } from '@/components/forms/TextFields';
-import { ChipGroup } from '@/components/ui/Chips';
+import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { formatDuration } from '@/utils/appointments';
 
 import type { BookingForm } from './useBookingForm';
@@ -22,7 +22,7 @@ export function DurationField({ form: { control, setValue } }: { form: BookingFo
   };
   return (
     <>
-      <ChipGroup
+      <SegmentedTabs
         label="Duration"
         options={[...PRESETS, CUSTOM_OPTION]}
         value={isCustom ? CUSTOM_OPTION.value : duration}

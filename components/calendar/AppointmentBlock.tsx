@@ -12,7 +12,7 @@ import { selectClientName } from '@/store/selectors/clients';
 import { selectSyncStatus } from '@/store/selectors/queue';
 import { spacing, typography } from '@/theme/tokens';
 import { formatClockTime, formatTimeRange } from '@/utils/appointments';
-import type { Block } from '@/utils/calendarLayout';
+import { type Block, getBlockFrame } from '@/utils/calendarLayout';
 import { joinParts } from '@/utils/text';
 
 const SYNC_LABELS = { pending: 'Pending sync', failed: 'Not saved' };
@@ -21,7 +21,7 @@ const MAX_TEXT_SCALE = 1.1;
 const VERTICAL_PADDING = 2;
 
 export function AppointmentBlock({ block, staffName }: { block: Block; staffName: string }): ReactElement {
-  const { appointment, top, height, laneIndex, laneCount } = block;
+  const { appointment, height } = block;
   const { id, status } = appointment;
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -43,7 +43,7 @@ export function AppointmentBlock({ block, staffName }: { block: Block; staffName
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
       onPress={() => router.push(`/appointments/${id}`)}
-      style={[styles.target, { top, height, left: `${(100 * laneIndex) / laneCount}%`, width: `${100 / laneCount}%` }]}
+      style={[styles.target, getBlockFrame(block)]}
     >
       <View style={[styles.block, { backgroundColor: colors.tints[tone], borderLeftColor: colors[tone] }]}>
         <Text

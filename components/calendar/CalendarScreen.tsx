@@ -52,7 +52,6 @@ export function CalendarScreen(): ReactElement {
     (fields: BookingPrefill) => setPrefill({ staffId: staffId ?? undefined, ...fields }),
     [staffId],
   );
-  const onBook = canBook ? openBooking : undefined;
 
   return (
     <ScreenFrame
@@ -92,15 +91,9 @@ export function CalendarScreen(): ReactElement {
       fab={canBook && { label: 'Book', onPress: () => openBooking({ date: date > today ? date : today }) }}
     >
       {view === 'day' && day ? (
-        <DayView key={`${date}/${staffId}`} day={day} staffId={staffId} onBook={onBook} />
+        <DayView key={`${date}/${staffId}`} day={day} staffId={staffId} onBook={canBook ? openBooking : undefined} />
       ) : (
-        <WeekView
-          key={date}
-          days={days}
-          isComplete={!pages.isLoading && !pages.failure}
-          onOpenDay={openDay}
-          onBook={onBook}
-        />
+        <WeekView key={date} days={days} isComplete={!pages.isLoading && !pages.failure} onOpenDay={openDay} />
       )}
       {prefill && (
         <BookingSheet

@@ -82,6 +82,8 @@ export function DayView({ day, staffId, onBook }: DayViewProps): ReactElement {
               <View style={styles.hourLine} />
             </View>
           ))}
+          {/* Under the blocks, where it cannot look like the strikethrough of a cancelled one. */}
+          <CurrentTimeLine date={date} getOffset={getOffset} />
           <Animated.ScrollView
             horizontal
             onScroll={trackScrollX}
@@ -93,7 +95,6 @@ export function DayView({ day, staffId, onBook }: DayViewProps): ReactElement {
               <StaffColumn key={column.staffId} {...{ column, date, getOffset, onBook }} />
             ))}
           </Animated.ScrollView>
-          <CurrentTimeLine date={date} getOffset={getOffset} />
         </View>
       </ScrollView>
     </>

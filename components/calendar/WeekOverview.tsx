@@ -7,14 +7,15 @@ import { Text } from '@/components/ui/Text';
 import { APPOINTMENT_TYPES } from '@/constants/labels';
 import { createStylesHook, useTheme } from '@/contexts/ThemeContext';
 import { radius, spacing } from '@/theme/tokens';
-import { getEndMs, getMidnightMs, hasOverlap, HOUR_MS, isAppointmentActive } from '@/utils/appointments';
-import { findHourRange, formatHour } from '@/utils/calendarLayout';
+import { getMidnightMs, HOUR_MS, isAppointmentActive } from '@/utils/appointments';
+import { findHourRange, formatHour, getBlockFrame, layOutBlocks } from '@/utils/calendarLayout';
 import { type Instant, toEpochMs } from '@/utils/dates';
 
 import { DayButton } from './DayButton';
 import type { CalendarDay } from './useCalendarWeek';
 
 const TRACK_HEIGHT = 130;
+const MIN_BAR_HEIGHT = 2;
 
 interface WeekOverviewProps {
   days: readonly CalendarDay[];
@@ -64,24 +65,10 @@ function DayTrack({ day, startHour, endHour }: { day: CalendarDay; startHour: nu
 
   return (
     <View style={styles.track}>
-      {appointments.map((appointment) => {
-        const concurrent = appointments.filter((other) => hasOverlap(other, appointment));
-        const top = getOffset(appointment.start);
-        return (
-          <View
-            key={appointment.id}
-            style={[
-              styles.bar,
-              {
-                top,
-                height: getOffset(getEndMs(appointment)) - top,
-                left: `${(100 * concurrent.indexOf(appointment)) / concurrent.length}%`,
-                width: `${100 / concurrent.length}%`,
-                backgroundColor: colors[APPOINTMENT_TYPES[appointment.type].tone],
-              },
-            ]}
-          />
-        );
+      {layOutBlocks(appointments, getOffset, MIN_BAR_HEIGHT).map((block) => {
+        const { id, type } = block.appointment;
+        const backgroundColor = colors[APPOINTMENT_TYPES[type].tone];
+        return <View key={id} style={[styles.bar, getBlockFrame(block), { backgroundColor }]} />;
       })}
     </View>
   );
@@ -98,7 +85,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.input,
     overflow: 'hidden',
   },
-  bar: { position: 'absolute', minHeight: 4, borderRadius: 2 },
+  bar: { position: 'absolute', borderRadius: 2 },
   legend: { padding: spacing.sm },
   swatch: { width: 8, height: 8, borderRadius: radius.pill },
 }));

@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppointmentRow } from '@/components/appointments/AppointmentRow';
-import type { BookingPrefill } from '@/components/appointments/useBookingForm';
 import { useRefreshControl } from '@/components/layout/Screen';
 import { RowsCard } from '@/components/ui/Card';
 import { FAB_CLEARANCE } from '@/components/ui/Fab';
 import { Column } from '@/components/ui/Flex';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useClock';
 import { spacing } from '@/theme/tokens';
 import { formatDate, getIndiaDate } from '@/utils/dates';
+import { formatCount } from '@/utils/numbers';
 import { joinParts } from '@/utils/text';
 
 import type { CalendarDay } from './useCalendarWeek';
@@ -23,33 +22,24 @@ interface WeekViewProps {
   /** False while an older week is loading or could not be fetched, when an empty day proves nothing. */
   isComplete: boolean;
   onOpenDay(date: string): void;
-  /** Undefined for a read-only calendar. */
-  onBook?(prefill: BookingPrefill): void;
 }
 
 /** The week's overview above its agenda, which stays readable however many appointments overlap. */
-export function WeekView({ days, isComplete, onOpenDay, onBook }: WeekViewProps): ReactElement {
+export function WeekView({ days, isComplete, onOpenDay }: WeekViewProps): ReactElement {
   const today = useToday();
+  const emptyNote = isComplete ? 'Nothing booked' : 'Not loaded yet';
   const renderDay = ({ item: { date, appointments } }: { item: CalendarDay }) => (
     <Column style={styles.day}>
       <SectionTitle
         title={joinParts(date === today && 'Today', formatDate(date))}
-        action={
-          onBook && date >= today
-            ? { label: 'Book', accessibilityLabel: `Book on ${formatDate(date)}`, onPress: () => onBook({ date }) }
-            : undefined
-        }
+        note={appointments.length > 0 ? formatCount(appointments.length, 'appointment') : emptyNote}
       />
-      {appointments.length > 0 ? (
+      {appointments.length > 0 && (
         <RowsCard>
           {appointments.map((row) => (
             <AppointmentRow key={row.id} appointment={row} showDate={getIndiaDate(row.start) !== date} />
           ))}
         </RowsCard>
-      ) : (
-        <Text variant="caption" tone="secondary">
-          {isComplete ? 'Nothing booked' : 'Not loaded yet'}
-        </Text>
       )}
     </Column>
   );
