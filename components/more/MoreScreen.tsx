@@ -8,8 +8,8 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { type Module, MODULES } from '@/constants/modules';
 import { useMembership, usePermission } from '@/hooks/useMembership';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectUnreadNotifications } from '@/store/selectors/notifications';
 import { selectFailedEntries, selectUnsentEntries } from '@/store/selectors/queue';
-import { selectAll } from '@/store/selectors/tables';
 
 import { MenuRow } from './MenuRow';
 
@@ -27,7 +27,7 @@ export function MoreScreen(): ReactElement {
   const canManageBoutique = usePermission('boutique.manage');
   const unsentCount = useAppSelector(selectUnsentEntries).length;
   const failedCount = useAppSelector(selectFailedEntries).length;
-  const unreadCount = useAppSelector((state) => selectAll.notifications(state).filter((n) => !n.readAt).length);
+  const unreadCount = useAppSelector(selectUnreadNotifications).length;
   const modules = [...MODULES, VENDORS_MODULE].filter(({ permission }) => member.permissions.includes(permission));
 
   return (

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -21,17 +22,20 @@ export function ChangeRoleSheet({ member, onClose }: { member: Member; onClose()
   const form = useForm({ defaultValues: { role: member.role } });
   const { field } = useController({ control: form.control, name: 'role' });
   const submit = useSubmit(form, {
-    save: ({ role }) =>
-      dispatch(
+    async save({ role }) {
+      const result = await dispatch(
         runCommand({
           name: `change-role/${member.id}/${role}`,
           send: ({ team }, idempotencyKey) => team.changeRole(member.id, role, idempotencyKey),
         }),
-      ),
-    onSaved(_, { role }) {
-      onClose();
+      );
+      if (!result.ok) return result;
       showToast('success', `Role changed to ${ROLES[role].label}`);
+      // An owner who demotes herself has lost this screen, so onSaved does not run.
+      if (isSelf && role !== 'owner') router.dismissTo('/');
+      return result;
     },
+    onSaved: onClose,
   });
   const isChanged = field.value !== member.role;
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -14,10 +14,11 @@ import { useDeviceAction } from '@/hooks/useDeviceAction';
 import { useMembership } from '@/hooks/useMembership';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useIsOnline } from '@/hooks/useSync';
-import { showFailureToast, showToast } from '@/services/toasts';
+import { showToast } from '@/services/toasts';
 import { runCommand } from '@/store/sync/commands';
 import { heroColors } from '@/theme/tokens';
 import type { Invite } from '@/types';
+import { describeFailure } from '@/utils/failures';
 import { joinParts } from '@/utils/text';
 
 import { buildInviteMessage, formatInviteExpiry, isInviteExpired, sendInvite } from './invites';
@@ -34,15 +35,16 @@ export function InviteSheet({ invite, onResent, onClose }: InviteSheetProps): Re
   const confirm = useConfirm();
   const runDeviceAction = useDeviceAction();
   const isOnline = useIsOnline();
+  const [notice, setNotice] = useState<ComponentProps<typeof Notice> | null>(null);
   const nowMs = useNowMs();
   const message = buildInviteMessage(invite, useMembership().boutique.name);
   const isExpired = isInviteExpired(invite, nowMs);
 
   async function resendInvite(): Promise<void> {
     const result = await dispatch(sendInvite(invite));
-    if (!result.ok) return showFailureToast(result.failure);
+    if (!result.ok) return setNotice({ tone: 'danger', message: describeFailure(result.failure) });
     onResent(result.value);
-    showToast('success', 'New code sent. The old one no longer works.');
+    setNotice({ tone: 'success', message: 'New code sent. The old one no longer works.' });
   }
 
   async function revokeInvite(): Promise<void> {
@@ -59,7 +61,7 @@ export function InviteSheet({ invite, onResent, onClose }: InviteSheetProps): Re
         send: ({ team }, idempotencyKey) => team.revokeInvite(invite.id, idempotencyKey),
       }),
     );
-    if (!result.ok) return showFailureToast(result.failure);
+    if (!result.ok) return setNotice({ tone: 'danger', message: describeFailure(result.failure) });
     onClose();
     showToast('success', 'Invite revoked');
   }
@@ -102,6 +104,7 @@ export function InviteSheet({ invite, onResent, onClose }: InviteSheetProps): Re
           </Column>
         </Hero>
       )}
+      {notice && <Notice {...notice} />}
       {!isOnline && (
         <Notice tone="warning" icon="cloud-offline-outline" message="Connect to resend or revoke this invite." />
       )}
