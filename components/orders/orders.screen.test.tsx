@@ -1,0 +1,172 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { buildClient, buildMember, buildOrder, buildPayment, buildTask } from '@/tests/records';
+import { renderApp } from '@/tests/renderApp';
+import { buildErrorResponse } from '@/tests/stubApi';
+import type { Order, Role } from '@/types';
+
+const client = buildClient();
+
+async function pressButton(name: string | RegExp) {
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name }));
+    // On iOS, a menu action runs once its sheet has closed.
+    await jest.advanceTimersByTimeAsync(100);
+  });
+}
+
+async function renderOrder(fields: Partial<Order>, { role = 'owner' as Role, query = '' } = {}) {
+  const order = buildOrder(client, fields);
+  const records = { clients: [client], orders: [order] };
+  return { order, ...(await renderApp(`/orders/${order.id}${query}`, { member: buildMember(role), records })) };
+}
+
+describe('orders list', () => {
+  const orders = [
+    buildOrder(client, { number: 1, garmentType: 'Kurti', deadline: '2099-02-01' }),
+    buildOrder(client, { number: 2, garmentType: 'Gown', deadline: '2099-01-01', balance: '-50.00' }),
+    buildOrder(client, { number: 3, garmentType: 'Lehenga', status: 'delivered', balance: '200.00' }),
+    buildOrder(client, { number: 4, garmentType: 'Shirt', deadline: '2099-03-01', status: 'draft' }),
+  ];
+  const records = { clients: [client], orders };
+  const listGarments = () => screen.getAllByText(/^(Kurti|Gown|Lehenga|Shirt)$/).map((text) => text.props.children);
+
+  test('lists the open orders by deadline', async () => {
+    await renderApp('/orders', { records });
+
+    expect(listGarments()).toEqual(['Gown', 'Kurti', 'Shirt']);
+  });
+
+  test('applies the filter of a later link and sums the unpaid orders', async () => {
+    await renderApp('/orders', { records });
+
+    await act(async () => router.navigate('/orders?filter=unpaid'));
+
+    expect(screen.getByText('₹1,250 due on 2 orders')).toBeVisible();
+  });
+
+  test('fetches an older order by its number', async () => {
+    const { api } = await renderApp('/orders', { records });
+    const olderOrder = buildOrder(client, { number: 77, garmentType: 'Sherwani', status: 'delivered' });
+    api.setResponse('GET /orders', ({ params }) => ({
+      data: { results: params.number === 77 ? [olderOrder] : [], next: null },
+    }));
+
+    await pressButton('Search orders');
+    fireEvent.changeText(screen.getByLabelText('Client, garment or number'), '#77');
+
+    expect(await screen.findByText('Sherwani')).toBeVisible();
+    expect(screen.queryByText('Kurti')).toBeNull();
+  });
+
+  test('gives a tailor no unpaid filter, even by link', async () => {
+    await renderApp('/orders?filter=unpaid', { member: buildMember('tailor') });
+
+    expect(screen.getByRole('radio', { name: 'Open 0' })).toBeChecked();
+    expect(screen.queryByRole('radio', { name: /Unpaid/ })).toBeNull();
+  });
+});
+
+describe('order detail', () => {
+  test('fetches the tasks and payments of an order outside the working set', async () => {
+    const order = buildOrder(client, { status: 'delivered' });
+    const { api } = await renderApp('/orders', { records: { clients: [client] } });
+    api.setResponse(`GET /orders/${order.id}`, { data: order });
+    api.setResponse('GET /payments', { data: { results: [buildPayment(order)], next: null } });
+    api.setResponse('GET /tasks', { data: { results: [buildTask(order, 'cutting', { status: 'done' })], next: null } });
+
+    await act(async () => router.push(`/orders/${order.id}`));
+
+    expect(await screen.findByText('Cash · advance')).toBeVisible();
+    expect(await screen.findByRole('button', { name: /^Cutting: Done/ })).toBeVisible();
+  });
+
+  test('offers a refund when more was paid than the total', async () => {
+    await renderOrder({ paidTotal: '1250.00', balance: '-200.00' });
+
+    expect(screen.getByText('Refund due')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Record refund' })).toBeVisible();
+  });
+
+  test('withholds the slip and the message until a new order has synced', async () => {
+    await renderOrder({ number: 0, trackingUrl: null }, { query: '?isNew=1' });
+
+    expect(screen.getByText('Its number, slip and message will be ready once it has synced.')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Order slip|Send confirmation/ })).toBeNull();
+  });
+
+  test('opens the client’s chat with the edited message', async () => {
+    const { device } = await renderOrder({ status: 'ready' });
+
+    await pressButton('Tell her it’s ready');
+    fireEvent.changeText(screen.getByLabelText('Message'), 'Ready & pressed');
+    await pressButton('Open WhatsApp');
+
+    expect(device.sharing.openUrl).toHaveBeenCalledWith('https://wa.me/919845022314?text=Ready%20%26%20pressed');
+  });
+
+  test('shares the job card with a tailor’s footer button', async () => {
+    const { api, device, order } = await renderOrder({}, { role: 'tailor' });
+    api.setResponse(`GET /orders/${order.id}/job-card`, { data: '<p>Job card</p>', contentType: 'text/html' });
+
+    await pressButton('Job card');
+
+    expect(device.sharing.sharePdf).toHaveBeenCalledWith({
+      html: '<p>Job card</p>',
+      fileName: 'Order-142-job-card.pdf',
+      target: 'shareSheet',
+    });
+  });
+});
+
+describe('cancelling', () => {
+  async function openCancelSheet() {
+    const phone = await renderOrder({ paidTotal: '500.00', balance: '550.00' });
+    await pressButton('More actions');
+    await pressButton('Cancel order');
+    return phone;
+  }
+
+  test('is unavailable while the order has an invoice', async () => {
+    await renderOrder({ invoiceId: 'invoice-1' });
+
+    await pressButton('More actions');
+
+    expect(screen.getByText('Void its invoice first.')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Cancel order/ })).toBeNull();
+  });
+
+  test('requires a decision about the advance', async () => {
+    const { api } = await openCancelSheet();
+
+    await pressButton('Cancel order');
+
+    expect(screen.getByText('Choose whether to refund or keep it.')).toBeVisible();
+    expect(api.listWrites()).toEqual([]);
+  });
+
+  test('sends the decision to keep the advance', async () => {
+    const { api, order } = await openCancelSheet();
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Keep it' }));
+    await pressButton('Cancel order');
+
+    await waitFor(() =>
+      expect(api.listWrites()).toEqual([
+        { route: `POST /orders/${order.id}/cancel`, body: { advanceDecision: 'kept' } },
+      ]),
+    );
+  });
+
+  test('sends no refund when the server refuses the cancellation', async () => {
+    const { api, order } = await openCancelSheet();
+    api.setResponse(`POST /orders/${order.id}/cancel`, buildErrorResponse(409, 'invoice_exists'));
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Refund it' }));
+    await pressButton('Cancel order');
+
+    expect(await screen.findByText('This order already has an invoice. Void the invoice first.')).toBeVisible();
+    expect(api.listWrites()).toEqual([{ route: `POST /orders/${order.id}/cancel`, body: {} }]);
+  });
+});
