@@ -17,8 +17,8 @@ export function MemberNavigator(): ReactElement {
   const boutique = useAppSelector(selectBoutique);
   const membership = useMemo(() => member && boutique && { member, boutique }, [member, boutique]);
   const orphanedEntries = useAppSelector((state) => state.queue.orphanedEntries);
-  if (orphanedEntries.length > 0) return <OrphanedEntriesPage entries={orphanedEntries} />;
   useDeviceNotifications(membership?.member.id);
+  if (orphanedEntries.length > 0) return <OrphanedEntriesPage entries={orphanedEntries} />;
   if (!membership) return <FirstSyncPage />;
   return (
     <MembershipContext value={membership}>
