@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing, type Tone } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
@@ -17,13 +17,23 @@ interface FigureTileProps {
   onPress?(): void;
 }
 
+const MAX_HALF_WIDTH_VALUE_LENGTH = 9;
+/** Window widths, at normal text size, below which the icon shrinks and then gives way to the figure. */
+const MIN_WIDTH_FOR_FULL_ICON = 375;
+const MIN_WIDTH_FOR_ICON = 350;
+
 /** A figure with its caption. In a wrapping `Row`, two share a line unless a long figure needs all of it. */
 export function FigureTile({ icon, tone, value, label, onPress }: FigureTileProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+  const flexBasis = value.length > MAX_HALF_WIDTH_VALUE_LENGTH ? '100%' : '47%';
   return (
-    <Card onPress={onPress} accessibilityLabel={`${label}: ${value}`} style={styles.tile}>
-      <IconTile icon={icon} tone={tone} size={38} />
+    <Card onPress={onPress} accessibilityLabel={`${label}: ${value}`} style={[styles.tile, { flexBasis }]}>
+      {scaledWidth >= MIN_WIDTH_FOR_ICON && (
+        <IconTile icon={icon} tone={tone} size={scaledWidth >= MIN_WIDTH_FOR_FULL_ICON ? 38 : 30} />
+      )}
       <Column gap="none" style={styles.text}>
-        <Text variant="figure" numberOfLines={1}>
+        <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
           {value}
         </Text>
         <Text variant="caption" tone="secondary">
@@ -37,8 +47,6 @@ export function FigureTile({ icon, tone, value, label, onPress }: FigureTileProp
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '48.5%',
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
