@@ -62,9 +62,11 @@ export function DeadlineSheet({ value, dueCounts, onSelect, onClose }: DeadlineS
         <Text variant="strong" color={color} maxFontSizeMultiplier={1.2}>
           {formatDate(date, 'dayNumber')}
         </Text>
-        <Text variant="caption" tone="brand" color={color} numberOfLines={1} allowFontScaling={false}>
-          {dueCount > 0 && !isPast ? formatDueCount(dueCount) : ' '}
-        </Text>
+        {dueCount > 0 && !isPast && (
+          <Text variant="caption" tone="brand" color={color} numberOfLines={1} allowFontScaling={false}>
+            {formatDueCount(dueCount)}
+          </Text>
+        )}
       </Touchable>
     );
   }
@@ -108,7 +110,7 @@ const useStyles = createStylesHook((colors) => ({
     width: COLUMN_WIDTH,
     minHeight: sizes.control,
     alignItems: 'center',
-    justifyContent: 'center',
+    paddingTop: 6,
     borderRadius: radius.control,
   },
   pastDay: { opacity: 0.35 },

@@ -94,7 +94,7 @@ export function OrderFormContent({
     <FormScreen
       control={control}
       title={formatTitle(savedOrder)}
-      subtitle={joinParts(savedOrder?.status === 'draft' && 'Saved as a draft', client?.name, garmentType.trim())}
+      subtitle={joinParts(savedOrder?.status === 'draft' && 'Draft', client?.name, garmentType.trim())}
       footer={
         <OrderFormFooter
           control={control}

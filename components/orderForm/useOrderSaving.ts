@@ -6,6 +6,7 @@ import type { EditedRecord } from '@/hooks/useRecord';
 import { useAppStore } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
 import { showWriteToast } from '@/hooks/useWrites';
+import { showToast } from '@/services/toasts';
 import type { SubmitResult } from '@/store/queue/submit';
 import { selectOrderSketches } from '@/store/selectors/orderForm';
 import { selectRecord, selectToday } from '@/store/selectors/tables';
@@ -120,6 +121,7 @@ export function useOrderSaving({ form, orderId, edited, onShortfall, onSaved }: 
     if (refusedWrite !== fieldsStep?.write) setBaseline(nextBaseline);
     // The pull brings the lines or the invoice that caused the refusal.
     if (failure.status === 409) await store.dispatch(synchronize());
+    if (!savedOrder && getOrder()?.status === 'draft') showToast('info', 'Saved as a draft for now.');
     setSavedOrder(getOrder());
     setSavedAdvance(getAdvance());
     if (getAdvance()) form.setValue('advance', '');

@@ -1,0 +1,311 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { enqueueWrites } from '@/store/queue/submit';
+import { synchronize } from '@/store/sync/synchronize';
+import { createPhone } from '@/tests/createPhone';
+import { buildClient, buildIdentifiers, buildMember, buildOrder, buildOrderLine, CREATED_AT } from '@/tests/records';
+import { renderApp, renderPhone } from '@/tests/renderApp';
+import { buildItem } from '@/tests/stockRecords';
+import { buildErrorResponse } from '@/tests/stubApi';
+import { pickOrderFields } from '@/utils/orderWrites';
+
+const client = buildClient();
+const item = buildItem({ onHand: '5.000', reserved: '4.000', available: '1.000' });
+const itemLine = buildOrderLine({ kind: 'item', itemId: item.id, description: 'Silk', qty: '4.000', unit: 'm' });
+const NEW_ORDER_URL = `/orders/new?clientId=${client.id}`;
+
+function buildOptions(...orders) {
+  return { records: { clients: [client], items: [item], orders } };
+}
+
+async function pressControl(name, role = 'button') {
+  await act(async () => {
+    fireEvent.press(screen.getByRole(role, { name }));
+    await jest.advanceTimersByTimeAsync(0);
+  });
+}
+
+function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+function listRoutes(api) {
+  return api.listWrites().map(({ route }) => route.replace(/[\da-f-]{36}/g, ':id'));
+}
+
+async function editLine(name, label, text) {
+  await pressControl(name);
+  typeText(label, text);
+  await pressControl('Done');
+}
+
+describe('new order', () => {
+  test('names the missing garment and deadline and sends nothing', async () => {
+    const { api } = await renderApp(NEW_ORDER_URL, buildOptions());
+
+    await pressControl('Confirm order');
+
+    expect(screen.getByText('Choose a garment, or type its name.')).toBeVisible();
+    expect(screen.getByText('Choose a deadline.')).toBeVisible();
+    expect(api.listWrites()).toEqual([]);
+  });
+
+  test('preselects the measurement set of the chosen garment', async () => {
+    const measurementSets = ['Kurti', 'Blouse'].map((garmentType) => ({
+      ...buildIdentifiers(),
+      clientId: client.id,
+      garmentType,
+      unit: 'in',
+      values: { bust: 36 },
+      takenAt: CREATED_AT,
+    }));
+    await renderApp(NEW_ORDER_URL, { records: { clients: [client], measurementSets } });
+
+    await pressControl('Kurti', 'radio');
+    await pressControl('Blouse', 'radio');
+
+    expect(screen.getByRole('button', { name: /^Measurements: Blouse/ })).toBeVisible();
+  });
+
+  test('suggests a service at its last price', async () => {
+    const lines = [buildOrderLine({ unitPrice: '1200.00' })];
+    const newerOrder = buildOrder(client, { lines, createdAt: '2026-02-05T10:00:00+05:30' });
+    await renderApp(NEW_ORDER_URL, buildOptions(buildOrder(client), newerOrder));
+
+    await pressControl('Blouse stitching · ₹1,200');
+
+    expect(screen.getByText('₹1,260')).toBeVisible();
+    expect(screen.getByText(/Only a registered shop may charge GST/)).toBeVisible();
+  });
+
+  test('prefills an alteration without the delivered lines', async () => {
+    const order = buildOrder(client, { status: 'delivered' });
+    await renderApp(`/orders/new?alterationOf=${order.id}`, buildOptions(order));
+
+    expect(screen.getByLabelText('Garment')).toHaveDisplayValue('Blouse alteration');
+    expect(screen.getByLabelText('Design notes')).toHaveDisplayValue('Alteration of order #142. ');
+    expect(screen.getByText('Alteration')).toBeVisible();
+    expect(screen.queryByText('Blouse stitching')).toBeNull();
+  });
+
+  test('records the advance once when a refused sketch makes the user save again', async () => {
+    const order = buildOrder(client);
+    const { api, device } = await renderApp(`/orders/new?repeatOf=${order.id}`, buildOptions(order));
+    device.sketchFiles.buildUploadPart.mockRejectedValueOnce(new Error('the file is missing'));
+    // Without a pull the accepted writes stay in the queue, since the stub returns no records for them.
+    api.setResponse('GET /sync', buildErrorResponse(500, 'server_error'));
+    fireEvent.press(screen.getAllByRole('radio', { name: /Free$/ })[0]);
+    await pressControl('Camera');
+    typeText('Advance', '500');
+
+    await pressControl('Confirm order');
+    expect(await screen.findByText('The advance of ₹500 is recorded.')).toBeVisible();
+    await pressControl('Save changes');
+
+    await waitFor(() =>
+      expect(listRoutes(api)).toEqual([
+        'POST /orders',
+        'POST /orders/:id/confirm',
+        'POST /payments',
+        'POST /orders/:id/sketches',
+      ]),
+    );
+  });
+});
+
+describe('sketches', () => {
+  test('explains a denied camera and opens the settings', async () => {
+    const { device } = await renderApp(NEW_ORDER_URL, buildOptions());
+    device.sketchFiles.pick.mockResolvedValueOnce({ status: 'denied' });
+
+    await pressControl('Camera');
+    await pressControl('Open settings');
+
+    expect(screen.getByText('Taanka can’t use the camera')).toBeVisible();
+    expect(device.openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('recovers the photo of an interrupted pick', async () => {
+    const phone = createPhone(buildOptions());
+    phone.device.sketchFiles.recoverInterruptedPick.mockResolvedValueOnce(['file:///recovered.jpg']);
+    await phone.signIn();
+
+    await renderPhone(phone, NEW_ORDER_URL);
+
+    expect(await screen.findByRole('button', { name: 'Sketch 1 of 1' })).toBeVisible();
+  });
+
+  test('deletes a picked file when the form is discarded', async () => {
+    const { device } = await renderApp(NEW_ORDER_URL, buildOptions());
+    device.sketchFiles.pick.mockResolvedValueOnce({ status: 'picked', uris: ['file:///picked.jpg'] });
+    await pressControl('Gallery');
+
+    await pressControl('Back');
+    await pressControl('Discard');
+
+    await waitFor(() => expect(device.sketchFiles.remove).toHaveBeenCalledWith('file:///picked.jpg'));
+  });
+
+  test('offers a thirteenth sketch only after one is removed, and sends the removal first', async () => {
+    const order = buildOrder(client);
+    order.sketchUrls = Array.from({ length: 12 }, (_, index) => `/orders/${order.id}/sketches/${index}`);
+    const { api, device } = await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
+    expect(screen.queryByRole('button', { name: 'Gallery' })).toBeNull();
+
+    await pressControl('Sketch 3 of 12');
+    await pressControl('Remove sketch');
+    await pressControl('Gallery');
+    await pressControl('Save changes');
+
+    expect(device.sketchFiles.pick).toHaveBeenCalledWith('gallery', 1);
+    await waitFor(() =>
+      expect(listRoutes(api)).toEqual(['DELETE /orders/:id/sketches/2', 'POST /orders/:id/sketches']),
+    );
+  });
+});
+
+describe('editing', () => {
+  test('keeps a late order editable and sends only what changed', async () => {
+    const order = buildOrder(client, { deadline: '2020-01-14' });
+    const { api } = await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
+
+    typeText('Design notes', 'Add lining');
+    await pressControl('Save changes');
+
+    await waitFor(() =>
+      expect(api.listWrites()).toEqual([
+        { route: `PATCH /orders/${order.id}`, body: { designNotes: 'Add lining', enteredOn: expect.any(String) } },
+      ]),
+    );
+  });
+
+  test('counts what the order holds as available', async () => {
+    const order = buildOrder(client, { lines: [itemLine] });
+    await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
+
+    await pressControl(/^Silk/);
+    typeText('Quantity', '5.5');
+
+    expect(screen.getByText('0.5 m short, 5 m available')).toBeVisible();
+  });
+
+  test('blocks offline only the edit that needs more stock', async () => {
+    const order = buildOrder(client, { lines: [itemLine] });
+    const { device } = await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
+    await act(async () => device.setOnline(false));
+
+    await editLine(/^Silk/, 'Quantity', '5');
+    expect(screen.getByText('Connect to issue invoice or reserve stock')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
+
+    await editLine(/^Silk/, 'Quantity', '3');
+    expect(screen.getByRole('button', { name: 'Save changes' })).toBeEnabled();
+  });
+
+  test('shows the figures of a 409 while the cache is behind', async () => {
+    const order = buildOrder(client, { lines: [itemLine] });
+    const { api } = await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
+    const shortfalls = [{ itemId: item.id, requiredQty: '5.000', availableQty: '4.500' }];
+    api.setResponse(`PATCH /orders/${order.id}`, buildErrorResponse(409, 'stock_shortfall', { shortfalls }));
+
+    await editLine(/^Silk/, 'Quantity', '5');
+    await pressControl('Save changes');
+
+    expect(await screen.findByRole('button', { name: 'Use 4.5 m' })).toBeVisible();
+  });
+
+  test.each([
+    ['Discount', '1,001', 'That’s more than the order’s value of ₹1,000.'],
+    ['Discount', 'ten', 'Enter an amount, like 1,250 or 1250.50.'],
+    ['Advance', '851', 'That’s more than the ₹850 due.'],
+  ])('refuses %s of %s on a draft with ₹200 paid', async (label, text, expectedMessage) => {
+    const order = buildOrder(client, { status: 'draft', paidTotal: '200.00' });
+    await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
+    await pressControl(/^Discount/);
+
+    typeText(label, text);
+    await pressControl('Save draft');
+
+    expect(screen.getByText(expectedMessage)).toBeVisible();
+  });
+
+  test('locks the lines of an invoiced order', async () => {
+    const order = buildOrder(client, { invoiceId: buildIdentifiers().id });
+    await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
+
+    expect(screen.getByText(/locked by the invoice/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Blouse stitching|Add service/ })).toBeNull();
+  });
+
+  test('lets an accountant correct only the prices of a delivered order', async () => {
+    const order = buildOrder(client, { status: 'delivered', version: 3 });
+    const options = { ...buildOptions(order), member: buildMember('accountant') };
+    const { api } = await renderApp(`/orders/${order.id}/edit`, options);
+    expect(screen.queryByLabelText('Design notes')).toBeNull();
+
+    await pressControl(/^Blouse stitching/);
+    expect(screen.queryByLabelText('Quantity')).toBeNull();
+    typeText('Price', '900');
+    await pressControl('Done');
+    await pressControl('Save changes');
+
+    await waitFor(() =>
+      expect(api.listWrites()).toMatchObject([{ body: { baseVersion: 3, lines: [{ unitPrice: '900.00' }] } }]),
+    );
+  });
+
+  test.each([
+    ['accountant', 'confirmed', 'Not part of your role'],
+    ['frontdesk', 'delivered', 'This order is delivered'],
+    ['owner', 'cancelled', 'This order is cancelled'],
+  ])('gives the %s no form for a %s order', async (role, status, expectedTitle) => {
+    const order = buildOrder(client, { status });
+    await renderApp(`/orders/${order.id}/edit`, { ...buildOptions(order), member: buildMember(role) });
+
+    expect(screen.getByText(expectedTitle)).toBeVisible();
+  });
+});
+
+describe('correcting a failed write', () => {
+  async function renderFailedWrite(orders, write, route, response) {
+    const phone = createPhone(buildOptions(...orders));
+    await phone.signIn();
+    phone.api.setResponse(route, response);
+    await phone.store.dispatch(enqueueWrites([write]));
+    await phone.store.dispatch(synchronize());
+    phone.api.setResponse(route, { data: {} });
+    return renderPhone(phone, `/orders/${write.recordId}/edit`);
+  }
+
+  test('resends a refused create with the day it was entered', async () => {
+    const order = buildOrder(client, { deadline: '2020-01-14' });
+    const body = { ...pickOrderFields(order), enteredOn: '2020-01-10' };
+    const write = { resource: 'orders', action: 'create', recordId: order.id, body };
+    const { api } = await renderFailedWrite([], write, 'POST /orders', buildErrorResponse(409, 'client_deleted'));
+
+    typeText('Garment', 'Silk blouse');
+    await pressControl('Save draft');
+
+    await waitFor(() =>
+      expect(api.listWrites()[1]).toEqual({
+        route: 'POST /orders',
+        body: { ...body, id: order.id, garmentType: 'Silk blouse' },
+      }),
+    );
+  });
+
+  test('replaces a stale edit that reserves stock, on the other phone’s version', async () => {
+    const order = buildOrder(client, { lines: [itemLine], version: 2 });
+    const body = { lines: [{ ...itemLine, qty: '5.000' }], baseVersion: 1 };
+    const write = { resource: 'orders', action: 'update', recordId: order.id, body };
+    const refusal = buildErrorResponse(409, 'stale_version');
+    const { api, store } = await renderFailedWrite([order], write, `PATCH /orders/${order.id}`, refusal);
+    expect(within(screen.getByLabelText('Changed on another phone')).getByText(/^4 m ×/)).toBeOnTheScreen();
+
+    await pressControl('Keep mine');
+    await pressControl('Save changes');
+
+    await waitFor(() => expect(store.getState().queue.entries).toEqual([]));
+    expect(api.listWrites()[1]).toMatchObject({ body: { baseVersion: 2, lines: [{ qty: '5.000' }] } });
+  });
+});
