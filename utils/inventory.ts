@@ -3,7 +3,9 @@ import { Big, type BigSource } from 'big.js';
 import { ITEM_CATEGORIES } from '@/constants/labels';
 import type { Item, Order, PurchaseLine, StockMove } from '@/types';
 
+import { groupByKey } from './collections';
 import { formatRupees, sumDecimals } from './numbers';
+import { listHeldLines, sumStockQuantity } from './orderLines';
 import { isOrderOpen } from './orders';
 import { joinParts } from './text';
 
@@ -29,11 +31,6 @@ export function describeItem(item: Item, priceField: 'sellPrice' | 'costPrice' =
   return joinParts(ITEM_CATEGORIES[item.category].label, price.gt(0) && formatUnitPrice(price, item.unit));
 }
 
-/** Sums the quantities of the lines that refer to `itemId`. */
-export function sumItemQuantity(lines: readonly { itemId: string | null; qty: string }[], itemId: string): Big {
-  return sumDecimals(lines.filter((line) => line.itemId === itemId).map((line) => line.qty));
-}
-
 export interface Reservation {
   order: Order;
   quantity: Big;
@@ -42,11 +39,8 @@ export interface Reservation {
 /** Returns the orders that reserve the item. Drafts, closed orders and client-supplied lines reserve nothing. */
 export function listReservations(orders: readonly Order[], itemId: string): Reservation[] {
   return orders
-    .filter((order) => isOrderOpen(order) && order.status !== 'draft')
-    .map((order) => {
-      const reservingLines = order.lines.filter((line) => !line.clientSupplied);
-      return { order, quantity: sumItemQuantity(reservingLines, itemId) };
-    })
+    .filter(isOrderOpen)
+    .map((order) => ({ order, quantity: sumStockQuantity(listHeldLines(order), itemId) }))
     .filter(({ quantity }) => quantity.gt(0));
 }
 
@@ -57,10 +51,12 @@ export interface Removal {
 
 /** Returns the items for which the summed quantity of `lines` exceeds the available quantity. */
 export function listRemovalShortfalls(items: readonly Item[], lines: readonly PurchaseLine[]): Removal[] {
-  return items
-    .filter((item) => lines.some((line) => line.itemId === item.id))
-    .map((item) => ({ item, quantity: sumItemQuantity(lines, item.id) }))
-    .filter(({ item, quantity }) => quantity.gt(item.available));
+  const linesByItem = groupByKey(lines, (line) => line.itemId);
+  return items.flatMap((item) => {
+    const itemLines = linesByItem.get(item.id);
+    const quantity = itemLines && sumDecimals(itemLines.map((line) => line.qty));
+    return quantity?.gt(item.available) ? [{ item, quantity }] : [];
+  });
 }
 
 export type ItemFilter = 'all' | 'low' | Item['category'];

@@ -12,7 +12,7 @@ import { RecordGate } from '@/components/layout/RecordGate';
 import { NoAccessScreen } from '@/components/layout/UnavailableScreen';
 import { FailedEntryNotice } from '@/components/sync/SyncBadge';
 import { Card } from '@/components/ui/Card';
-import { GST_RATE_OPTIONS } from '@/constants/gst';
+import { GST_RATE_OPTIONS, UNREGISTERED_GST_MESSAGE } from '@/constants/gst';
 import { useMembership, usePermission } from '@/hooks/useMembership';
 import type { Item } from '@/types';
 
@@ -60,7 +60,7 @@ function ItemForm({ item, onSaved }: { item?: Item; onSaved(itemId: string): voi
           name="gstRate"
           label="GST rate"
           options={GST_RATE_OPTIONS}
-          warning={gstRate > 0 && !boutique.gstin ? 'Only a shop with a GSTIN may charge GST.' : undefined}
+          warning={gstRate > 0 && !boutique.gstin ? UNREGISTERED_GST_MESSAGE : undefined}
         />
         <FormTextField
           control={control}

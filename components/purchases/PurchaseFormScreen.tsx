@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { FormDateField } from '@/components/forms/ChoiceFields';
 import { FormFooter } from '@/components/forms/FormFooter';
@@ -88,9 +89,13 @@ function PurchaseForm({ defaultValues, failedEntry, onSaved }: PurchaseFormProps
       <FailedEntryNotice entry={failedEntry} />
       <Card>
         <FormVendorField control={control} name="vendorId" />
-        <Row>
-          <FormDateField fill control={control} name="date" label="Date" maxDate={today} />
-          <BillNumberField control={control} purchaseId={recordId} />
+        <Row wrap align="flex-start">
+          <Row style={styles.wrappingField}>
+            <FormDateField fill control={control} name="date" label="Date" maxDate={today} />
+          </Row>
+          <Row style={styles.wrappingField}>
+            <BillNumberField control={control} purchaseId={recordId} />
+          </Row>
         </Row>
       </Card>
       <PurchaseLinesField control={control} />
@@ -128,3 +133,6 @@ function PurchaseFooter({ control, onSubmit }: { control: PurchaseFormControl; o
     />
   );
 }
+
+// A date is truncated below this flexBasis, so the two fields stack on a narrow screen.
+const styles = StyleSheet.create({ wrappingField: { flexGrow: 1, flexBasis: 150 } });

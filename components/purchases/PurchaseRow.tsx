@@ -20,7 +20,7 @@ export function PurchaseRow({ purchase, hideVendor }: { purchase: Purchase; hide
   const date = formatPastDate(purchase.date, useToday());
   const vendorName = useRecord('vendors', purchase.vendorId)?.name ?? MISSING_VENDOR_NAME;
   const firstItemName = useRecord('items', purchase.lines[0]?.itemId)?.name ?? MISSING_ITEM_NAME;
-  const contents = purchase.lines.length > 1 ? `${firstItemName} + ${purchase.lines.length - 1} more` : firstItemName;
+  const contents = purchase.lines.length > 1 ? `${firstItemName} +${purchase.lines.length - 1}` : firstItemName;
   const isVoid = purchase.voidedAt !== null;
 
   return (

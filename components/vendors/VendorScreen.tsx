@@ -110,7 +110,7 @@ function VendorIdentityCard({ vendor, canPurchase }: { vendor: Vendor; canPurcha
           },
           canPurchase && {
             icon: 'add',
-            label: 'New purchase',
+            label: 'Purchase',
             isPrimary: true,
             onPress: () => router.push(`/purchases/new?vendorId=${vendor.id}`),
           },

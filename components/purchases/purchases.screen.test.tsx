@@ -1,0 +1,137 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildMember } from '@/tests/records';
+import { renderApp } from '@/tests/renderApp';
+import { buildItem, buildPurchase, buildVendor } from '@/tests/stockRecords';
+import { getIndiaDate } from '@/utils/dates';
+
+const item = buildItem();
+const vendor = buildVendor();
+const records = { items: [item], vendors: [vendor] };
+const prefilledFormUrl = `/purchases/new?vendorId=${vendor.id}&itemId=${item.id}`;
+
+function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function enterText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+describe('purchases list', () => {
+  test('refuses a deep link from the front desk', async () => {
+    await renderApp('/purchases', { member: buildMember('frontdesk') });
+
+    expect(screen.getByText('Not part of your role')).toBeVisible();
+  });
+
+  test('omits void and older purchases from this month’s total', async () => {
+    const date = getIndiaDate();
+    const purchases = [
+      buildPurchase(vendor, item, { date }),
+      buildPurchase(vendor, item, { date, total: '500.00', voidedAt: '2026-01-05T11:00:00+05:30' }),
+      buildPurchase(vendor, item, { date: '2020-01-05', total: '70.00' }),
+    ];
+    await renderApp('/purchases', { records: { ...records, purchases } });
+
+    expect(screen.getByText('₹2,000 this month')).toBeVisible();
+  });
+
+  test('searches by bill number', async () => {
+    const purchases = [
+      buildPurchase(vendor, item, { billNumber: 'L-595' }),
+      buildPurchase(vendor, item, { billNumber: 'L-610', total: '500.00' }),
+    ];
+    await renderApp('/purchases', { records: { ...records, purchases } });
+
+    enterText('Search vendor, item or bill', '610');
+
+    expect(screen.getByText('₹500')).toBeVisible();
+    expect(screen.queryByText('₹2,000')).toBeNull();
+  });
+});
+
+describe('purchase form', () => {
+  test('requires a vendor and a line', async () => {
+    await renderApp('/purchases/new', { records });
+
+    pressButton('Save purchase');
+
+    expect(await screen.findByText('Choose a vendor.')).toBeVisible();
+    expect(screen.getByText('Add at least one item.')).toBeVisible();
+  });
+
+  test('prefills the vendor, the item and its cost price at 0% GST', async () => {
+    const { api } = await renderApp(prefilledFormUrl, { records });
+
+    enterText('Quantity', '2.5');
+    pressButton('Save purchase · ₹1,400');
+
+    expect(await screen.findByText('Purchase saved')).toBeOnTheScreen();
+    const lines = [{ itemId: item.id, qty: '2.500', unitCost: '560.00', gstRate: 0 }];
+    expect(api.listWrites()).toMatchObject([{ route: 'POST /purchases', body: { vendorId: vendor.id, lines } }]);
+  });
+
+  test('shows an invalid quantity under its field', async () => {
+    await renderApp(prefilledFormUrl, { records });
+
+    enterText('Quantity', '2,5');
+    pressButton('Save purchase');
+
+    expect(await screen.findByText('Enter a quantity, like 2 or 2.5.')).toBeVisible();
+  });
+
+  test('refuses a total over the limit before queueing', async () => {
+    const { api } = await renderApp(prefilledFormUrl, { records });
+
+    enterText('Quantity', '2');
+    enterText('Unit cost', '50,00,00,000');
+    pressButton(/^Save purchase/);
+
+    expect(await screen.findByText('The total can’t be more than ₹99,99,99,999.99.')).toBeVisible();
+    expect(api.listWrites()).toEqual([]);
+  });
+
+  test('warns about a bill number that the vendor already has', async () => {
+    const purchases = [buildPurchase(vendor, item, { billNumber: 'L-595', date: '2020-01-05' })];
+    await renderApp(prefilledFormUrl, { records: { ...records, purchases } });
+
+    enterText('Bill number', ' l-595');
+
+    expect(screen.getByText('Already entered for 5 Jan 2020.')).toBeVisible();
+  });
+});
+
+test('a purchase whose stock is used cannot be voided', async () => {
+  const usedItem = buildItem({ onHand: '4.000', available: '4.000' });
+  const purchase = buildPurchase(vendor, usedItem);
+  await renderApp(`/purchases/${purchase.id}`, { records: { ...records, items: [usedItem], purchases: [purchase] } });
+
+  pressButton('Void purchase');
+
+  expect(screen.getByText('Can’t remove 10 m of Chanderi silk')).toBeVisible();
+  expect(screen.queryByLabelText('Reason')).toBeNull();
+});
+
+describe('vendor', () => {
+  test.each([
+    ['Call', 'tel:+919822045510'],
+    ['WhatsApp', 'https://wa.me/919822045510'],
+  ])('%s opens %s', async (label, expectedUrl) => {
+    const { device } = await renderApp(`/vendors/${vendor.id}`, { records });
+
+    pressButton(label);
+
+    await waitFor(() => expect(device.sharing.openUrl).toHaveBeenCalledWith(expectedUrl));
+  });
+
+  test('clearing the phone number sends null', async () => {
+    const { api } = await renderApp(`/vendors/${vendor.id}/edit`, { records });
+
+    enterText('Phone', '');
+    pressButton('Save vendor');
+
+    expect(await screen.findByText('Vendor saved')).toBeOnTheScreen();
+    expect(api.listWrites()).toEqual([{ route: `PATCH /vendors/${vendor.id}`, body: { phone: null } }]);
+  });
+});
