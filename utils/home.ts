@@ -1,9 +1,11 @@
 import type { Appointment } from '@/types';
 
-import { formatClockTime, isAppointmentActive } from './appointments';
+import { formatClockTime, getEndMs, isAppointmentActive } from './appointments';
 import { getIndiaTime, toEpochMs } from './dates';
 import { formatCount } from './numbers';
 import { joinParts } from './text';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 export function getGreeting(nowMs: number): string {
   const time = getIndiaTime(nowMs);
@@ -18,6 +20,16 @@ export function describeAppointmentDay(appointments: readonly Appointment[], now
   const next = appointments.find(({ status, start }) => status === 'scheduled' && toEpochMs(start) >= nowMs);
   return joinParts(
     `${formatCount(activeCount, 'appointment')} today`,
-    next && `next at ${formatClockTime(next.start)}`,
+    next && `next at ${formatClockTime(next.start).replace(' ', NO_BREAK_SPACE)}`,
   );
+}
+
+/** Returns up to `count` of the sorted `appointments`: the next ones, preceded by past ones if there is room. */
+export function pickNearestAppointments(
+  appointments: readonly Appointment[],
+  nowMs: number,
+  count: number,
+): Appointment[] {
+  const endedCount = appointments.filter((appointment) => getEndMs(appointment) <= nowMs).length;
+  return appointments.slice(0, endedCount + count).slice(-count);
 }

@@ -32,6 +32,7 @@ const SECTIONS = {
   orders: { label: 'Orders', Content: ClientOrders },
   payments: { label: 'Payments', Content: ClientPayments },
 };
+type Section = keyof typeof SECTIONS;
 const SECTION_OPTIONS = listOptions(SECTIONS);
 
 export function ClientProfileScreen(): ReactElement {
@@ -45,7 +46,7 @@ export function ClientProfileScreen(): ReactElement {
 function ClientProfile({ client }: { client: Client }): ReactElement {
   const canWrite = usePermission('clients.write');
   const deleteAction = useDeleteClientAction(client);
-  const [section, setSection] = useState<keyof typeof SECTIONS>('measurements');
+  const [section, setSection] = useState<Section>('measurements');
   const { Content } = SECTIONS[section];
 
   return (
@@ -72,7 +73,7 @@ function ClientProfile({ client }: { client: Client }): ReactElement {
       {client.notes ? <Notice tone="info" icon="document-text-outline" message={client.notes} /> : null}
       <ClientDueCard client={client} />
       <NextAppointment clientId={client.id} />
-      <SegmentedTabs label="Client records" options={SECTION_OPTIONS} value={section} onChange={setSection} />
+      <SegmentedTabs<Section> label="Client records" options={SECTION_OPTIONS} value={section} onChange={setSection} />
       <Content clientId={client.id} />
       <ClientDetailsCard client={client} />
     </Screen>

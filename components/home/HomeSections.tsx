@@ -8,15 +8,16 @@ import { Card, RowsCard } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import type { TextButtonProps } from '@/components/ui/TextButton';
-import { useToday } from '@/hooks/useClock';
+import { useNowMs, useToday } from '@/hooks/useClock';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectAppointmentsOn } from '@/store/selectors/appointments';
 import { selectOrdersByFilter, selectReadyOrders } from '@/store/selectors/orders';
 import { selectTaskLists } from '@/store/selectors/tasks';
 import type { Order } from '@/types';
+import { pickNearestAppointments } from '@/utils/home';
 import { isAdvanceUndecided } from '@/utils/orderLabels';
 
-const MAX_APPOINTMENT_COUNT = 5;
+const MAX_APPOINTMENT_COUNT = 4;
 const MAX_PREVIEW_COUNT = 3;
 
 function buildListLink(rowCount: number, listName: string, href: Href): TextButtonProps {
@@ -34,6 +35,7 @@ function EmptyCard({ message }: { message: string }): ReactElement {
 
 export function TodayAppointments(): ReactElement {
   const today = useToday();
+  const nowMs = useNowMs();
   const appointments = useAppSelector((state) => selectAppointmentsOn(state, today));
   const scheduled = appointments.filter((appointment) => appointment.status === 'scheduled');
   const label = scheduled.length > MAX_APPOINTMENT_COUNT ? `See all ${scheduled.length}` : 'Calendar';
@@ -44,7 +46,7 @@ export function TodayAppointments(): ReactElement {
         <EmptyCard message={appointments.length > 0 ? 'No more appointments today.' : 'Nothing booked for today.'} />
       ) : (
         <RowsCard>
-          {scheduled.slice(0, MAX_APPOINTMENT_COUNT).map((appointment) => (
+          {pickNearestAppointments(scheduled, nowMs, MAX_APPOINTMENT_COUNT).map((appointment) => (
             <AppointmentRow key={appointment.id} appointment={appointment} />
           ))}
         </RowsCard>

@@ -42,7 +42,7 @@ function MeasurementEditForm({ measurementSet }: { measurementSet: MeasurementSe
   const { isSubmitting } = useFormState({ control });
   const keypad = useKeypad(form);
   const isUsedByOrders = openOrders.length > 0 && failedEntry?.action !== 'create';
-  const orderNames = openOrders.map(formatGarmentWithNumber).join(', ');
+  const orderNames = openOrders.map(formatGarmentWithNumber).join('\n');
 
   return (
     <FormScreen
@@ -64,7 +64,7 @@ function MeasurementEditForm({ measurementSet }: { measurementSet: MeasurementSe
         <Notice
           tone="warning"
           title={`Used by ${formatCount(openOrders.length, 'open order')}`}
-          message={`Changes here also apply to ${orderNames}. To avoid that, save as a new set.`}
+          message={`${orderNames}\nYour changes apply there too, unless you save them as a new set.`}
         />
       )}
       <MeasurementFields form={form} keypad={keypad} reference={base} />

@@ -39,12 +39,12 @@ export function MeasurementRow({
   const isActive = keypad.activeIndex === index;
 
   // Scrolling to the row above the active one clears the keypad and keeps the last entered value in sight.
-  const isAboveActive = keypad.activeIndex === index + 1;
+  const isScrollTarget = keypad.activeIndex === index + 1 || (isActive && index === 0);
   const rowRef = useRef<View>(null);
   const revealView = useRevealView();
   useEffect(() => {
-    if (isAboveActive && rowRef.current) revealView?.(rowRef.current);
-  }, [isAboveActive, revealView]);
+    if (isScrollTarget && rowRef.current) revealView?.(rowRef.current);
+  }, [isScrollTarget, revealView]);
 
   return (
     <View ref={rowRef} collapsable={false} style={styles.row}>

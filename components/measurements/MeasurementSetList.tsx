@@ -96,7 +96,7 @@ function SetCard({ measurementSet }: { measurementSet: MeasurementSet }): ReactE
         {isLatest && <Badge label="Latest" tone="success" />}
         {canWrite && (
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             label={`Edit ${name} measurements`}
             onPress={() => router.push(`/measurements/${id}/edit`)}
           />

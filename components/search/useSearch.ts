@@ -5,6 +5,7 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePermission } from '@/hooks/useMembership';
 import { mergePages, type Pages, useOlderRecords } from '@/hooks/usePages';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectSearchedClientId } from '@/store/selectors/clients';
 import { type SearchResults, selectSearchResults } from '@/store/selectors/search';
 import { normalizeDigits } from '@/utils/numbers';
 import { parseOrderNumber } from '@/utils/orderFilters';
@@ -29,12 +30,12 @@ export function useSearch(text: string): SearchState {
   const canReadInvoices = usePermission('invoices.read');
   const serverQuery = useDebouncedValue(query);
   const number = parseOrderNumber(serverQuery);
+  const clientId = useAppSelector((state) => selectSearchedClientId(state, serverQuery));
+  const orderQuery = number === null ? null : { number };
+  const invoiceQuery = isPossibleInvoiceNumber(serverQuery) ? { search: serverQuery } : null;
   const pages = mergePages(
-    useOlderRecords('orders', number === null ? null : { number }),
-    useOlderRecords(
-      'invoices',
-      canReadInvoices && isPossibleInvoiceNumber(serverQuery) ? { search: serverQuery } : null,
-    ),
+    useOlderRecords('orders', clientId ? { clientId, newestFirst: true } : orderQuery),
+    useOlderRecords('invoices', canReadInvoices ? (clientId ? { clientId } : invoiceQuery) : null),
   );
   return { results, pages: { ...pages, isLoading: pages.isLoading || serverQuery !== query } };
 }
