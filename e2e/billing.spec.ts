@@ -207,6 +207,27 @@ test.describe('payments', () => {
     await expect(getVisibleText(page, '₹1,000 received of ₹1,050')).toBeVisible();
   });
 
+  test('an offline payment that the server refuses is corrected', async ({ api, page }) => {
+    const owner = await api.createBoutique();
+    const { invoice, order } = await createPartPaidInvoice(owner);
+    await openAs(page, owner, `/invoices/${invoice.id}`);
+    await getButton(page, 'Record payment').click();
+    await page.context().setOffline(true);
+    await savePayment(page, '550');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await owner.recordPayment(order, '100');
+    await page.context().setOffline(false);
+
+    await getButton(page, /Not saved$/).click();
+    await getButton(page, 'Fix or discard').click();
+    await getButton(page, 'Fix').click();
+    await expect(page.getByRole('dialog')).toContainText('That’s more than the ₹450 still due.');
+    await savePayment(page, '450');
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+    expect(await listPaymentAmounts(owner, order)).toEqual(['100.00', '450.00', '500.00']);
+  });
+
   test('voiding a payment restores the balance and the QR code follows it', async ({ api, page }) => {
     const owner = await api.createBoutique();
     await owner.patch('/boutique', { upiId: 'test@example' });

@@ -45,6 +45,8 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
   const shareInvoice = useInvoiceDocument(invoice);
   const { record: order } = useLoadedRecord('orders', invoice.orderId);
   const revision = useAppSelector((state) => selectInvoiceRevision(state, invoice.id));
+  const issuer = useRecord('members', invoice.issuedBy);
+  const issueDate = formatDate(getIndiaDate(invoice.issuedAt), 'withYear');
 
   // The server refuses every write to a deleted client's order.
   const hasClient = Boolean(useRecord('clients', invoice.clientId));
@@ -70,7 +72,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
     <Screen
       refresh
       title={invoice.number}
-      subtitle={joinParts(invoice.buyer.name, formatDate(getIndiaDate(invoice.issuedAt), 'withYear'))}
+      subtitle={joinParts(invoice.buyer.name, issueDate)}
       actions={
         <ActionMenu
           title={invoice.number}
@@ -117,6 +119,9 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
       <InvoiceBreakdown figures={invoice}>
         <Text variant="caption" tone="secondary">
           {`Place of supply: ${formatPlaceOfSupply(invoice.placeOfSupplyState)}`}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {`Issued on ${issueDate}${issuer ? ` by ${issuer.name}` : ''}`}
         </Text>
       </InvoiceBreakdown>
       {upiId && balance.gt(0) ? <UpiCard key={`${revision}/${upiId}`} invoice={invoice} upiId={upiId} /> : null}

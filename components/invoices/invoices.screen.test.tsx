@@ -61,6 +61,21 @@ describe('invoices list', () => {
     });
   });
 
+  test('finds an invoice from outside the cache by its client’s name', async () => {
+    const { client, invoice } = buildPartPaidSale();
+    const olderInvoice = { ...invoice, number: 'SB/23-24/0004', status: 'paid', balance: '0.00' };
+    const otherClient = buildClient({ name: 'Kavya Patel' });
+    const records = { clients: [client, otherClient], invoices: [buildInvoice(otherClient, buildOrder(otherClient))] };
+    const { api } = await renderApp('/invoices', { records });
+    api.setResponse('GET /invoices', ({ params }) => ({
+      data: { results: params.clientId === client.id ? [olderInvoice] : [], next: null },
+    }));
+
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Search by number or client'), 'ananya'));
+
+    expect(await screen.findByText(/^SB\/23-24\/0004/)).toBeVisible();
+  });
+
   test('lists an order from outside the cache that was delivered without an invoice', async () => {
     const client = buildClient();
     const phone = createPhone({ records: { clients: [client] } });

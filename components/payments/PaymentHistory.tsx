@@ -10,6 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { PAYMENT_METHODS } from '@/constants/labels';
 import { useToday } from '@/hooks/useClock';
 import { useRecord } from '@/hooks/useRecord';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSyncStatus } from '@/store/selectors/queue';
 import type { Payment } from '@/types';
 import { formatPastDate } from '@/utils/dates';
 import { formatRupees } from '@/utils/numbers';
@@ -64,7 +66,8 @@ function PaymentRow({ payment, showOrder, onPress }: PaymentRowProps): ReactElem
   const member = useRecord('members', payment.voidedBy ?? payment.recordedBy);
   const isVoid = payment.voidedAt !== null;
   const isRefund = payment.kind === 'refund';
-  const tone = isVoid ? 'neutral' : isRefund ? 'warning' : 'success';
+  const isFailed = useAppSelector((state) => selectSyncStatus(state, payment.id) === 'failed');
+  const tone = isVoid || isFailed ? 'neutral' : isRefund ? 'warning' : 'success';
   const verb = isVoid ? 'voided' : isRefund ? 'returned' : 'taken';
 
   return (
