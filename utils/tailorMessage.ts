@@ -5,7 +5,9 @@ import { formatDate } from './dates';
 import { formatFieldName, formatMeasurement } from './measurements';
 import { formatGarmentWithNumber, hasOpenAlteration } from './tasks';
 
-function formatMeasurements({ unit, values }: MeasurementSet): string {
+type Measurements = Pick<MeasurementSet, 'unit' | 'values'>;
+
+function formatMeasurements({ unit, values }: Measurements): string {
   const lines = Object.entries(values).map(
     ([key, value]) => `${formatFieldName(key)}: ${formatMeasurement(value, unit)}`,
   );
@@ -15,7 +17,7 @@ function formatMeasurements({ unit, values }: MeasurementSet): string {
 /** The order's fields are an allowlist, which keeps prices and the customer link out of the message. */
 export function buildTailorMessage(
   order: Pick<Order, 'garmentType' | 'number' | 'deadline' | 'designNotes'>,
-  measurementSet: MeasurementSet | undefined,
+  measurementSet: Measurements | undefined,
   tasks: readonly Task[],
 ): string {
   const paragraphs = [
@@ -27,7 +29,7 @@ export function buildTailorMessage(
   return paragraphs.filter(Boolean).join('\n\n');
 }
 
-/** Returns the assignee of the first open stage, else of any stage, else the boutique's only tailor. */
+/** Prefers an assigned tailor, open stages first, then any assignee, then the boutique's only tailor. */
 export function findDefaultRecipient(candidates: readonly Member[], tasks: readonly Task[]): Member | undefined {
   const openTasks = tasks.filter((task) => task.status !== 'done');
   const assignees = [...openTasks, ...tasks].flatMap((task) => candidates.filter(({ id }) => id === task.assigneeId));

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Flex';
 import { Sheet } from '@/components/ui/Sheet';
 import { runAfterSheetCloses } from '@/components/ui/SheetFrame';
 import { Text } from '@/components/ui/Text';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
 import { createStylesHook } from '@/contexts/ThemeContext';
 import { useDeviceAction } from '@/hooks/useDeviceAction';
@@ -23,7 +24,6 @@ import type { Member, Order } from '@/types';
 import { formatDate } from '@/utils/dates';
 import { buildTailorMessage, findDefaultRecipient } from '@/utils/tailorMessage';
 import { formatGarmentWithNumber } from '@/utils/tasks';
-import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { getFirstName } from '@/utils/text';
 
 const NO_RECIPIENT = 'none';
@@ -44,7 +44,9 @@ export function ShareWithTailorSheet({ order, onClose }: { order: Order; onClose
   const tasks = useAppSelector((state) => selectOrderTasks(state, order.id));
   const candidates = useAppSelector(selectAssignableMembers).filter(({ id }) => id !== member.id);
   const measurementSet = useLoadedRecord('measurementSets', order.measurementSetId).record;
-  const [recipientId, setRecipientId] = useState(() => findDefaultRecipient(candidates, tasks)?.id ?? NO_RECIPIENT);
+  const [recipientId, setRecipientId] = useState<string>(
+    () => findDefaultRecipient(candidates, tasks)?.id ?? NO_RECIPIENT,
+  );
   const recipient = candidates.find(({ id }) => id === recipientId);
   const message = buildTailorMessage(order, measurementSet, tasks);
   const [sketchUrl] = order.sketchUrls;
@@ -79,7 +81,7 @@ export function ShareWithTailorSheet({ order, onClose }: { order: Order; onClose
     >
       {candidates.length > 0 && (
         <FieldFrame label="Tailor" hint={describeDelivery(recipient, isOnline)}>
-          <ChipGroup
+          <ChipGroup<string>
             wrap
             label="Tailor"
             options={[

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OrderThumbnail } from '@/components/sketches/OrderThumbnail';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -18,9 +18,13 @@ import { formatDueDate } from '@/utils/dates';
 import { describeTaskStatus } from '@/utils/tasks';
 import { joinParts } from '@/utils/text';
 
+/** Below this width, in points at the default text size, the badge sits above the assignee. */
+const MIN_INLINE_WIDTH = 350;
+
 export function BoardRow({ row, onPress }: { row: BoardOrder; onPress(): void }): ReactElement {
   const { order, task, hasAlteration } = row;
   const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
   const clientName = useAppSelector((state) => selectClientName(state, order.clientId));
   const assignee = useRecord('members', task?.assigneeId);
   const dueDate = task?.dueDate ?? order.deadline;
@@ -46,7 +50,7 @@ export function BoardRow({ row, onPress }: { row: BoardOrder; onPress(): void })
           <Text variant="strong" numberOfLines={2}>
             {order.garmentType}
           </Text>
-          <Row wrap gap="none" style={styles.details}>
+          <View style={styles.details}>
             <Text variant="caption" tone="secondary" numberOfLines={1}>
               {clientName}
             </Text>
@@ -58,9 +62,9 @@ export function BoardRow({ row, onPress }: { row: BoardOrder; onPress(): void })
                 {alterationText}
               </Text>
             )}
-          </Row>
+          </View>
         </Column>
-        <Row gap="sm">
+        <Row gap="sm" style={width / fontScale < MIN_INLINE_WIDTH && styles.stacked}>
           <SyncBadge recordId={task?.id ?? order.id}>{status && <Badge {...status} />}</SyncBadge>
           {assignee ? (
             <Avatar name={assignee.name} size={30} />
@@ -73,4 +77,8 @@ export function BoardRow({ row, onPress }: { row: BoardOrder; onPress(): void })
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md }, details: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  stacked: { flexDirection: 'column', alignItems: 'flex-end', gap: spacing.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { STAGE_SEQUENCE } from '@/constants/labels';
 import { usePermission } from '@/hooks/useMembership';
 import { useAppSelector } from '@/hooks/useStore';
-import { useIsOnline } from '@/hooks/useSync';
 import { selectBoardOrders } from '@/store/selectors/board';
 import { groupByKey } from '@/utils/collections';
 import { formatCount } from '@/utils/numbers';
@@ -36,8 +35,7 @@ function EmptyBoard(): ReactElement {
 export function ProductionScreen(): ReactElement {
   useTaskPolling();
   const params = useLocalSearchParams<{ stage?: string }>();
-  const isLive = useAppSelector((state) => state.sync.failure === null);
-  const isOnline = useIsOnline();
+  const isLive = useAppSelector(({ sync }) => sync.isConnected && sync.failure === null);
   const allRows = useAppSelector(selectBoardOrders);
   const assigneeOptions = useAssigneeOptions();
   const [selectedStage, setSelectedStage] = useState(() => STAGE_SEQUENCE.find((stage) => stage === params.stage));
@@ -57,7 +55,7 @@ export function ProductionScreen(): ReactElement {
       title="Production"
       subtitle={
         <>
-          {isOnline && isLive && (
+          {isLive && (
             <Text variant="caption" tone="success">
               {'● Live · '}
             </Text>

@@ -43,7 +43,12 @@ export function TaskCard({ task }: { task: Task }): ReactElement | null {
           <Row>
             <OrderThumbnail order={order} size={68} />
             <Column fill gap="none">
-              <Text variant="figure">{stageLabel}</Text>
+              <Row wrap gap="sm">
+                <Text variant="figure">{stageLabel}</Text>
+                <SyncBadge recordId={task.id}>
+                  {task.status === 'started' && <Badge {...TASK_STATUSES.started} />}
+                </SyncBadge>
+              </Row>
               <Text tone="secondary" numberOfLines={2}>
                 {formatGarmentWithNumber(order)}
               </Text>
@@ -56,9 +61,6 @@ export function TaskCard({ task }: { task: Task }): ReactElement | null {
                     {assignee?.name ?? 'Unassigned'}
                   </Text>
                 )}
-                <SyncBadge recordId={task.id}>
-                  {task.status === 'started' && <Badge {...TASK_STATUSES.started} />}
-                </SyncBadge>
               </Row>
             </Column>
             <Icon name="chevron-forward" size={18} />

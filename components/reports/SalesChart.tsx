@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStylesHook, useTheme } from '@/contexts/ThemeContext';
@@ -20,6 +20,10 @@ const TOOLTIP_HEIGHT = 28;
 const TOOLTIP_WIDTH = 64;
 const MIN_BAR_HEIGHT = 2;
 
+function formatAmounts({ invoiced, collected }: SalesPoint): string {
+  return `${formatRupees(invoiced)} invoiced, ${formatRupees(collected)} collected`;
+}
+
 /** Paired columns per day or month. It scrolls sideways, and opens at the latest point with sales. */
 export function SalesChart({ series, interval }: Pick<Schemas['SalesReport'], 'series' | 'interval'>): ReactElement {
   const styles = useStyles();
@@ -34,8 +38,7 @@ export function SalesChart({ series, interval }: Pick<Schemas['SalesReport'], 's
   const selectedPoint = series.find((point) => point.date === tappedDate) ?? series[latestIndex];
   const isDaily = interval === 'day';
 
-  const describePoint = ({ date, invoiced, collected }: SalesPoint) =>
-    `${formatDate(date, isDaily ? 'weekday' : 'month')}: ${formatRupees(invoiced)} invoiced, ${formatRupees(collected)} collected`;
+  const formatPeriod = ({ date }: SalesPoint) => formatDate(date, isDaily ? 'weekday' : 'month');
 
   function renderColumn(point: SalesPoint): ReactElement {
     const isSelected = point === selectedPoint;
@@ -43,7 +46,7 @@ export function SalesChart({ series, interval }: Pick<Schemas['SalesReport'], 's
     return (
       <Touchable
         key={point.date}
-        aria-label={describePoint(point)}
+        aria-label={`${formatPeriod(point)}: ${formatAmounts(point)}`}
         onPress={() => setTappedDate(point.date)}
         style={[styles.column, isSelected && styles.selectedColumn]}
       >
@@ -88,9 +91,12 @@ export function SalesChart({ series, interval }: Pick<Schemas['SalesReport'], 's
         {series.map(renderColumn)}
       </ScrollView>
       {selectedPoint && (
-        <Text aria-live="polite" variant="caption" tone="secondary" align="center">
-          {describePoint(selectedPoint)}
-        </Text>
+        <Column gap="none" align="center">
+          <Text variant="label">{formatPeriod(selectedPoint)}</Text>
+          <Text variant="caption" tone="secondary" align="center">
+            {formatAmounts(selectedPoint)}
+          </Text>
+        </Column>
       )}
     </Card>
   );

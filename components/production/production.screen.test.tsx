@@ -1,0 +1,156 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { STAGE_SEQUENCE } from '@/constants/labels';
+import { buildClient, buildMember, buildOrder, buildTask } from '@/tests/records';
+import { renderApp } from '@/tests/renderApp';
+import type { StubApi } from '@/tests/stubApi';
+
+const client = buildClient();
+const tailor = buildMember('tailor', { name: 'Imran Shaikh' });
+const blouse = buildOrder(client);
+const blouseTasks = STAGE_SEQUENCE.map((stage) => buildTask(blouse, stage));
+const kurti = buildOrder(client, {
+  number: 143,
+  garmentType: 'Kurti',
+  status: 'in_production',
+  currentStage: 'cutting',
+});
+const kurtiCutting = buildTask(kurti, 'cutting', { status: 'started', assigneeId: tailor.id, dueDate: '2020-01-01' });
+const records = { clients: [client], orders: [blouse, kurti], tasks: [...blouseTasks, kurtiCutting] };
+const teamRecords = { ...records, members: [tailor] };
+
+function pressControl(name: string | RegExp, role = 'button') {
+  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+function countPolls(api: StubApi) {
+  return api.requests.filter(({ route }) => route === 'GET /tasks').length;
+}
+
+describe('production board', () => {
+  test('shows only the tapped stage', async () => {
+    await renderApp('/production', { records: teamRecords });
+
+    await pressControl('Cutting: 1 order', 'checkbox');
+
+    expect(screen.getByText('Kurti')).toBeVisible();
+    expect(screen.queryByText('Blouse')).toBeNull();
+  });
+
+  test('filters the orders and counts by assignee', async () => {
+    await renderApp('/production', { records: teamRecords });
+
+    await pressControl('Filter by assignee');
+    await pressControl('Unassigned');
+
+    expect(screen.getByRole('checkbox', { name: 'Cutting: 0 orders' })).toBeVisible();
+    expect(screen.getByText('Blouse')).toBeVisible();
+    expect(screen.queryByText('Kurti')).toBeNull();
+  });
+
+  test('lists an order that has no tasks yet', async () => {
+    await renderApp('/production', { records: { ...records, tasks: [] } });
+
+    expect(screen.getByText('Blouse')).toBeVisible();
+  });
+
+  test('drops "Live" when the phone goes offline', async () => {
+    const { device } = await renderApp('/production', { records });
+    expect(screen.getByText(/Live/)).toBeVisible();
+
+    await act(async () => device.setOnline(false));
+
+    expect(screen.queryByText(/Live/)).toBeNull();
+  });
+
+  test('polls every 3 seconds only while it is focused', async () => {
+    const { api } = await renderApp('/production', { records });
+    await advanceTime(1000);
+    const initialPollCount = countPolls(api);
+
+    await advanceTime(6000);
+    expect(countPolls(api) - initialPollCount).toBe(2);
+
+    await act(async () => router.push('/inbox'));
+    await advanceTime(6000);
+    expect(countPolls(api) - initialPollCount).toBe(2);
+  });
+
+  test('assigns every open stage in one step', async () => {
+    const { api } = await renderApp('/production', { records: teamRecords });
+
+    await pressControl(/^Blouse/);
+    await pressControl('Assign all stages');
+    await pressControl(/Tailor · 1 task to do/);
+
+    await waitFor(() =>
+      expect(api.listWrites()).toEqual(
+        blouseTasks.map(({ id }) => ({ route: `PATCH /tasks/${id}`, body: { assigneeId: tailor.id } })),
+      ),
+    );
+  });
+
+  test('skips a stage from its sheet', async () => {
+    const { api } = await renderApp('/production', { records: teamRecords });
+
+    await pressControl(/^Kurti/);
+    await pressControl('Skip this stage');
+
+    await waitFor(() => expect(api.listWrites()).toEqual([{ route: `POST /tasks/${kurtiCutting.id}/skip`, body: {} }]));
+  });
+
+  test('shows the front desk a read-only task sheet', async () => {
+    await renderApp('/production', { member: buildMember('frontdesk'), records: teamRecords });
+
+    await pressControl(/^Kurti/);
+
+    expect(screen.getByText('Imran Shaikh')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Mark done|Skip this stage|Due date/ })).toBeNull();
+  });
+});
+
+describe('task lists', () => {
+  test('separates the tasks of a tailor from the unassigned ones', async () => {
+    await renderApp('/tasks', { member: tailor, records });
+    expect(screen.getByText('Kurti · #143')).toBeVisible();
+    expect(screen.queryByText('Blouse · #142')).toBeNull();
+
+    await pressControl('Unassigned', 'radio');
+
+    expect(screen.getAllByText('Blouse · #142')).toHaveLength(5);
+    expect(screen.queryByText('Kurti · #143')).toBeNull();
+  });
+
+  test.each(['ready', 'delivered', 'cancelled'] as const)('omits the tasks of a %s order', async (status) => {
+    await renderApp('/tasks', { member: tailor, records: { ...records, orders: [{ ...kurti, status }] } });
+
+    expect(screen.getByText('Nothing to do')).toBeVisible();
+  });
+
+  test('shows a manager the overdue tasks of colleagues under filter=today', async () => {
+    await renderApp('/tasks?filter=today', { member: buildMember('manager'), records: teamRecords });
+
+    expect(within(screen.getByLabelText('Cutting · Kurti · #143')).getByText('Imran Shaikh')).toBeVisible();
+    expect(screen.queryByText('Blouse · #142')).toBeNull();
+  });
+
+  test('restores a started task on Undo', async () => {
+    const { api } = await renderApp('/tasks', { member: tailor, records });
+
+    await pressControl('Mark done');
+    await pressControl('Undo');
+
+    await waitFor(() =>
+      expect(api.listWrites().map(({ route }) => route)).toEqual([
+        `POST /tasks/${kurtiCutting.id}/complete`,
+        `POST /tasks/${kurtiCutting.id}/reopen`,
+        `POST /tasks/${kurtiCutting.id}/start`,
+      ]),
+    );
+  });
+});
