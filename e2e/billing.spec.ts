@@ -278,20 +278,20 @@ test.describe('split payment', () => {
     await page.route(
       `${API_URL}/payments`,
       async (route) => {
-        await owner.recordPayment(earlierOrder, '300');
+        await owner.recordPayment(laterOrder, '700');
         await route.continue();
       },
       { times: 1 },
     );
 
     await savePayment(page, '1500');
-    await expect(getVisibleText(page, /^₹1,050 isn’t recorded yet/)).toBeVisible();
-    await expect(getVisibleText(page, '₹450 of this payment is already recorded.')).toBeVisible();
-    await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('1050');
-    await getButton(page, 'Save payment').click();
+    await expect(getVisibleText(page, /^₹450 isn’t recorded yet/)).toBeVisible();
+    await expect(getVisibleText(page, '₹1,050 of this payment is already recorded.')).toBeVisible();
+    await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('450');
+    await savePayment(page, '350');
 
     await expect(page.getByRole('dialog')).toBeHidden();
-    expect(await listPaymentAmounts(owner, earlierOrder)).toEqual(['300.00', '750.00']);
-    expect(await listPaymentAmounts(owner, laterOrder)).toEqual(['300.00', '450.00']);
+    expect(await listPaymentAmounts(owner, earlierOrder)).toEqual(['1050.00']);
+    expect(await listPaymentAmounts(owner, laterOrder)).toEqual(['350.00', '700.00']);
   });
 });

@@ -15,6 +15,8 @@ export interface StoreRuntime {
   /** Serializes sends and pulls, so that an older pull never overwrites a newer write. */
   networkMutex: Mutex;
   queueMutex: Mutex;
+  /** The idempotency keys of each batch that a form waits for. A refusal stops the rest of its batch. */
+  awaitedBatches: Set<string[]>;
   /** A synchronization that has not started yet. Further requests share it. */
   waitingSync: Promise<void> | null;
   partialPull: PartialPull | null;
@@ -28,6 +30,7 @@ export function createStoreRuntime(): StoreRuntime {
   return {
     networkMutex: createMutex(),
     queueMutex: createMutex(),
+    awaitedBatches: new Set(),
     waitingSync: null,
     partialPull: null,
     persistedRecords: null,

@@ -6,12 +6,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { FormSheet } from '@/components/forms/FormScreen';
 import { Notice } from '@/components/ui/Notice';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useDevice } from '@/contexts/ServicesContext';
+import { useAppSelector } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
-import { showWriteToast } from '@/hooks/useWrites';
-import { submitSplitPayment } from '@/store/queue/splitPayment';
+import { useSubmitWrites } from '@/hooks/useWrites';
 import { selectPayableOrders } from '@/store/selectors/payments';
 import type { Client } from '@/types';
+import type { Write } from '@/types/writes';
 import { describeFailure } from '@/utils/failures';
 import { formatDecimal, formatRupees, parseDecimal, sumDecimals } from '@/utils/numbers';
 import { checkAmount, getMaxAmount, splitPayment } from '@/utils/payments';
@@ -23,7 +24,8 @@ import { useFrozenValue } from './useFrozenValue';
 
 /** Takes one payment from a client and spreads it over her orders that have a balance. */
 export function SplitPaymentSheet({ client, onClose }: { client: Client; onClose(): void }): ReactElement {
-  const dispatch = useAppDispatch();
+  const { generateId } = useDevice();
+  const submitWrites = useSubmitWrites();
   const [recordedAmount, setRecordedAmount] = useState(new Big(0));
   const form = useForm({ resolver: zodResolver(paymentSchema), defaultValues: buildPaymentFormInput('') });
   const { control, formState } = form;
@@ -36,19 +38,25 @@ export function SplitPaymentSheet({ client, onClose }: { client: Client; onClose
     async save({ amount, ...fields }) {
       const failure = checkAmount(amount, dueAmount, 'payment');
       if (failure) return { failure };
-      const result = await dispatch(submitSplitPayment(splitPayment(amount, orders), fields));
-      if (result.status !== 'refused') {
-        showWriteToast(result.status, `${formatRupees(recordedAmount.plus(amount))} received`);
-        return result;
-      }
-      // Only the refused part returns to the form, so saving again cannot repeat the recorded parts.
-      setRecordedAmount(recordedAmount.plus(amount).minus(result.refusedAmount));
-      form.setValue('amount', formatDecimal(result.refusedAmount), { shouldDirty: true });
+      const writes = splitPayment(amount, orders)
+        .filter((part) => part.amount.gt(0))
+        .map((part) => {
+          const body = { ...fields, orderId: part.order.id, amount: part.amount.toFixed(2) };
+          return { resource: 'payments', action: 'create', recordId: generateId(), body } satisfies Write;
+        });
+      const result = await submitWrites(writes, `${formatRupees(recordedAmount.plus(amount))} received`);
+      if (result.status !== 'refused') return result;
+
+      // Only the unsaved parts return to the form, so saving again cannot repeat the recorded ones.
+      const unsavedWrites = writes.slice(writes.findIndex((write) => write === result.refusedWrite));
+      const unsavedAmount = sumDecimals(unsavedWrites.map(({ body }) => body.amount));
+      setRecordedAmount(recordedAmount.plus(amount).minus(unsavedAmount));
+      form.setValue('amount', formatDecimal(unsavedAmount), { shouldDirty: true });
       const reason =
         result.failure.code === 'overpayment'
           ? 'A balance changed on another phone. Check the new split and save again.'
           : describeFailure(result.failure);
-      form.setError('root', { message: `${formatRupees(result.refusedAmount)} isn’t recorded yet. ${reason}` });
+      form.setError('root', { message: `${formatRupees(unsavedAmount)} isn’t recorded yet. ${reason}` });
       return null;
     },
     fieldsByError: { overpayment: 'amount' },

@@ -71,6 +71,16 @@ describe('submitting', () => {
     expect(getEntries(phone)).toEqual([]);
   });
 
+  test('a refusal stops the later writes of its batch, even independent ones', async () => {
+    const phone = await createSignedInPhone();
+    phone.api.setResponse('POST /clients', INVALID_PHONE);
+
+    await phone.store.dispatch(submitWrites([buildClientWrite(), buildPaymentWrite('order-1')]));
+    await phone.store.dispatch(synchronize());
+
+    expect(getRoutes(phone)).toEqual(['POST /clients']);
+  });
+
   test('a full disk refuses the write instead of reporting it saved', async () => {
     const phone = await createSignedInPhone();
     phone.device.storages.queue.write.mockRejectedValue(new Error('disk full'));

@@ -9,11 +9,17 @@ import { setEntryStatus } from './updates';
 
 /** Sends the pending entries in order, one at a time. Returns the failure that stopped it, if any. */
 export function sendPendingEntries(): Thunk<Promise<Failure | null>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { runtime }) => {
     const findNextEntry = () => {
       const { entries } = getState().queue;
       const heldEntries = new Set(findHeldEntries(entries));
-      return entries.find((entry) => entry.status === 'pending' && !heldEntries.has(entry));
+      const failedKeys = entries.filter((entry) => entry.status === 'failed').map((entry) => entry.idempotencyKey);
+      const stoppedKeys = [...runtime.awaitedBatches]
+        .filter((keys) => keys.some((key) => failedKeys.includes(key)))
+        .flat();
+      return entries.find(
+        (entry) => entry.status === 'pending' && !heldEntries.has(entry) && !stoppedKeys.includes(entry.idempotencyKey),
+      );
     };
 
     for (let entry = findNextEntry(); entry; entry = findNextEntry()) {

@@ -36,12 +36,13 @@ export function enqueueWrites(writes: Write[]): Thunk<Promise<SubmitResult>> {
 
 /** Persists writes and, when online, waits for their first attempt, so that a form can show a refusal. */
 export function submitWrites(writes: Write[]): Thunk<Promise<SubmitResult>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { runtime }) => {
     const entries = await dispatch(appendEntries(writes));
     if (!entries) return { status: 'refused', failure: STORAGE_FAILURE, refusedWrite: writes[0] };
+    const keys = entries.map((entry) => entry.idempotencyKey);
+    runtime.awaitedBatches.add(keys);
     if (selectIsOnline(getState())) await dispatch(flushQueue());
 
-    const keys = entries.map((entry) => entry.idempotencyKey);
     const unsentEntries = getState().queue.entries.filter(
       (entry) => keys.includes(entry.idempotencyKey) && entry.status !== 'sent',
     );
@@ -53,6 +54,7 @@ export function submitWrites(writes: Write[]): Thunk<Promise<SubmitResult>> {
         updateQueue((all) => all.filter((entry) => !returnedKeys.includes(entry.idempotencyKey)), 'optional'),
       );
     }
+    runtime.awaitedBatches.delete(keys);
     void dispatch(synchronize());
 
     if (!refusedEntry?.failure) return { status: unsentEntries.length > 0 ? 'queued' : 'saved' };
