@@ -4,6 +4,7 @@ import { Chip } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
 import { useConfirm } from '@/contexts/DialogContext';
 import { usePermission } from '@/hooks/useMembership';
+import { useRecord } from '@/hooks/useRecord';
 import { useEnqueueWrites } from '@/hooks/useWrites';
 import { formatRupees } from '@/utils/numbers';
 
@@ -12,6 +13,7 @@ import type { OrderPartProps } from './types';
 /** What became of the money paid on a cancelled order, or the question if nobody has decided yet. */
 export function AdvanceNotice({ order, onOpenSheet }: OrderPartProps): ReactElement | null {
   const canRefund = usePermission('payments.refund');
+  const hasClient = Boolean(useRecord('clients', order.clientId));
   const confirm = useConfirm();
   const enqueueWrites = useEnqueueWrites();
   const amount = formatRupees(order.paidTotal ?? 0);
@@ -49,7 +51,7 @@ export function AdvanceNotice({ order, onOpenSheet }: OrderPartProps): ReactElem
         >
           {canRefund && (
             <>
-              <Chip label="Refund it" onPress={() => onOpenSheet('refund')} />
+              {hasClient && <Chip label="Refund it" onPress={() => onOpenSheet('refund')} />}
               <Chip label="Keep it" onPress={keepAdvance} />
             </>
           )}

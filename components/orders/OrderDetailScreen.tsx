@@ -9,12 +9,13 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMembership, usePermission } from '@/hooks/useMembership';
 import { mergePages, useOlderRecords } from '@/hooks/usePages';
+import { useRecord } from '@/hooks/useRecord';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectClientName } from '@/store/selectors/clients';
 import { selectIsOrderFetched } from '@/store/selectors/orders';
 import type { Order } from '@/types';
 import { formatOrderTitle } from '@/utils/orderLabels';
-import { findUnsyncedReason, listNextSteps } from '@/utils/orderSteps';
+import { listNextSteps } from '@/utils/orderSteps';
 
 import { AdvanceNotice } from './AdvanceNotice';
 import { OrderDesignCard } from './OrderDesignCard';
@@ -49,9 +50,9 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
   const isFetched = useAppSelector((state) => selectIsOrderFetched(state, order.id));
   const [sheetName, setSheetName] = useState<OrderSheetName | null>(null);
   const partProps = { order, onOpenSheet: setSheetName };
-  const steps = listNextSteps(order, member.permissions);
-  // Deleting a client erases the link.
-  const hasLink = Boolean(order.trackingUrl || findUnsyncedReason(order));
+  // A deleted client's order has no link, and can be neither invoiced nor repeated.
+  const hasClient = Boolean(useRecord('clients', order.clientId));
+  const steps = hasClient ? listNextSteps(order, member.permissions) : [];
 
   return (
     <Screen
@@ -61,7 +62,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
       actions={
         canReadPrices && (
           <>
-            {hasLink && <IconButton icon="link-outline" label="Customer link" onPress={() => setSheetName('link')} />}
+            {hasClient && <IconButton icon="link-outline" label="Customer link" onPress={() => setSheetName('link')} />}
             <OrderMenu {...partProps} />
           </>
         )

@@ -26,6 +26,7 @@ export function OrderLineRow({ line, onPress }: { line: OrderLine; onPress?(): v
     <ListRow
       leading={<IconTile icon={isService ? 'cut-outline' : 'layers-outline'} tone={isService ? 'teal' : 'warning'} />}
       title={line.description}
+      titleLineCount={10}
       subtitle={
         unitPrice
           ? joinParts(`${quantity} × ${formatRupees(unitPrice)}`, Boolean(line.gstRate) && `GST ${line.gstRate}%`)

@@ -107,6 +107,7 @@ export function OrderMenu({ order, onOpenSheet }: OrderPartProps): ReactElement 
       },
     ...shareActions,
     hasPermission('payments.refund') &&
+      hasClient &&
       new Big(order.paidTotal ?? 0).gt(0) && {
         icon: 'arrow-undo-outline',
         label: 'Record refund',

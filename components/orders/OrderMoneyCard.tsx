@@ -7,14 +7,17 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { usePermission } from '@/hooks/useMembership';
+import { useRecord } from '@/hooks/useRecord';
 import { formatRupees } from '@/utils/numbers';
 
 import type { OrderPartProps } from './types';
 
 /** The balance of an order that is not cancelled. */
 export function OrderMoneyCard({ order, onOpenSheet }: OrderPartProps): ReactElement | null {
-  const canRecord = usePermission('payments.record');
-  const canRefund = usePermission('payments.refund');
+  // The server refuses payments and refunds on a deleted client's order.
+  const hasClient = Boolean(useRecord('clients', order.clientId));
+  const canRecord = usePermission('payments.record') && hasClient;
+  const canRefund = usePermission('payments.refund') && hasClient;
   const total = new Big(order.total ?? 0);
   const paidTotal = new Big(order.paidTotal ?? 0);
   const balance = total.minus(paidTotal);

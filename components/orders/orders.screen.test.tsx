@@ -82,6 +82,15 @@ describe('order detail', () => {
     expect(await screen.findByRole('button', { name: /^Cutting: Done/ })).toBeVisible();
   });
 
+  test('offers no invoice, payment, repeat or link for a deleted client', async () => {
+    await renderOrder({ status: 'delivered', clientId: 'deleted-client', trackingUrl: null });
+
+    expect(screen.getByText('Deleted client')).toBeVisible();
+    expect(
+      screen.queryByRole('button', { name: /Issue invoice|Record payment|Repeat order|Customer link/ }),
+    ).toBeNull();
+  });
+
   test('offers a refund when more was paid than the total', async () => {
     await renderOrder({ paidTotal: '1250.00', balance: '-200.00' });
 

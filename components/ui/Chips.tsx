@@ -75,7 +75,7 @@ export function ChipGroup<Value extends string | number>({
       ))}
     </View>
   );
-  return wrap ? group : <ChipScroller selectedOffset={chipOffsets[value ?? '']}>{group}</ChipScroller>;
+  return wrap ? group : <ChipScroller selectedOffset={chipOffsets[String(value)]}>{group}</ChipScroller>;
 }
 
 /** The width that stays in sight before the selected chip. */

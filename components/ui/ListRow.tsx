@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   titleTone?: Tone;
+  titleLineCount?: number;
   /** A string, or `Text` spans. */
   subtitle?: ReactNode;
   subtitleLineCount?: number;
@@ -23,6 +24,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   titleTone,
+  titleLineCount = 2,
   subtitle,
   subtitleLineCount = 1,
   leading,
@@ -33,7 +35,7 @@ export function ListRow({
     <>
       {leading}
       <Column fill gap="none">
-        <Text variant="strong" tone={titleTone} numberOfLines={2}>
+        <Text variant="strong" tone={titleTone} numberOfLines={titleLineCount}>
           {title}
         </Text>
         {subtitle ? (
