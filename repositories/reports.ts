@@ -1,10 +1,7 @@
 import type { ApiClient } from '@/services/apiClient';
-import type { QueryOf } from '@/types/routes';
+import type { CsvExportName, DateRange } from '@/types/reports';
 
 import { downloadBytes } from './downloads';
-
-export type DateRange = Required<QueryOf<'/reports/sales'>>;
-export type CsvExportName = 'clients' | 'sales-register' | 'hsn-summary' | 'payments' | 'purchases';
 
 /** The timeout covers the whole download, and the full export includes every sketch. */
 const FULL_EXPORT_TIMEOUT_MS = 10 * 60_000;

@@ -3,9 +3,16 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { subMonths } from 'date-fns/subMonths';
 
-import type { CsvExportName, DateRange } from '@/repositories/reports';
+import type { CsvExportName, DateRange } from '@/types/reports';
 
-import { formatDate, formatPastDate, shiftDate, transformDate } from './dates';
+import {
+  formatDate,
+  formatFinancialYear,
+  getFinancialStartYear,
+  formatPastDate,
+  shiftDate,
+  transformDate,
+} from './dates';
 
 export type RangePreset = 'today' | 'thisWeek' | 'thisMonth' | 'lastMonth' | 'sixMonths' | 'thisYear' | 'lastYear';
 
@@ -13,13 +20,9 @@ function getMonthStart(today: string, monthsBack: number): string {
   return transformDate(today, (date) => subMonths(startOfMonth(date), monthsBack));
 }
 
-function formatFinancialYear(startYear: number): string {
-  return `FY ${String(startYear).slice(2)}-${String(startYear + 1).slice(2)}`;
-}
-
-/** A period that is still running ends today. The financial year starts on 1 April. */
+/** A period that is still running ends today. */
 export function buildRangePresets(today: string): Record<RangePreset, { label: string; range: DateRange }> {
-  const startYear = Number(today.slice(0, 4)) - (today.slice(5) < '04-01' ? 1 : 0);
+  const startYear = getFinancialStartYear(today);
   const weekStart = transformDate(today, (date) => startOfWeek(date, { weekStartsOn: 1 }));
   const monthStart = getMonthStart(today, 0);
   return {
@@ -28,9 +31,9 @@ export function buildRangePresets(today: string): Record<RangePreset, { label: s
     thisMonth: { label: 'This month', range: { from: monthStart, to: today } },
     lastMonth: { label: 'Last month', range: { from: getMonthStart(today, 1), to: shiftDate(monthStart, -1) } },
     sixMonths: { label: '6 months', range: { from: getMonthStart(today, 5), to: today } },
-    thisYear: { label: formatFinancialYear(startYear), range: { from: `${startYear}-04-01`, to: today } },
+    thisYear: { label: `FY ${formatFinancialYear(startYear)}`, range: { from: `${startYear}-04-01`, to: today } },
     lastYear: {
-      label: formatFinancialYear(startYear - 1),
+      label: `FY ${formatFinancialYear(startYear - 1)}`,
       range: { from: `${startYear - 1}-04-01`, to: `${startYear}-03-31` },
     },
   };

@@ -20,6 +20,7 @@ import { canMoveTask, formatGarmentWithNumber, hasPersonalTaskList, isTaskLate }
 import { joinParts } from '@/utils/text';
 
 import { AlterationNotice } from './AlterationNotice';
+import { FailedTaskNotice } from './FailedTaskNotice';
 import { TaskButtons } from './TaskButtons';
 
 function describeSchedule(task: Task, today: string): string {
@@ -66,6 +67,7 @@ export function TaskCard({ task }: { task: Task }): ReactElement | null {
             <Icon name="chevron-forward" size={18} />
           </Row>
         </Touchable>
+        <FailedTaskNotice taskId={task.id} />
         <AlterationNotice task={task} />
         {isMovable && canMoveTask(member, task) && <TaskButtons task={task} />}
       </Card>

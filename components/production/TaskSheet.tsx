@@ -23,6 +23,7 @@ import { canMoveTask, describeTaskStatus, formatGarmentWithNumber, isTaskLate } 
 import { AlterationNotice } from './AlterationNotice';
 import { AlterationSheet } from './AlterationSheet';
 import { AssignAllSheet } from './AssignAllSheet';
+import { FailedTaskNotice } from './FailedTaskNotice';
 import { TaskButtons } from './TaskButtons';
 import { NO_ASSIGNEE, toAssigneeId, useAssigneeOptions } from './useAssigneeOptions';
 import { useTaskActions } from './useTaskActions';
@@ -107,6 +108,7 @@ export function TaskSheet({
           </Text>
         )}
       </Row>
+      <FailedTaskNotice taskId={task.id} onNavigate={onClose} />
       <AlterationNotice task={task} />
       {children}
       {canAssign ? <AssignmentFields task={task} order={order} /> : <AssignmentValues task={task} />}

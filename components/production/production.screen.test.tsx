@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { STAGE_SEQUENCE } from '@/constants/labels';
 import { buildClient, buildMember, buildOrder, buildTask } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
-import type { StubApi } from '@/tests/stubApi';
+import { buildErrorResponse, type StubApi } from '@/tests/stubApi';
 
 const client = buildClient();
 const tailor = buildMember('tailor', { name: 'Imran Shaikh' });
@@ -137,6 +137,16 @@ describe('task lists', () => {
 
     expect(within(screen.getByLabelText('Cutting · Kurti · #143')).getByText('Imran Shaikh')).toBeVisible();
     expect(screen.queryByText('Blouse · #142')).toBeNull();
+  });
+
+  test('shows on the card why the server refused a change', async () => {
+    const { api } = await renderApp('/tasks', { member: tailor, records });
+    api.setResponse(`POST /tasks/${kurtiCutting.id}/complete`, buildErrorResponse(409, 'invalid_status'));
+
+    await pressControl('Mark done');
+
+    expect(await screen.findByText('Not saved: Task done')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Fix or discard' })).toBeVisible();
   });
 
   test('restores a started task on Undo', async () => {

@@ -9,9 +9,9 @@ import { useToday } from '@/hooks/useClock';
 import { useDeviceAction } from '@/hooks/useDeviceAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useIsOnline } from '@/hooks/useSync';
-import type { CsvExportName, DateRange } from '@/repositories/reports';
 import { sendRequest } from '@/store/sync/requests';
 import { flushQueue } from '@/store/sync/synchronize';
+import type { CsvExportName, DateRange } from '@/types/reports';
 import { describeFailure } from '@/utils/failures';
 import { buildExportFileName, formatDateRange } from '@/utils/reports';
 

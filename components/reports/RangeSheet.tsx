@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Flex';
 import { Sheet } from '@/components/ui/Sheet';
 import { listOptions } from '@/constants/labels';
 import { useToday } from '@/hooks/useClock';
-import type { DateRange } from '@/repositories/reports';
+import type { DateRange } from '@/types/reports';
 import { buildRangePresets, type RangePreset } from '@/utils/reports';
 
 /** GST's first financial year. It bounds the number of columns in the sales chart. */

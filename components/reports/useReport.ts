@@ -4,8 +4,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useToday } from '@/hooks/useClock';
 import { type SavedResponseState, useSavedResponse } from '@/hooks/useSavedResponse';
 import type { Repositories } from '@/repositories';
-import type { DateRange } from '@/repositories/reports';
 import type { Schemas } from '@/types';
+import type { DateRange } from '@/types/reports';
 
 export type Report =
   | ({ view: 'sales' } & Schemas['SalesReport'])
