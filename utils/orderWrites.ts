@@ -84,7 +84,7 @@ function planFieldsStep(
   };
 }
 
-/** `order` is the saved order with its queued writes. The advance is last, so a refused reservation precedes it. */
+/** `order` is the saved order with its queued writes. The advance is last, so a refused attempt never records it. */
 export function planOrderWrites(
   submission: OrderSubmission,
   baseline: OrderBaseline,

@@ -19,6 +19,14 @@ import { joinParts } from '@/utils/text';
 import { DeadlineSheet } from './DeadlineSheet';
 import type { OrderForm, OrderFormInput } from './orderSchema';
 
+const MAX_WEEKDAY_DAY_COUNT = 27;
+
+/** Returns "Sat 16" within four weeks, where the day number is unambiguous, and "20 Feb" otherwise. */
+function formatTileDate(date: string, today: string): string {
+  const isNear = date >= today && countDaysBetween(today, date) <= MAX_WEEKDAY_DAY_COUNT;
+  return isNear ? `${formatDate(date, 'weekdayName')} ${formatDate(date, 'dayNumber')}` : formatDate(date, 'short');
+}
+
 function describeDeadline(deadline: string, today: string): string {
   const dayCount = countDaysBetween(today, deadline);
   return joinParts(formatDate(deadline, 'long'), dayCount > 1 ? `in ${dayCount} days` : formatDueDate(deadline, today));
@@ -56,7 +64,7 @@ export function DeadlineSection({
         style={[styles.tile, isSelected && styles.selectedTile]}
       >
         <Text variant="label" {...textProps}>
-          {`${formatDate(date, 'weekdayName')} ${formatDate(date, 'dayNumber')}`}
+          {formatTileDate(date, today)}
         </Text>
         <Text variant="caption" {...textProps}>
           {dueText}

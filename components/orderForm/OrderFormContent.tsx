@@ -84,7 +84,7 @@ export function OrderFormContent({
     onShortfall: stock.reportShortfalls,
     onSaved: () => onSaved(orderId),
   });
-  const { savedOrder, savedAdvance, conflictingOrder } = saving;
+  const { savedOrder, conflictingOrder } = saving;
   const takesAdvance = canRecordPayments && (!original || original.status === 'draft');
 
   const copySourceSketches = useEffectEvent(() => sourceOrder && sketches.copySketches(sourceOrder));
@@ -131,7 +131,7 @@ export function OrderFormContent({
           <DiscountFields control={control} isPriceCorrection={isPriceCorrection} />
         </>
       )}
-      {takesAdvance && <AdvanceFields control={control} savedAdvance={savedAdvance} />}
+      {takesAdvance && <AdvanceFields control={control} />}
       {conflictingOrder && (
         <ConflictSheet order={conflictingOrder} onChoose={saving.resolveConflict} onClose={saving.dismissConflict} />
       )}

@@ -4,12 +4,9 @@ import { useWatch } from 'react-hook-form';
 import { FormSegmentedField, FormSwitchField } from '@/components/forms/ChoiceFields';
 import { FormAmountField } from '@/components/forms/TextFields';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { TextButton } from '@/components/ui/TextButton';
 import { listOptions, PAYMENT_METHODS } from '@/constants/labels';
 import { useMembership } from '@/hooks/useMembership';
-import type { Payment } from '@/types';
-import { formatRupees } from '@/utils/numbers';
 
 import type { OrderForm } from './orderSchema';
 
@@ -46,14 +43,8 @@ export function DiscountFields({
   );
 }
 
-export function AdvanceFields({
-  control,
-  savedAdvance,
-}: FieldsProps & { savedAdvance: Payment | undefined }): ReactElement {
+export function AdvanceFields({ control }: FieldsProps): ReactElement {
   const advance = useWatch({ control, name: 'advance' });
-  if (savedAdvance) {
-    return <Notice tone="success" message={`The advance of ${formatRupees(savedAdvance.amount)} is recorded.`} />;
-  }
   return (
     <Card>
       <FormAmountField control={control} name="advance" label="Advance" placeholder="Optional" />

@@ -88,7 +88,7 @@ describe('new order', () => {
     expect(screen.queryByText('Blouse stitching')).toBeNull();
   });
 
-  test('records the advance once when a refused sketch makes the user save again', async () => {
+  test('sends the order and advance once when a refused sketch makes the user save again', async () => {
     const order = buildOrder(client);
     const { api, device } = await renderApp(`/orders/new?repeatOf=${order.id}`, buildOptions(order));
     device.sketchFiles.buildUploadPart.mockRejectedValueOnce(new Error('the file is missing'));
@@ -99,15 +99,15 @@ describe('new order', () => {
     typeText('Advance', '500');
 
     await pressControl('Confirm order');
-    expect(await screen.findByText('The advance of ₹500 is recorded.')).toBeVisible();
-    await pressControl('Save changes');
+    expect(await screen.findByText('The photo is no longer on this phone. Add it again.')).toBeVisible();
+    await pressControl('Confirm order');
 
     await waitFor(() =>
       expect(listRoutes(api)).toEqual([
         'POST /orders',
+        'POST /orders/:id/sketches',
         'POST /orders/:id/confirm',
         'POST /payments',
-        'POST /orders/:id/sketches',
       ]),
     );
   });

@@ -11,7 +11,7 @@ import type { SubmitResult } from '@/store/queue/submit';
 import { selectOrderSketches } from '@/store/selectors/orderForm';
 import { selectRecord, selectToday } from '@/store/selectors/tables';
 import { synchronize } from '@/store/sync/synchronize';
-import type { Order, Payment, Schemas } from '@/types';
+import type { Order, Schemas } from '@/types';
 import type { Failure } from '@/types/failure';
 import {
   type OrderBaseline,
@@ -43,8 +43,6 @@ interface OrderSavingOptions {
 export interface OrderSaving {
   /** The order as the last refused attempt left it, or as the form found it. It does not change during a save. */
   savedOrder: Order | undefined;
-  /** The advance that a refused attempt recorded all the same. */
-  savedAdvance: Payment | undefined;
   /** The order with the lines that another phone saved first. */
   conflictingOrder: Order | undefined;
   resolveConflict(choice: 'mine' | 'theirs'): void;
@@ -80,19 +78,17 @@ export function useOrderSaving({ form, orderId, edited, onShortfall, onSaved }: 
   const [advanceId] = useState(generateId);
   const [baseline, setBaseline] = useState(() => buildBaseline(edited));
   const [savedOrder, setSavedOrder] = useState(edited.original);
-  const [savedAdvance, setSavedAdvance] = useState<Payment>();
   const [conflictingOrder, setConflictingOrder] = useState(
     edited.failedEntry?.failure?.code === 'stale_version' && !edited.original?.invoiceId ? edited.original : undefined,
   );
   const getOrder = () => selectRecord(store.getState(), 'orders', orderId);
-  const getAdvance = () => selectRecord(store.getState(), 'payments', advanceId);
 
   function buildSubmission(values: OrderFormValues, shouldConfirm: boolean): OrderSubmission {
     const { addedSketches, removedSketchIds, advance, advanceMethod, ...fields } = values;
     const today = selectToday(store.getState());
     const savedSketchIds = selectOrderSketches(store.getState(), orderId).map((sketch) => sketch.id);
     const failedBody = getFailedBody(edited);
-    const hasAdvance = new Big(advance).gt(0) && !getAdvance();
+    const hasAdvance = new Big(advance).gt(0);
     // An invoice may have been issued since the lines were edited here.
     const { lines, discount, pricesIncludeGst } = (getOrder()?.invoiceId && baseline.fields) || fields;
     return {
@@ -113,7 +109,8 @@ export function useOrderSaving({ form, orderId, edited, onShortfall, onSaved }: 
     if (result.status !== 'refused') {
       await store.dispatch(discardSketchUploads(submission.removedSketchIds));
       const savedMessage = (getOrder()?.status ?? 'draft') === 'draft' ? 'Draft saved' : 'Order saved';
-      showWriteToast(result.status, shouldConfirm ? 'Order confirmed' : savedMessage);
+      // The detail screen that opens after a new order announces it.
+      if (edited.original) showWriteToast(result.status, shouldConfirm ? 'Order confirmed' : savedMessage);
       return result;
     }
 
@@ -123,8 +120,6 @@ export function useOrderSaving({ form, orderId, edited, onShortfall, onSaved }: 
     if (failure.status === 409) await store.dispatch(synchronize());
     if (!savedOrder && getOrder()?.status === 'draft') showToast('info', 'Saved as a draft for now.');
     setSavedOrder(getOrder());
-    setSavedAdvance(getAdvance());
-    if (getAdvance()) form.setValue('advance', '');
     if (failure.shortfalls) onShortfall(failure.shortfalls);
     if (failure.code === 'stale_version' && getOrder()?.version !== baseline.version) {
       setConflictingOrder(getOrder());
@@ -144,7 +139,6 @@ export function useOrderSaving({ form, orderId, edited, onShortfall, onSaved }: 
   const submitOptions = { onSaved, fieldsByError: FIELDS_BY_ERROR };
   return {
     savedOrder,
-    savedAdvance,
     conflictingOrder,
     resolveConflict,
     dismissConflict: () => setConflictingOrder(undefined),
