@@ -52,6 +52,16 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
   return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
 }
 
+/** Returns the year in which the financial year of `date` starts, on 1 April. */
+export function getFinancialStartYear(date: string): number {
+  return Number(date.slice(0, 4)) - (date.slice(5) < '04-01' ? 1 : 0);
+}
+
+/** Returns "26-27" for 2026. */
+export function formatFinancialYear(startYear: number): string {
+  return `${String(startYear).slice(2)}-${String(startYear + 1).slice(2)}`;
+}
+
 const DATE_PATTERNS = {
   weekday: 'EEE, d MMM',
   long: 'EEEE, d MMMM',

@@ -1,3 +1,4 @@
+import { formatFinancialYear, getFinancialStartYear } from './dates';
 import { normalizeSearchText } from './search';
 
 export const INVOICE_PREFIX_PATTERN = /^[A-Z0-9]{1,4}$/;
@@ -19,7 +20,6 @@ export function suggestInvoicePrefix(boutiqueName: string): string {
 
 /** Returns the number of an invoice issued on `date`, such as "SB/26-27/0007". The server assigns the real one. */
 export function previewInvoiceNumber(prefix: string, sequence: number, date: string): string {
-  const startYear = Number(date.slice(0, 4)) - (date.slice(5, 7) < '04' ? 1 : 0);
-  const financialYear = [startYear, startYear + 1].map((year) => String(year).slice(2)).join('-');
+  const financialYear = formatFinancialYear(getFinancialStartYear(date));
   return `${prefix}/${financialYear}/${String(sequence).padStart(4, '0')}`;
 }
