@@ -91,6 +91,30 @@ describe('settings', () => {
     expect(screen.getByText('Enter whole hours, from 1 to 168.')).toBeVisible();
   });
 
+  test('shows a wrong current password under its field', async () => {
+    const { api } = await renderApp('/settings');
+    const fields = { currentPassword: [{ code: 'wrong_password', message: 'invalid' }] };
+    api.setResponse('POST /me/password', buildErrorResponse(422, 'validation_failed', { fields }));
+
+    await pressButton(/Change password/);
+    fillField('Current password', 'old-password');
+    fillField('New password', 'silk-and-zari');
+    await pressButton('Save password');
+
+    expect(screen.getByText('That password isn’t right.')).toBeVisible();
+    expect(api.listWrites()).toEqual([
+      { route: 'POST /me/password', body: { currentPassword: 'old-password', password: 'silk-and-zari' } },
+    ]);
+  });
+
+  test('stores the chosen theme', async () => {
+    const { device } = await renderApp('/settings');
+
+    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Dark' })));
+
+    expect(device.storages.preferences.entries.get('theme')).toBe('dark');
+  });
+
   test('disables saving while offline', async () => {
     const { device } = await renderApp('/settings/boutique');
 
@@ -165,6 +189,18 @@ describe('team', () => {
     expect(device.sharing.shareText).toHaveBeenCalledWith({
       message: expect.stringContaining('Code: AKRFP46W\nEmail: farida@example.com'),
     });
+  });
+
+  test('revokes an invite after a confirmation', async () => {
+    const invite = buildInvite();
+    const { api } = await renderApp('/team', { records: { invites: [invite] } });
+
+    await pressButton(/farida@example.com/);
+    await pressButton('Revoke');
+    expect(api.listWrites()).toEqual([]);
+    await pressButton('Revoke invite');
+
+    await waitFor(() => expect(api.listWrites()).toEqual([{ route: `DELETE /invites/${invite.id}` }]));
   });
 
   test('replaces the code of an expired invite when it is resent', async () => {
