@@ -134,6 +134,29 @@ describe('unsent changes', () => {
     expect(screen.getByText(/Chanderi silk: 3 m needed, 2 m available\./)).toBeVisible();
   });
 
+  test('fixes a refused client in the client form', async () => {
+    const fields = { phone: [{ code: 'invalid_phone', message: 'invalid' }] };
+    const refusal = buildErrorResponse(422, 'validation_failed', { fields });
+    await renderRefusedWrites([buildClientWrite('Aditi Menon')], 'POST /clients', refusal);
+
+    await tapButton('Fix');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Aditi Menon');
+  });
+
+  test('drops a refused confirmation and opens the draft for editing', async () => {
+    const draft = buildOrder(client, { status: 'draft' });
+    const write: Write = { resource: 'orders', action: 'confirm', recordId: draft.id };
+    const refusal = buildErrorResponse(409, 'stock_shortfall', { shortfalls: [] });
+    const options = { records: { ...records, orders: [draft] } };
+    const { store } = await renderRefusedWrites([write], `POST /orders/${draft.id}/confirm`, refusal, options);
+
+    await tapButton('Fix');
+
+    expect(await screen.findByRole('button', { name: 'Confirm order' })).toBeVisible();
+    expect(store.getState().queue.entries).toEqual([]);
+  });
+
   test('sends a write without input again', async () => {
     const route = `POST /orders/${order.id}/deliver`;
     const write: Write = { resource: 'orders', action: 'deliver', recordId: order.id };

@@ -4,12 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { FormTextField } from '@/components/forms/TextFields';
 import { ChipGroup } from '@/components/ui/Chips';
 import { GARMENT_TYPES } from '@/constants/garments';
-import { sortByKey } from '@/utils/collections';
 
 import type { MeasurementForm } from './measurementSchema';
 
 const OTHER = 'Other';
 const CHOICES: readonly string[] = [...GARMENT_TYPES, OTHER];
+const OPTIONS = CHOICES.map((value) => ({ value, label: value }));
 
 interface GarmentChoiceProps {
   control: MeasurementForm['control'];
@@ -21,10 +21,6 @@ interface GarmentChoiceProps {
 export function GarmentChoice({ control, onChange, onTextFocus }: GarmentChoiceProps): ReactElement {
   const garmentType = useWatch({ control, name: 'garmentType' });
   const [choice, setChoice] = useState(CHOICES.includes(garmentType) ? garmentType : OTHER);
-  // The initial choice comes first, so that it is in sight without scrolling.
-  const [options] = useState(() =>
-    sortByKey(CHOICES, (value) => Number(value !== choice)).map((value) => ({ value, label: value })),
-  );
 
   function selectChoice(value: string): void {
     if (value === choice) return;
@@ -34,7 +30,7 @@ export function GarmentChoice({ control, onChange, onTextFocus }: GarmentChoiceP
 
   return (
     <>
-      <ChipGroup label="Garment to measure" options={options} value={choice} onChange={selectChoice} />
+      <ChipGroup label="Garment to measure" options={OPTIONS} value={choice} onChange={selectChoice} />
       {choice === OTHER && (
         <FormTextField
           control={control}

@@ -31,14 +31,16 @@ export function UnsentEntryCard({ entry, isHeld, onFix }: UnsentEntryCardProps):
   return (
     <Column role="group" aria-label={joinParts(summary.title, summary.detail)}>
       <Card>
-        <Row align="flex-start" gap="sm">
-          <Column fill gap="none">
-            <Text variant="strong">{summary.title}</Text>
-            {summary.detail ? <Text>{summary.detail}</Text> : null}
-            <Text variant="caption" tone="secondary">{`Entered ${formatInstant(entry.createdAt)}`}</Text>
-          </Column>
-          {failure ? <Badge label="Not saved" tone="danger" /> : <Badge label="Pending sync" tone="warning" />}
-        </Row>
+        <Column gap="none">
+          <Row gap="sm">
+            <Column fill>
+              <Text variant="strong">{summary.title}</Text>
+            </Column>
+            {failure ? <Badge label="Not saved" tone="danger" /> : <Badge label="Pending sync" tone="warning" />}
+          </Row>
+          {summary.detail ? <Text>{summary.detail}</Text> : null}
+          <Text variant="caption" tone="secondary">{`Entered ${formatInstant(entry.createdAt)}`}</Text>
+        </Column>
         {failure && <FailureDetails failure={failure} />}
         {isHeld && <Text tone="secondary">Waiting for an earlier change that couldn’t be saved.</Text>}
         <Row gap="sm" justify="flex-end">

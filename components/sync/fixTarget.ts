@@ -38,6 +38,8 @@ export function selectFixTarget(state: RootState, entry: QueueEntry): FixTarget 
     return item && { kind: 'adjustment', item };
   }
   if (action !== 'create' && action !== 'update' && action !== 'confirm') return undefined;
+  // Keeping an advance is a patch of a cancelled order, which the order form does not open.
+  if (resource === 'orders' && action === 'update' && entry.body.advanceDecision) return undefined;
   if (resource === 'appointments') {
     const appointment = selectRecord(state, 'appointments', id);
     return appointment && { kind: 'booking', appointment };
