@@ -7,3 +7,8 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
 export function getTextbox(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('textbox', { name, exact: true });
 }
+
+/** Earlier screens of a stack and inactive tabs stay in the DOM, hidden. */
+export function getVisibleText(scope: Page | Locator, text: string | RegExp): Locator {
+  return scope.getByText(text, { exact: true }).filter({ visible: true });
+}
