@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import date
 from typing import Any
 
@@ -10,7 +11,7 @@ from clients.models import Client
 from core.changes import log_changes, update_record
 from core.errors import ConflictError
 from core.totals import Totals
-from orders.models import Order, OrderStatus
+from orders.models import Order, OrderLine, OrderStatus
 from orders.pricing import calculate_order_totals
 from orders.services import build_status_error, check_client_not_deleted, check_no_live_invoice, touch_order
 
@@ -30,15 +31,15 @@ def issue_invoice(member: Member, fields: dict[str, Any]) -> Invoice:
     invoice = Invoice.objects.create(
         **{**fields, "place_of_supply_state": place_of_supply_state},
         boutique=boutique,
-        number=_build_invoice_number(boutique, issued_on),
+        number=build_invoice_number(boutique, issued_on),
         sequence=boutique.next_invoice_no,
         client=order.client,
         issued_at=issued_at,
         issued_on=issued_on,
         issued_by=member,
-        seller=_build_party_snapshot(boutique),
-        buyer=_build_party_snapshot(order.client),
-        lines=_build_line_snapshots(order, totals),
+        seller=build_party_snapshot(boutique),
+        buyer=build_party_snapshot(order.client),
+        lines=build_line_snapshots(order.lines.all(), totals),
         taxes=[vars(rate_tax) for rate_tax in totals.rate_taxes],
         discount=order.discount,
         prices_include_gst=order.prices_include_gst,
@@ -82,7 +83,7 @@ def _check_can_issue(boutique: Boutique, order: Order) -> None:
         raise ConflictError("no_charged_lines", f"order_id={order.id} has no line with clientSupplied=false")
 
 
-def _build_invoice_number(boutique: Boutique, issued_on: date) -> str:
+def build_invoice_number(boutique: Boutique, issued_on: date) -> str:
     start_year = issued_on.year if issued_on.month >= FINANCIAL_YEAR_FIRST_MONTH else issued_on.year - 1
     financial_year = f"{start_year % 100:02}-{(start_year + 1) % 100:02}"
     number = f"{boutique.invoice_prefix}/{financial_year}/{boutique.next_invoice_no:04}"
@@ -92,15 +93,15 @@ def _build_invoice_number(boutique: Boutique, issued_on: date) -> str:
     return number
 
 
-def _build_party_snapshot(party: Boutique | Client) -> dict[str, str | None]:
+def build_party_snapshot(party: Boutique | Client) -> dict[str, str | None]:
     return {name: getattr(party, name) for name in ("name", "address", "phone", "gstin", "state_code")}
 
 
-def _build_line_snapshots(order: Order, totals: Totals) -> list[dict[str, Any]]:
+def build_line_snapshots(lines: Iterable[OrderLine], totals: Totals) -> list[dict[str, Any]]:
     field_names = ("description", "hsn_sac", "qty", "unit", "unit_price", "gst_rate")
     return [
         {**{name: getattr(line, name) for name in field_names}, "taxable": taxable}
-        for line, taxable in zip(order.lines.all(), totals.line_taxables, strict=True)
+        for line, taxable in zip(lines, totals.line_taxables, strict=True)
         if not line.client_supplied
     ]
 
