@@ -89,8 +89,14 @@ def generate_hsn_summary_rows(member: Member, date_range: DateRange) -> Iterator
             totals.cgst += cgst
             totals.sgst += sgst
             totals.igst += igst
-    for key, totals in sorted(totals_by_key.items()):
-        yield (*key, *astuple(totals), totals.taxable + totals.cgst + totals.sgst + totals.igst)
+    for (buyer_type, hsn_sac, unit_code, gst_rate), totals in sorted(totals_by_key.items()):
+        total_value = totals.taxable + totals.cgst + totals.sgst + totals.igst
+        yield (buyer_type, _build_code_cell(hsn_sac), unit_code, gst_rate, *astuple(totals), total_value)
+
+
+def _build_code_cell(hsn_sac: str) -> int | str:
+    """A number can be pasted into the return as it is. Only a code with a leading zero needs to be escaped text."""
+    return int(hsn_sac) if hsn_sac and not hsn_sac.startswith("0") else hsn_sac
 
 
 def _allocate_taxes(

@@ -55,7 +55,7 @@ def test_sales_register_keeps_the_buyer_as_invoiced(owner):
 @pytest.mark.usefixtures("ledger")
 def test_hsn_summary_excludes_void_invoices_and_other_months(owner):
     assert get_csv_lines(owner, "hsn-summary", JUNE)[1:] == [
-        "Unregistered (B2C)|'998822|NA|5|0.000|1000.00|25.00|25.00|0.00|1050.00"
+        "Unregistered (B2C)|998822|NA|5|0.000|1000.00|25.00|25.00|0.00|1050.00"
     ]
 
 
@@ -69,12 +69,18 @@ def test_hsn_summary_groups_by_buyer_type_code_unit_and_rate(owner):
 
     assert get_csv_lines(owner, "hsn-summary", ALL_DATES) == [
         "Buyer type|HSN/SAC|UQC|GST rate|Quantity|Taxable value|CGST|SGST/UTGST|IGST|Total value",
-        "Registered (B2B)|'5007|MTR|5|2.500|1000.00|0.00|0.00|50.00|1050.00",
+        "Registered (B2B)|5007|MTR|5|2.500|1000.00|0.00|0.00|50.00|1050.00",
         "Unregistered (B2C)||PCS|5|1.000|1000.00|25.00|25.00|0.00|1050.00",
-        "Unregistered (B2C)|'5007|MTR|5|5.000|2000.00|50.00|50.00|0.00|2100.00",
-        "Unregistered (B2C)|'5007|MTR|12|2.500|1000.00|60.00|60.00|0.00|1120.00",
-        "Unregistered (B2C)|'5007|PCS|5|2.000|200.00|5.00|5.00|0.00|210.00",
+        "Unregistered (B2C)|5007|MTR|5|5.000|2000.00|50.00|50.00|0.00|2100.00",
+        "Unregistered (B2C)|5007|MTR|12|2.500|1000.00|60.00|60.00|0.00|1120.00",
+        "Unregistered (B2C)|5007|PCS|5|2.000|200.00|5.00|5.00|0.00|210.00",
     ]
+
+
+def test_hsn_summary_keeps_the_leading_zero_of_a_code(owner):
+    create_invoice(owner, [build_line(hsnSac="0505")])
+
+    assert [row["HSN/SAC"] for row in get_csv_rows(owner, "hsn-summary", ALL_DATES)] == ["'0505"]
 
 
 def test_hsn_summary_splits_the_invoice_tax_instead_of_taxing_each_line(owner):
