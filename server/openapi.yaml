@@ -3653,9 +3653,8 @@ components:
             items:
               $ref: '#/components/schemas/FieldError'
         conflict:
-          type: object
-          additionalProperties: true
-          description: 'appointment_conflict: the overlapping Appointment.'
+          $ref: '#/components/schemas/Appointment'
+          description: 'appointment_conflict: the overlapping record.'
         shortfalls:
           type: array
           items:

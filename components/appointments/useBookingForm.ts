@@ -119,8 +119,7 @@ export function useBookingForm(
         : { ...target, action: 'create', body: fields };
       const result = await submitWrites([write], original ? 'Appointment saved' : 'Appointment booked');
       if (result.status !== 'refused' || !result.failure.conflict) return result;
-      // The OpenAPI file types `conflict` as a plain object.
-      addConflict(result.failure.conflict as Appointment);
+      addConflict(result.failure.conflict);
       return null;
     },
     onSaved: () => onSaved({ date, hasMoved: Boolean(original) && !isStartUnchanged }),

@@ -32,7 +32,7 @@ function describeShortfall(state: RootState, { itemId, requiredQty, availableQty
 export function FailureDetails({ failure }: { failure: Failure }): ReactElement {
   const message = useAppSelector((state) =>
     [
-      failure.conflict ? describeConflict(state, failure.conflict as Appointment) : describeFailure(failure),
+      failure.conflict ? describeConflict(state, failure.conflict) : describeFailure(failure),
       ...(failure.shortfalls ?? []).flatMap((shortfall) => describeShortfall(state, shortfall)),
     ].join('\n'),
   );

@@ -14,6 +14,14 @@ from core.errors import ApiError
 from core.serializers import ApiSerializer, QuantityField
 
 
+class ComponentField(serializers.Field):
+    """Refers to an OpenAPI component by name, because core does not import the app that declares it."""
+
+    def __init__(self, component_name: str, **options: Any) -> None:
+        super().__init__(**options)
+        self.component_name = component_name
+
+
 class FieldErrorSerializer(ApiSerializer):
     code = serializers.CharField()
     message = serializers.CharField()
@@ -31,7 +39,7 @@ class ErrorBodySerializer(ApiSerializer):
     code = serializers.CharField()
     message = serializers.CharField()
     fields = serializers.DictField(child=FieldErrorSerializer(many=True), required=False)
-    conflict = serializers.JSONField(required=False, help_text="appointment_conflict: the overlapping Appointment.")
+    conflict = ComponentField("Appointment", required=False, help_text="appointment_conflict: the overlapping record.")
     shortfalls = ShortfallSerializer(many=True, required=False)
     balance = serializers.CharField(required=False, help_text="overpayment: the largest acceptable amount.")
     order_numbers = serializers.ListField(

@@ -9,7 +9,7 @@ from rest_framework import serializers
 from rest_framework.schemas.openapi import AutoSchema, SchemaGenerator
 
 from core.endpoints import Access, Endpoint, find_endpoint
-from core.error_responses import ErrorBodySerializer
+from core.error_responses import ComponentField, ErrorBodySerializer
 from core.serializers import RoleFilteredSerializer
 
 Schema = dict[str, Any]
@@ -96,8 +96,8 @@ class EndpointSchema(AutoSchema):
             return self._build_reference(type(field))
         if isinstance(field, serializers.DictField):
             return {"type": "object", "additionalProperties": self.map_field(field.child)}
-        if isinstance(field, serializers.JSONField):
-            return {"type": "object", "additionalProperties": True}
+        if isinstance(field, ComponentField):
+            return {"$ref": f"#/components/schemas/{field.component_name}"}
         if isinstance(field, serializers.DecimalField):
             return {"type": "string", "format": "decimal"}
         if isinstance(field, serializers.BooleanField):
