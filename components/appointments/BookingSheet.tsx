@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormClientField } from '@/components/clients/FormClientField';
@@ -37,6 +37,7 @@ export function BookingSheet({ onSaved, onClose, ...options }: BookingSheetProps
   });
   const { control, setValue } = form;
   const nowMs = useNowMs();
+  const [isShown, setIsShown] = useState(false);
   const clientId = useWatch({ control, name: 'clientId' });
   const staffNames = useAppSelector(selectStaffNames);
   const staffOptions = useAppSelector(selectBookableStaff).map(({ id, name }) => ({
@@ -56,6 +57,7 @@ export function BookingSheet({ onSaved, onClose, ...options }: BookingSheetProps
     <FormSheet
       control={control}
       title={isNew ? 'New appointment' : 'Change appointment'}
+      onShow={() => setIsShown(true)}
       onClose={onClose}
       footer={
         <FormFooter
@@ -72,7 +74,7 @@ export function BookingSheet({ onSaved, onClose, ...options }: BookingSheetProps
         name="clientId"
         hideLabel
         disabled={!isNew}
-        isInitiallyOpen={!appointment && !prefill}
+        isInitiallyOpen={isShown && !appointment && !prefill}
         onSelect={(selectedId) => selectedId !== clientId && setValue('orderId', null)}
       />
       <FormSegmentedField control={control} name="type" label="Type" hideLabel options={TYPE_OPTIONS} />

@@ -21,6 +21,8 @@ export interface SheetFrameProps {
   footer?: ReactNode;
   /** Takes the full height, for content that is a virtualized list. */
   isTall?: boolean;
+  /** Called once the sheet is presented. Until then iOS cannot present another sheet over it. */
+  onShow?(): void;
 }
 
 const ENTRY_OFFSET = 80;
@@ -33,7 +35,15 @@ export function runAfterSheetCloses(callback: () => void): void {
 }
 
 /** The modal panel behind `Sheet` and the confirmation dialog. */
-export function SheetFrame({ title, subtitle, onClose, children, footer, isTall }: SheetFrameProps): ReactElement {
+export function SheetFrame({
+  title,
+  subtitle,
+  onClose,
+  children,
+  footer,
+  isTall,
+  onShow,
+}: SheetFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // withTiming jumps to the end when the system asks for reduced motion.
@@ -42,7 +52,14 @@ export function SheetFrame({ title, subtitle, onClose, children, footer, isTall 
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   return (
-    <Modal aria-label={title} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onShow={onShow}
+      onRequestClose={onClose}
+    >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
