@@ -14,7 +14,7 @@ type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
 interface DialogState {
   request: ConfirmRequest | null;
-  /** iOS presents a modal only from the topmost one, so the dialog renders in the host that mounted last. */
+  /** A modal covers everything outside it, so the dialog and the toast render in the host that mounted last. */
   topHostId: string | undefined;
 }
 

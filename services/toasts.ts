@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 import type { Failure } from '@/types/failure';
 import { describeFailure } from '@/utils/failures';
@@ -10,13 +10,23 @@ export interface ToastAction {
   onPress(): void;
 }
 
+let activeToast: { params: ToastShowParams; expiresAtMs: number } | null = null;
+
 export function showToast(kind: ToastKind, message: string, action?: ToastAction): void {
-  Toast.show({
-    type: kind,
-    text1: message,
-    props: { action },
-    visibilityTime: kind === 'error' || action ? 5000 : 2500,
-  });
+  const params = { type: kind, text1: message, props: { action }, onHide: clearToast };
+  activeToast = { params, expiresAtMs: Date.now() + (kind === 'error' || action ? 5000 : 2500) };
+  resumeToast();
+}
+
+/** Shows the active toast for the rest of its time. A host calls it on mount, when a sheet has opened or closed. */
+export function resumeToast(): void {
+  if (!activeToast) return;
+  const visibilityTime = activeToast.expiresAtMs - Date.now();
+  if (visibilityTime > 0) Toast.show({ ...activeToast.params, visibilityTime });
+}
+
+export function clearToast(): void {
+  activeToast = null;
 }
 
 export function showFailureToast(failure: Failure): void {

@@ -1,10 +1,11 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 
 import { UnreadableQueuePage } from '@/components/sync/UnreadableQueuePage';
-import { DialogHost } from '@/components/ui/DialogHost';
-import { Toasts } from '@/components/ui/Toasts';
+import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useDevice } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAppSelector } from '@/hooks/useStore';
@@ -13,7 +14,9 @@ export function RootNavigator(): ReactElement | null {
   const { hideSplashScreen } = useDevice();
   const { colors, isDark } = useTheme();
   const { status, identity } = useAppSelector((state) => state.session);
-  const isLoading = status === 'loading';
+  // Otherwise the first screen is laid out without its icons.
+  const [isFontLoaded, fontError] = useFonts(Ionicons.font);
+  const isLoading = status === 'loading' || !(isFontLoaded || fontError);
   useEffect(() => {
     if (!isLoading) hideSplashScreen();
   }, [isLoading, hideSplashScreen]);
@@ -39,8 +42,7 @@ export function RootNavigator(): ReactElement | null {
           </Stack.Protected>
         </Stack>
       )}
-      <DialogHost />
-      <Toasts />
+      <OverlayHost />
     </NavigationThemeProvider>
   );
 }

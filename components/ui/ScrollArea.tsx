@@ -1,16 +1,49 @@
-import { createContext, type ReactElement, type ReactNode, use, useCallback, useRef } from 'react';
-import { type ScrollViewProps, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
+import { Platform, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardEvents,
+} from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme/tokens';
 
 type RevealView = (view: View) => void;
 
-const RevealContext = createContext<RevealView | null>(null);
+const ScrollAreaContext = createContext<{ revealView: RevealView; isResizedByKeyboard: boolean } | null>(null);
 
 /** Returns the function that scrolls a view of the surrounding `ScrollArea` into sight. */
-export function useRevealView(): RevealView | null {
-  return use(RevealContext);
+export function useRevealView(): RevealView | undefined {
+  return use(ScrollAreaContext)?.revealView;
+}
+
+/** Returns a ref for a field's frame. iOS does not scroll to the focused field when the keyboard shrinks a sheet. */
+export function useRevealOnKeyboard(isFocused: boolean): RefObject<View | null> {
+  const frameRef = useRef<View>(null);
+  const area = use(ScrollAreaContext);
+  useEffect(() => {
+    if (Platform.OS !== 'ios' || !isFocused || !area?.isResizedByKeyboard) return undefined;
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
+      if (frameRef.current) area.revealView(frameRef.current);
+    });
+    return () => subscription.remove();
+  }, [area, isFocused]);
+  return frameRef;
+}
+
+/** Keeps the fields of a sheet that has no `ScrollArea` from scrolling the one behind it. */
+export function ScrollAreaBoundary({ children }: { children: ReactNode }): ReactElement {
+  return <ScrollAreaContext value={null}>{children}</ScrollAreaContext>;
 }
 
 interface ScrollAreaProps extends Pick<ScrollViewProps, 'refreshControl' | 'style'> {
@@ -37,18 +70,20 @@ export function ScrollArea({
       scrollViewRef.current?.scrollTo({ y: Math.max(top - spacing.xxxl, 0) }),
     );
   }, []);
+  const isResizedByKeyboard = keyboardOffset === null;
+  const area = useMemo(() => ({ revealView, isResizedByKeyboard }), [revealView, isResizedByKeyboard]);
 
   return (
     <KeyboardAwareScrollView
       {...props}
       ref={scrollViewRef}
-      enabled={keyboardOffset !== null}
+      enabled={!isResizedByKeyboard}
       bottomOffset={(keyboardOffset ?? 0) + spacing.xxxl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
       <View ref={contentRef} collapsable={false} style={[styles.content, { paddingTop, paddingBottom }]}>
-        <RevealContext value={revealView}>{children}</RevealContext>
+        <ScrollAreaContext value={area}>{children}</ScrollAreaContext>
       </View>
     </KeyboardAwareScrollView>
   );

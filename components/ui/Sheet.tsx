@@ -3,20 +3,21 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { DialogHost } from './DialogHost';
-import { ScrollArea } from './ScrollArea';
+import { OverlayHost } from './OverlayHost';
+import { ScrollArea, ScrollAreaBoundary } from './ScrollArea';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
 /**
  * A bottom sheet, open while mounted. Its content scrolls, unless it is tall and brings its own list.
  *
- * A sheet that opens over another must be rendered among that sheet's children, or iOS cannot present it.
+ * A sheet that opens over another must be rendered among that sheet's children, or iOS cannot present it. To close both,
+ * close the child and then the parent through `runAfterSheetCloses`.
  */
 export function Sheet({ children, ...frameProps }: SheetFrameProps): ReactElement {
   return (
-    <SheetFrame {...frameProps}>
+    <SheetFrame {...frameProps} overlay={<OverlayHost isInSheet />}>
       {frameProps.isTall ? (
-        children
+        <ScrollAreaBoundary>{children}</ScrollAreaBoundary>
       ) : (
         <ScrollArea
           keyboardOffset={null}
@@ -27,7 +28,6 @@ export function Sheet({ children, ...frameProps }: SheetFrameProps): ReactElemen
           {children}
         </ScrollArea>
       )}
-      <DialogHost />
     </SheetFrame>
   );
 }

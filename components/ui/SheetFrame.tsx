@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useEffect } from 'react';
-import { Modal, Platform, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,10 @@ import { radius, spacing } from '@/theme/tokens';
 
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
+import { ScreenModal } from './ScreenModal';
 import { Text } from './Text';
+
+export { runAfterSheetCloses } from './ScreenModal';
 
 export interface SheetFrameProps {
   title: string;
@@ -26,15 +29,8 @@ export interface SheetFrameProps {
 }
 
 const ENTRY_OFFSET = 80;
-const IOS_DISMISSAL_MS = 100;
 
-/** Call after closing a sheet, to open another or the share sheet: iOS drops a presentation during a dismissal. */
-export function runAfterSheetCloses(callback: () => void): void {
-  if (Platform.OS === 'ios') setTimeout(callback, IOS_DISMISSAL_MS);
-  else callback();
-}
-
-/** The modal panel behind `Sheet` and the confirmation dialog. */
+/** The modal panel behind `Sheet` and the confirmation dialog. `overlay` is laid out over the whole window. */
 export function SheetFrame({
   title,
   subtitle,
@@ -43,7 +39,8 @@ export function SheetFrame({
   footer,
   isTall,
   onShow,
-}: SheetFrameProps): ReactElement {
+  overlay,
+}: SheetFrameProps & { overlay?: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // withTiming jumps to the end when the system asks for reduced motion.
@@ -52,14 +49,7 @@ export function SheetFrame({
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onShow={onShow}
-      onRequestClose={onClose}
-    >
+    <ScreenModal aria-label={title} transparent onShow={onShow} onRequestClose={onClose}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -89,7 +79,8 @@ export function SheetFrame({
           ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+      {overlay}
+    </ScreenModal>
   );
 }
 

@@ -8,6 +8,7 @@ import type { IconName } from '@/types/icons';
 import { buildInputBoxStyle, FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useRevealOnKeyboard } from './ScrollArea';
 import { Text } from './Text';
 
 export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
@@ -43,9 +44,10 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const frameRef = useRevealOnKeyboard(isFocused);
 
   return (
-    <FieldFrame {...{ label, hideLabel, error, warning, hint, fill }}>
+    <FieldFrame {...{ label, hideLabel, error, warning, hint, fill }} ref={frameRef}>
       <View
         style={[
           buildInputBoxStyle(colors, { hasError: Boolean(error), isFocused }),

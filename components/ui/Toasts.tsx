@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { createStylesHook } from '@/contexts/ThemeContext';
-import type { ToastAction, ToastKind } from '@/services/toasts';
+import { resumeToast, type ToastAction, type ToastKind } from '@/services/toasts';
 import { radius, spacing, type Tone } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
 
@@ -48,8 +48,11 @@ const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToa
 /** The height of a screen's header, which a toast leaves uncovered. */
 const HEADER_CLEARANCE = 70;
 
-export function Toasts(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
+export function Toasts({ isInSheet }: { isInSheet?: boolean }): ReactElement {
+  useEffect(resumeToast, []);
+  return (
+    <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + (isInSheet ? spacing.xs : HEADER_CLEARANCE)} />
+  );
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -1,21 +1,14 @@
-import { type ReactElement, use, useEffect, useId } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { DialogStateContext, useDialogActions } from '@/contexts/DialogContext';
+import type { ConfirmRequest } from '@/contexts/DialogContext';
 import { spacing } from '@/theme/tokens';
 
 import { Button } from './Button';
 import { runAfterSheetCloses, SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
-/** Renders the open confirmation, if this is the topmost host. The root and every sheet have one. */
-export function DialogHost(): ReactElement | null {
-  const hostId = useId();
-  const { registerHost } = useDialogActions();
-  const { request, topHostId } = use(DialogStateContext);
-  useEffect(() => registerHost(hostId), [registerHost, hostId]);
-  if (!request || topHostId !== hostId) return null;
-
+export function ConfirmDialog({ request }: { request: ConfirmRequest }): ReactElement {
   const answer = (isConfirmed: boolean) => {
     request.close();
     runAfterSheetCloses(() => request.resolve(isConfirmed));
@@ -35,9 +28,9 @@ export function DialogHost(): ReactElement | null {
         </>
       }
     >
-      <Text tone="secondary" style={styles.message}>
-        {request.message}
-      </Text>
+      <ScrollView contentContainerStyle={styles.message}>
+        <Text tone="secondary">{request.message}</Text>
+      </ScrollView>
     </SheetFrame>
   );
 }
