@@ -7,7 +7,7 @@ import type { Thunk } from '@/store/types';
 import type { RecordOf } from '@/types';
 import type { Failure, Result } from '@/types/failure';
 
-import { useAppDispatch } from './useStore';
+import { useAppDispatch, useAppSelector } from './useStore';
 import { useIsOnline } from './useSync';
 
 export interface Pages<Row> {
@@ -60,6 +60,15 @@ export function usePages<Row>(
     [dispatch, fetchPage, key],
   );
 
+  // A late response for the previous key would replace the rows of this one.
+  useEffect(
+    () => () => {
+      latestRequestNumber.current += 1;
+      setIsLoadingMore(false);
+    },
+    [key],
+  );
+
   const loadFirstPage = useEffectEvent(() => {
     if (!current || current.failure) void loadPage(current);
   });
@@ -86,7 +95,9 @@ export function useOlderRecords<Resource extends ListedResource>(
   resource: Resource,
   query: ListQuery<Resource> | null,
 ): Pages<RecordOf<Resource>> {
-  return usePages(query && `${resource}${JSON.stringify(query)}`, (cursor) =>
+  // A snapshot drops the fetched records from the store, so the list restarts.
+  const snapshotAtMs = useAppSelector((state) => state.records.snapshotAtMs);
+  return usePages(query && JSON.stringify([resource, query, snapshotAtMs]), (cursor) =>
     fetchRecordPage(resource, query as ListQuery<Resource>, cursor),
   );
 }

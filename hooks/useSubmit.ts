@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type FieldValues, get, type Path, type UseFormReturn } from 'react-hook-form';
 
 import type { Failure } from '@/types/failure';
@@ -37,12 +37,18 @@ export function useSubmit<Input extends FieldValues, Output extends FieldValues,
     }
   }
 
+  async function saveValues(values: Output): Promise<void> {
+    const outcome = await save(values);
+    if (!outcome) return;
+    if ('failure' in outcome) return showFailure(outcome.failure);
+    form.reset(form.getValues());
+    setSaved({ outcome: outcome as Exclude<Outcome, { failure: Failure }>, values });
+  }
+
+  // A busy button ignores taps, but the keyboard's return key also submits.
+  const pendingSubmit = useRef<Promise<void>>(null);
   return () =>
-    form.handleSubmit(async (values) => {
-      const outcome = await save(values);
-      if (!outcome) return;
-      if ('failure' in outcome) return showFailure(outcome.failure);
-      form.reset(form.getValues());
-      setSaved({ outcome: outcome as Exclude<Outcome, { failure: Failure }>, values });
-    })();
+    (pendingSubmit.current ??= form
+      .handleSubmit(saveValues)()
+      .finally(() => (pendingSubmit.current = null)));
 }

@@ -19,23 +19,32 @@ export function createTransport(baseURL: string, adapter?: AxiosAdapter): Transp
     } catch (error) {
       throw isAxiosError(error) ? new ApiError(buildNetworkFailure(error.message)) : error;
     }
-    const { status, data } = response;
-    const isJson = typeof data === 'object' && data !== null && !(data instanceof ArrayBuffer);
+    const { status } = response;
     const contentType = String(response.headers['content-type']);
+    const isRefusedDownload = config.responseType && status >= 400 && contentType.startsWith('application/json');
+    const data = isRefusedDownload ? parseJson(response.data) : response.data;
+    const isJson = typeof data === 'object' && data !== null && !(data instanceof ArrayBuffer);
 
     if (status >= 200 && status < 300) {
       const isExpectedType = config.responseType ? contentType.startsWith(String(config.headers?.Accept)) : isJson;
       if (status === 204 || isExpectedType) return data;
     } else if (isJson && isErrorBody(data)) {
       throw new ApiError({ ...data, status });
-    } else if (config.responseType && contentType.startsWith('application/json')) {
-      throw new ApiError({ status, code: 'download_refused', message: `download failed with status=${status}` });
     } else if (status === 413) {
       throw new ApiError({ status, code: 'body_too_large', message: 'a proxy refused the request body' });
     }
     // A captive portal or a proxy answered in place of the API.
     throw new ApiError(buildNetworkFailure(`unexpected response with status=${status} content-type=${contentType}`));
   };
+}
+
+/** axios does not parse the error body of a text or binary request. Returns null if `body` is not JSON. */
+function parseJson(body: string | ArrayBuffer): unknown {
+  try {
+    return JSON.parse(typeof body === 'string' ? body : new TextDecoder().decode(body));
+  } catch {
+    return null;
+  }
 }
 
 function isErrorBody(data: object): data is ErrorBody {

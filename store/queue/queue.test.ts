@@ -39,6 +39,15 @@ describe('submitting', () => {
     expect(await phone.device.storages.queue.readAll()).toEqual([]);
   });
 
+  test('a replayed create whose record has been deleted leaves the queue', async () => {
+    const phone = await createSignedInPhone();
+    phone.api.setResponse('POST /clients', buildErrorResponse(404, 'not_found'));
+
+    await enqueueAndSynchronize(phone, buildClientWrite());
+
+    expect([getEntries(phone), selectAll.clients(phone.store.getState())]).toEqual([[], []]);
+  });
+
   test('offline, a write is queued without a request', async () => {
     const phone = await createSignedInPhone();
     phone.store.dispatch(connectivityChanged(false));

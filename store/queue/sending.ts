@@ -30,12 +30,19 @@ export function sendPendingEntries(): Thunk<Promise<Failure | null>> {
       await dispatch(
         setEntryStatus(
           entry.idempotencyKey,
-          result.ok ? { status: 'sent' } : { status: 'failed', failure: qualifyFailure(entry, result.failure) },
+          result.ok || isReplayOfDeletedRecord(entry, result.failure)
+            ? { status: 'sent' }
+            : { status: 'failed', failure: qualifyFailure(entry, result.failure) },
         ),
       );
     }
     return null;
   };
+}
+
+/** A missing reference is a 422, so a create gets a 404 only if an earlier attempt succeeded and its record is gone. */
+function isReplayOfDeletedRecord(entry: QueueEntry, failure: Failure): boolean {
+  return entry.action === 'create' && failure.code === 'not_found';
 }
 
 function qualifyFailure(entry: QueueEntry, failure: Failure): Failure {

@@ -27,6 +27,7 @@ export const recordsSlice = createSlice({
   name: 'records',
   initialState: buildEmptyRecords,
   reducers: {
+    recordsCleared: buildEmptyRecords,
     recordsFetched(state, { payload }: PayloadAction<{ resource: ResourceName; records: AnyRecord[] }>) {
       const table = (state.tables as UntypedTables)[payload.resource];
       // Only sync changes a cached record, because it is ordered with the writes.
@@ -65,4 +66,4 @@ function applyChanges(state: RecordsState, page: SyncPage): void {
   }
 }
 
-export const { recordsFetched } = recordsSlice.actions;
+export const { recordsCleared, recordsFetched } = recordsSlice.actions;

@@ -3,7 +3,8 @@ import type { Failure } from '@/types/failure';
 
 import { forgetSentEntries } from '../queue/updates';
 import { persistCache } from '../records/persistence';
-import { pullCompleted } from '../records/slice';
+import { pullCompleted, recordsCleared } from '../records/slice';
+import { selectMember } from '../selectors/membership';
 import type { Thunk } from '../types';
 import { sendRequest } from './requests';
 import { snapshotProgressed } from './slice';
@@ -15,7 +16,7 @@ const SNAPSHOT_INTERVAL_MS = 30 * 24 * 60 * 60_000;
 
 /** Reads every page since the cursor, then applies them in one step. Returns the failure that stopped it, if any. */
 export function pullChanges(route: PullRoute): Thunk<Promise<Failure | null>> {
-  return async (dispatch, getState, { device, runtime }) => {
+  return async (dispatch, getState, { runtime }) => {
     const { records, queue } = getState();
     const startCursor = Date.now() - records.snapshotAtMs > SNAPSHOT_INTERVAL_MS ? null : records.cursor;
     const pull = (runtime.partialPull ??= {
@@ -31,6 +32,7 @@ export function pullChanges(route: PullRoute): Thunk<Promise<Failure | null>> {
         return result.failure;
       }
       pull.pages = result.value.reset ? [result.value] : [...pull.pages, result.value];
+      if (result.value.reset && result.value.hasMore) await dispatch(eraseCacheOfPreviousRole(result.value));
       const snapshotSize = pull.pages[0]?.snapshotSize;
       if (snapshotSize) dispatch(snapshotProgressed(Math.min(countRecords(pull.pages) / snapshotSize, 1)));
     }
@@ -41,13 +43,29 @@ export function pullChanges(route: PullRoute): Thunk<Promise<Failure | null>> {
     dispatch(pullCompleted({ ...pull, nowMs: Date.now() }));
     await dispatch(persistCache());
     await dispatch(forgetSentEntries(sentEntries));
-    if (isVisibilityReduced) {
-      // Saved documents, reports and images may show what a deletion or role change has just removed.
-      await Promise.all([device.storages.responses.reset(), device.sketchFiles.clearImageCache()]).catch(
-        device.crashReporter.captureError,
-      );
-    }
+    if (isVisibilityReduced) await dispatch(eraseSavedCopies());
     return null;
+  };
+}
+
+/** A snapshot normally replaces the cache after its last page, which can be long after the role has changed. */
+function eraseCacheOfPreviousRole(firstPage: SyncPage): Thunk {
+  return async (dispatch, getState) => {
+    const cachedMember = selectMember(getState());
+    const member = firstPage.records.members?.find(({ id }) => id === cachedMember?.id);
+    if (!member || member.role === cachedMember?.role) return;
+    dispatch(recordsCleared());
+    await dispatch(persistCache());
+    await dispatch(eraseSavedCopies());
+  };
+}
+
+/** Saved documents, reports and images may show what a deletion or role change has just removed. */
+function eraseSavedCopies(): Thunk {
+  return async (_, __, { device }) => {
+    await Promise.all([device.storages.responses.reset(), device.sketchFiles.clearImageCache()]).catch(
+      device.crashReporter.captureError,
+    );
   };
 }
 

@@ -3,6 +3,7 @@ import { AxiosError } from 'axios';
 import { createPhone, createSignedInPhone, type Phone } from '@/tests/createPhone';
 import { buildClient, buildOrder, buildPayment } from '@/tests/records';
 import { buildPaymentWrite } from '@/tests/writes';
+import type { Role } from '@/types';
 
 import { selectIsOnline } from './slice';
 import { synchronize } from './synchronize';
@@ -80,10 +81,10 @@ test('a record fetched from outside the working set is not persisted', async () 
 });
 
 describe('a snapshot that is interrupted after its first page', () => {
-  async function interruptSnapshot() {
+  async function interruptSnapshot(role: Role = 'owner') {
     const phone = await createSignedInPhone({ records: { clients: [buildClient({ name: 'Old' })] } });
-    const records = { clients: [buildClient({ name: 'First' })] };
-    const firstPage = { ...SYNC_PAGE, records, cursor: 'page-2', hasMore: true, reset: true, snapshotSize: 2 };
+    const records = { clients: [buildClient({ name: 'First' })], members: [{ ...phone.member, role }] };
+    const firstPage = { ...SYNC_PAGE, records, cursor: 'page-2', hasMore: true, reset: true, snapshotSize: 4 };
     phone.api.setResponse('GET /sync', ({ params }) =>
       params.since === '1' ? { data: firstPage } : rejectWithTimeout(),
     );
@@ -93,6 +94,12 @@ describe('a snapshot that is interrupted after its first page', () => {
 
   test('leaves the old cache in place', async () => {
     expect(getClientNames(await interruptSnapshot())).toEqual(['Old']);
+  });
+
+  test('erases the old cache if the role has changed', async () => {
+    const phone = await interruptSnapshot('tailor');
+
+    expect([getClientNames(phone), getStoredKeys(phone)]).toEqual([[], ['metadata']]);
   });
 
   test('reports its progress', async () => {
