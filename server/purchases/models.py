@@ -34,7 +34,10 @@ class Purchase(BoutiqueRecord):
     void_reason = models.TextField(default="")
 
     class Meta:
-        indexes = [models.Index(fields=["boutique", "date"]), models.Index(fields=["vendor", "boutique", "date"])]
+        indexes = [
+            models.Index(fields=["boutique", "date", "created_at"]),
+            models.Index(fields=["vendor", "boutique", "date", "created_at"]),
+        ]
 
 
 class PurchaseLine(models.Model):
