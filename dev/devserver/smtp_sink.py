@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import Callable
 from dataclasses import dataclass
 from email import message_from_bytes, policy
+from email.message import EmailMessage
 from threading import Thread
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
@@ -14,6 +15,7 @@ class Mail:
     to: list[str]
     subject: str
     body: str
+    html: str
 
 
 @dataclass(frozen=True)
@@ -22,10 +24,15 @@ class SinkHandler:
 
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802 (aiosmtpd hook)
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
-        text_part = message.get_body(("plain",))
-        body = text_part.get_content().replace("\r\n", "\n") if text_part else ""
-        self.on_mail(Mail(envelope.rcpt_tos, str(message["Subject"]), body))
+        body, html = read_body(message, "plain"), read_body(message, "html")
+        self.on_mail(Mail(envelope.rcpt_tos, str(message["Subject"]), body, html))
         return "250 OK"
+
+
+def read_body(message: EmailMessage, subtype: str) -> str:
+    """Return the text/<subtype> part, or an empty string if message has none."""
+    part = message.get_body((subtype,))
+    return part.get_content().replace("\r\n", "\n") if part else ""
 
 
 def start_smtp_sink(port: int, on_mail: Callable[[Mail], None]) -> int:

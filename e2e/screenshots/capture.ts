@@ -1,8 +1,8 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+export const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const LARGE_TEXT_SCALE = 1.3;
 
 // The last variant is the default one, so the page is left as it was found.
@@ -13,14 +13,20 @@ const VARIANTS = [
   { suffix: '390-light', width: 390, height: 844, colorScheme: 'light' },
 ] as const;
 
-/** Writes screenshots/<name>.<variant>.png at both widths in both themes, and once with 130% text. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/**
+ * Writes screenshots/<name>.<variant>.png at both widths in both themes, and once with 130% text. Each variant
+ * first scrolls to `scrollTarget`, since its position depends on the layout.
+ */
+export async function captureScreen(page: Page, name: string, scrollTarget?: Locator): Promise<void> {
+  const scrollToTarget = () => scrollTarget?.evaluate((element) => element.scrollIntoView());
   for (const { suffix, width, height, colorScheme } of VARIANTS) {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
+    await scrollToTarget();
     await saveScreenshot(page, `${name}.${suffix}`);
   }
   await page.evaluate(scaleText, LARGE_TEXT_SCALE);
+  await scrollToTarget();
   await saveScreenshot(page, `${name}.390-text130`);
   await page.evaluate(scaleText, 1 / LARGE_TEXT_SCALE);
 }

@@ -78,6 +78,16 @@ export class Account implements Credentials {
     return new Account(request, await sendRequest(request, '/auth/signup', { method: 'POST', data }), data);
   }
 
+  static async signIn(request: APIRequestContext, credentials: Credentials): Promise<Account> {
+    const session = await sendRequest<Session>(request, '/auth/login', { method: 'POST', data: { ...credentials } });
+    return new Account(request, session, credentials);
+  }
+
+  async getHtml(path: string): Promise<string> {
+    const headers = { Authorization: `Bearer ${this.session.accessToken}` };
+    return (await this.request.get(`${API_URL}${path}`, { headers, failOnStatusCode: true })).text();
+  }
+
   get<Result>(path: string): Promise<Result> {
     return this.send('GET', path);
   }

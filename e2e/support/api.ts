@@ -1,11 +1,13 @@
 import { expect, type APIRequestContext } from '@playwright/test';
 
 import { Account, buildUniqueEmail, sendRequest } from './account';
+import type { Credentials } from './phone';
 
 export interface Mail {
   to: string[];
   subject: string;
   body: string;
+  html: string;
 }
 
 interface BoutiqueFields {
@@ -26,6 +28,10 @@ export class Api {
   createBoutique(fields: BoutiqueFields = {}): Promise<Account> {
     const boutique = { name: 'Test Boutique', stateCode: '27', invoicePrefix: 'TB', ...fields };
     return Account.signUp(this.request, buildUniqueEmail('owner'), { name: 'Meera Kapoor', boutique });
+  }
+
+  signIn(credentials: Credentials): Promise<Account> {
+    return Account.signIn(this.request, credentials);
   }
 
   /** Returns what the SMTP sink has received for recipient, oldest first. */

@@ -12,3 +12,8 @@ export function getTextbox(scope: Page | Locator, name: string): Locator {
 export function getVisibleText(scope: Page | Locator, text: string | RegExp): Locator {
   return scope.getByText(text, { exact: true }).filter({ visible: true });
 }
+
+/** Closes the topmost sheet. */
+export function closeSheet(page: Page): Promise<void> {
+  return getButton(page.getByRole('dialog').last(), 'Close').last().click();
+}
