@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { buildUniqueEmail, expect, test, TEST_GSTIN, TEST_PASSWORD } from './support';
-import { getButton, getTextbox } from './support/elements';
+import { getButton, getTextbox, getVisibleText } from './support/elements';
+import { addService, addSketch, getDeadlineTile } from './support/orderActions';
 
 async function createBoutique(page: Page) {
   await page.goto('/');
@@ -33,15 +34,9 @@ async function addClientWithMeasurements(page: Page) {
 async function takeOrder(page: Page) {
   await getButton(page, 'New order').click();
   await page.getByRole('radio', { name: 'Blouse', exact: true }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Gallery').click();
-  await (await fileChooser).setFiles('assets/logo.png');
-  await expect(getButton(page, 'Sketch 1 of 1')).toBeVisible();
-  await page.getByRole('radiogroup', { name: 'Deadline' }).getByRole('radio').last().click();
-  await getButton(page, 'Add service').click();
-  await getTextbox(page, 'Service').fill('Blouse stitching');
-  await getTextbox(page, 'Price').fill('1,000');
-  await getButton(page, 'Add to order').click();
+  await addSketch(page);
+  await getDeadlineTile(page).click();
+  await addService(page, '1,000');
   await getTextbox(page, 'Advance').fill('500');
   await getButton(page, 'Confirm order').click();
 
@@ -56,7 +51,7 @@ async function completeStages(page: Page) {
     await getButton(page, new RegExp(`^${stage}: To do`)).click();
     await getButton(page, 'Mark done').click();
   }
-  await expect(getButton(page, 'Tell her it’s ready')).toBeVisible();
+  await expect(getButton(page, 'Tell Ananya it’s ready')).toBeVisible();
 }
 
 async function issueAndShareInvoice(page: Page) {
@@ -74,7 +69,7 @@ async function collectBalance(page: Page) {
   await expect(getTextbox(page, 'Amount')).toHaveValue('550');
   await getButton(page, 'Save payment').click();
   await getButton(page, 'Back').click();
-  await expect(page.getByText('₹1,050 received of ₹1,050').filter({ visible: true })).toBeVisible();
+  await expect(getVisibleText(page, '₹1,050 received of ₹1,050')).toBeVisible();
 }
 
 async function deliverOrder(page: Page) {

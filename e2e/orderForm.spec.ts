@@ -3,20 +3,8 @@ import type { Locator, Page } from '@playwright/test';
 import type { Client, Item, Order, Payment } from '@/types';
 
 import { type Account, API_URL, buildLine, expect, signIn, test, TEST_GSTIN } from './support';
-
-const SKETCH_FILE = 'assets/logo.png';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-function getDeadlineTile(page: Page) {
-  return page.getByRole('radiogroup', { name: 'Deadline' }).getByRole('radio').first();
-}
+import { getButton, getTextbox } from './support/elements';
+import { addService, addSketch, changePrice, getDeadlineTile } from './support/orderActions';
 
 function reserveStock(owner: Account, client: Client, item: Item, qty: string) {
   return owner.createConfirmedOrder(client, { lines: [buildLine({ kind: 'item', itemId: item.id, qty })] });
@@ -28,22 +16,9 @@ async function fillItemOrder(page: Page, client: Client, qty: string) {
   await getDeadlineTile(page).click();
   await getButton(page, 'Add stock item').click();
   await getButton(page, /Chanderi silk/).click();
-  await getField(page, 'Quantity').fill(qty);
-  await getField(page, 'Price').fill('850');
+  await getTextbox(page, 'Quantity').fill(qty);
+  await getTextbox(page, 'Price').fill('850');
   await getButton(page, 'Add to order').click();
-}
-
-async function addSketch(page: Page) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Gallery').click();
-  await (await fileChooser).setFiles(SKETCH_FILE);
-  await expect(getButton(page, 'Sketch 1 of 1')).toBeVisible();
-}
-
-async function changePrice(page: Page, price: string) {
-  await getButton(page, /^Blouse stitching.*×/).click();
-  await getField(page, 'Price').fill(price);
-  await getButton(page, 'Done').click();
 }
 
 /** Waits for the detail screen that follows a save, and returns the order as the server has it. */
@@ -75,6 +50,31 @@ test('acceptance check 4: a shortfall blocks confirmation until the line is clie
   expect(await owner.get<Item>(`/items/${item.id}`)).toMatchObject({ reserved: '4.000' });
 });
 
+test('scrolls to each missing field in turn when an empty form is confirmed', async ({ api, page }) => {
+  const owner = await api.createBoutique();
+  await owner.createClient();
+  await signIn(page, owner);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await getButton(page, 'New order').click();
+  await getButton(page, 'Close').click();
+  const confirmFromEnd = async () => {
+    await getTextbox(page, 'Advance').click();
+    await getButton(page, 'Confirm order').click();
+  };
+
+  await confirmFromEnd();
+  await expect(page.getByText('Choose a client.')).toBeInViewport({ ratio: 1 });
+  await getButton(page, /^Client:/).click();
+  await getButton(page, /Ananya Rao/).click();
+
+  await confirmFromEnd();
+  await expect(page.getByText('Choose a garment, or type its name.')).toBeInViewport({ ratio: 1 });
+  await getTextbox(page, 'Garment').fill('Blouse');
+
+  await getButton(page, 'Confirm order').click();
+  await expect(page.getByText('Choose a deadline.')).toBeInViewport({ ratio: 1 });
+});
+
 test('continues as the same draft when another phone takes the stock first', async ({ api, page }) => {
   const owner = await api.createBoutique();
   const client = await owner.createClient();
@@ -82,7 +82,7 @@ test('continues as the same draft when another phone takes the stock first', asy
   await signIn(page, owner);
   await fillItemOrder(page, client, '3');
   await addSketch(page);
-  await getField(page, 'Advance').fill('500');
+  await getTextbox(page, 'Advance').fill('500');
   await page.route(
     `${API_URL}/orders/*/confirm`,
     async (route) => {
@@ -139,7 +139,7 @@ for (const { choice, expectedPrice } of [
     await getButton(otherPhone, 'Save changes').click();
     await expect(otherPhone.getByText('Order saved')).toBeVisible();
 
-    await getField(page, 'Design notes').fill('Elbow sleeves');
+    await getTextbox(page, 'Design notes').fill('Elbow sleeves');
     await getButton(page, 'Save changes').click();
     await expect(page.getByRole('dialog', { name: 'Changed on another phone' })).toContainText('1 × ₹1,200');
     await getButton(page, choice).click();
@@ -160,17 +160,14 @@ test('syncs an order entered offline with a new client, a sketch and an advance'
   await context.setOffline(true);
 
   await getButton(page, 'New client').click();
-  await getField(page, 'Name').fill('Ishita Nair');
-  await getField(page, 'Phone').fill('98200 12345');
+  await getTextbox(page, 'Name').fill('Ishita Nair');
+  await getTextbox(page, 'Phone').fill('98200 12345');
   await getButton(page, 'Save client').click();
   await page.getByRole('radio', { name: 'Blouse', exact: true }).click();
   await addSketch(page);
   await getDeadlineTile(page).click();
-  await getButton(page, 'Add service').click();
-  await getField(page, 'Service').fill('Blouse stitching');
-  await getField(page, 'Price').fill('1,000');
-  await getButton(page, 'Add to order').click();
-  await getField(page, 'Advance').fill('500');
+  await addService(page, '1,000');
+  await getTextbox(page, 'Advance').fill('500');
   await getButton(page, 'Confirm order').click();
   await page.waitForURL(/isNew=1/);
   expect(await owner.list<Order>('/orders')).toEqual([]);
@@ -199,7 +196,7 @@ test('repeats a returning client’s order with an advance in 7 taps from Home',
   await tapControl(page.getByRole('dialog').getByRole('button', { name: /Ananya Rao/ }));
   await tapControl(page.getByRole('radiogroup', { name: 'Repeat an earlier order' }).getByRole('radio'));
   await tapControl(getDeadlineTile(page));
-  await tapControl(getField(page, 'Advance'));
+  await tapControl(getTextbox(page, 'Advance'));
   await page.keyboard.insertText('500');
   await tapControl(page.getByRole('radio', { name: 'UPI' }));
   await tapControl(getButton(page, 'Confirm order'));

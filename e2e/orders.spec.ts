@@ -1,20 +1,8 @@
-import type { Page } from '@playwright/test';
-
-import type { Item, Order, Payment } from '@/types';
+import type { Item, Payment } from '@/types';
 
 import { buildLine, expect, signIn, test } from './support';
-import { getButton } from './support/elements';
-
-async function openOrder(page: Page, order: Order) {
-  await page.getByRole('tab', { name: 'Orders' }).click();
-  await getButton(page, new RegExp(`#${order.number}(?!\\d)`)).click();
-  await expect(page.getByRole('heading', { name: `Order #${order.number}` })).toBeVisible();
-}
-
-async function chooseMenuAction(page: Page, name: RegExp) {
-  await getButton(page, 'More actions').click();
-  await page.getByRole('dialog').getByRole('button', { name }).click();
-}
+import { getButton, getVisibleText } from './support/elements';
+import { chooseMenuAction, openOrder } from './support/orderActions';
 
 function buildFabricLine(item: Item, qty: string) {
   return buildLine({ kind: 'item', itemId: item.id, description: item.name, qty });
@@ -47,12 +35,23 @@ test('acceptance check 9: a tailor sees measurements and sketches, but no prices
   await expect(tailor.get('/invoices')).rejects.toThrow('GET /invoices returned 403');
 });
 
+test('a card shows the order number beside a long name on a narrow phone', async ({ api, page }) => {
+  const owner = await api.createBoutique();
+  await owner.createOrder(await owner.createClient({ name: 'Lakshmi Priyadarshini Venkataraghavan Subramaniam' }));
+  await page.setViewportSize({ width: 320, height: 640 });
+  await signIn(page, owner);
+
+  await page.getByRole('tab', { name: 'Orders' }).click();
+
+  await expect(getVisibleText(page, '· #1')).toBeInViewport({ ratio: 1 });
+});
+
 test('cancelling with a refund returns the advance by the chosen method', async ({ api, page }) => {
   const owner = await api.createBoutique();
   const order = await owner.createConfirmedOrder(await owner.createClient());
   await owner.recordPayment(order, '500');
   await signIn(page, owner);
-  await openOrder(page, order);
+  await openOrder(page, `#${order.number}`);
 
   await chooseMenuAction(page, /^Cancel order/);
   await page.getByRole('radio', { name: 'Refund it' }).click();
@@ -72,7 +71,7 @@ test('a front desk’s cancellation leaves the advance for the owner to keep', a
   const order = await owner.createConfirmedOrder(await owner.createClient());
   await owner.recordPayment(order, '500');
   await signIn(page, await owner.addMember('frontdesk'));
-  await openOrder(page, order);
+  await openOrder(page, `#${order.number}`);
   await chooseMenuAction(page, /^Cancel order/);
   await getButton(page, 'Cancel order').click();
   await expect(page.getByText('A manager or the owner will decide.')).toBeVisible();
@@ -92,7 +91,7 @@ test('the delivery checklist settles the work, the invoice and the balance', asy
   const owner = await api.createBoutique();
   const order = await owner.createConfirmedOrder(await owner.createClient());
   await signIn(page, owner);
-  await openOrder(page, order);
+  await openOrder(page, `#${order.number}`);
   await chooseMenuAction(page, /^Deliver/);
   const checklist = page.getByLabel('Deliver order');
   await expect(getButton(page, 'Deliver anyway')).toBeVisible();
@@ -118,7 +117,7 @@ test('the customer link opens the order’s page until it is replaced', async ({
   const owner = await api.createBoutique();
   const order = await owner.createConfirmedOrder(await owner.createClient(), { garmentType: 'Silk blouse' });
   await signIn(page, owner);
-  await openOrder(page, order);
+  await openOrder(page, `#${order.number}`);
 
   await getButton(page, 'Customer link').click();
   await getButton(page, /^Open the page/).click();
@@ -139,7 +138,7 @@ test('confirming a draft reserves its stock, and needs a connection', async ({ a
   const item = await owner.createItem();
   const order = await owner.createOrder(await owner.createClient(), { lines: [buildFabricLine(item, '2')] });
   await signIn(page, owner);
-  await openOrder(page, order);
+  await openOrder(page, `#${order.number}`);
 
   await context.setOffline(true);
   await expect(page.getByText('Connect to issue invoice or reserve stock')).toBeVisible();
@@ -156,7 +155,7 @@ test('a shortfall on confirming a draft opens its form', async ({ api, page }) =
   const item = await owner.createItem({ openingQty: '1' });
   const order = await owner.createOrder(await owner.createClient(), { lines: [buildFabricLine(item, '2')] });
   await signIn(page, owner);
-  await openOrder(page, order);
+  await openOrder(page, `#${order.number}`);
 
   await getButton(page, 'Confirm order').click();
 

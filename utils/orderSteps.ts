@@ -2,7 +2,7 @@
 import type { Order, OrderStatus, Permission } from '@/types';
 
 import { isOrderInvoiceable } from './invoices';
-import { UNASSIGNED_ORDER_NUMBER } from './orders';
+import { isOrderInProgress, UNASSIGNED_ORDER_NUMBER } from './orders';
 
 export type NextStep = 'edit' | 'confirm' | 'shareWithTailor' | 'issueInvoice' | 'deliver' | 'repeat' | 'jobCard';
 
@@ -36,5 +36,5 @@ export function findUnsyncedReason(order: Order): string | false {
 
 /** Whether the order is confirmed and neither delivered nor cancelled. */
 export function isOrderDeliverable(order: Order): boolean {
-  return order.status === 'confirmed' || order.status === 'in_production' || order.status === 'ready';
+  return isOrderInProgress(order) || order.status === 'ready';
 }

@@ -31,9 +31,12 @@ interface WhatsAppSheetProps {
 export function WhatsAppSheet({ client, messages, onOpened, onClose }: WhatsAppSheetProps): ReactElement {
   const runDeviceAction = useDeviceAction();
   const confirmDiscard = useConfirmDiscard();
-  const [selectedLabel, setSelectedLabel] = useState(messages[0]?.label ?? '');
+  const [chosenLabel, setChosenLabel] = useState<string>();
   const [editedTexts, setEditedTexts] = useState<Record<string, string>>({});
-  const text = editedTexts[selectedLabel] ?? messages.find(({ label }) => label === selectedLabel)?.text ?? '';
+  // A sync can remove the chosen message, as when the balance is paid on another phone.
+  const message = messages.find(({ label }) => label === chosenLabel) ?? messages[0];
+  const selectedLabel = message?.label ?? '';
+  const text = editedTexts[selectedLabel] ?? message?.text ?? '';
   const { phone } = client;
 
   async function openChat(): Promise<void> {
@@ -53,7 +56,9 @@ export function WhatsAppSheet({ client, messages, onOpened, onClose }: WhatsAppS
       title="WhatsApp message"
       subtitle={joinParts(`To ${client.name}`, phone && formatPhone(phone))}
       onClose={requestClose}
-      footer={<Button label="Open WhatsApp" icon="logo-whatsapp" disabled={!phone} onPress={openChat} />}
+      footer={
+        <Button label="Open WhatsApp" icon="logo-whatsapp" disabled={!phone || !text.trim()} onPress={openChat} />
+      }
     >
       {!phone && <Notice tone="warning" message="This client has no phone number." />}
       {messages.length > 1 && (
@@ -62,7 +67,7 @@ export function WhatsAppSheet({ client, messages, onOpened, onClose }: WhatsAppS
           label="Kind of message"
           options={messages.map(({ label }) => ({ value: label, label }))}
           value={selectedLabel}
-          onChange={setSelectedLabel}
+          onChange={setChosenLabel}
         />
       )}
       <TextField

@@ -1,4 +1,3 @@
-import { Big } from 'big.js';
 import { type ReactElement, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -21,16 +20,22 @@ interface GarmentSectionProps {
   form: OrderForm;
   orderId: string;
   savedOrder: Order | undefined;
+  isClientLocked: boolean;
   onRepeat(order: Order): void;
 }
 
 /** Whose order it is, and what is to be made. */
-export function GarmentSection({ form, orderId, savedOrder, onRepeat }: GarmentSectionProps): ReactElement {
+export function GarmentSection({
+  form,
+  orderId,
+  savedOrder,
+  isClientLocked,
+  onRepeat,
+}: GarmentSectionProps): ReactElement {
   const { control } = form;
   const store = useAppStore();
   const [clientId, garmentType] = useWatch({ control, name: ['clientId', 'garmentType'] });
   const preselectedSetId = useRef<string | null>(null);
-  const isClientLocked = savedOrder && (savedOrder.status !== 'draft' || new Big(savedOrder.paidTotal ?? 0).gt(0));
 
   /** Follows the client and the garment, but keeps a set of this client that the user chose. */
   function preselectMeasurementSet(): void {
@@ -46,6 +51,7 @@ export function GarmentSection({ form, orderId, savedOrder, onRepeat }: GarmentS
     applyInput(form, buildRepeatInput(order));
     preselectedSetId.current = null;
     preselectMeasurementSet();
+    isClientLocked: boolean;
     onRepeat(order);
   }
 

@@ -79,6 +79,9 @@ export function LineSheet({
     name: ['description', 'qty', 'gstRate', 'hsnSac', 'clientSupplied'],
   });
   const [isCodeOpen, setIsCodeOpen] = useState(isPriceCorrection);
+  const { errors } = form.formState;
+  // An invalid price or code stays visible on a client-supplied line, because it still blocks saving.
+  const showsPricing = !clientSupplied || Boolean(errors.unitPrice ?? errors.hsnSac);
   const isService = line.kind === 'service';
   const codeName = isService ? 'SAC' : 'HSN';
   const submit = form.handleSubmit((values) => onSave(normalizeLine({ ...line, ...values })));
@@ -117,7 +120,7 @@ export function LineSheet({
             {...(availableQty && !clientSupplied && describeAvailability(availableQty, qty, line.unit))}
           />
         )}
-        {!clientSupplied && (
+        {showsPricing && (
           <FormAmountField
             fill
             control={control}
@@ -128,7 +131,7 @@ export function LineSheet({
           />
         )}
       </Row>
-      {!clientSupplied && (
+      {showsPricing && (
         <>
           <FormChipsField
             control={control}

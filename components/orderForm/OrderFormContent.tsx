@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { Big } from 'big.js';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -21,7 +22,13 @@ import { DeadlineSection } from './DeadlineSection';
 import { GarmentSection } from './GarmentSection';
 import { LinesSection } from './LinesSection';
 import { OrderFormFooter } from './OrderFormFooter';
-import { buildEditInput, buildEmptyInput, buildOrderSchema, type OrderFormInput } from './orderSchema';
+import {
+  buildCorrectionInput,
+  buildEditInput,
+  buildEmptyInput,
+  buildOrderSchema,
+  type OrderFormInput,
+} from './orderSchema';
 import { AdvanceFields, DiscountFields } from './PaymentFields';
 import { SketchesSection } from './SketchesSection';
 import { useOrderSaving } from './useOrderSaving';
@@ -70,7 +77,11 @@ export function OrderFormContent({
   });
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { ...buildEmptyInput(boutique), ...(initialOrder ? buildEditInput(initialOrder) : prefill) },
+    defaultValues: {
+      ...buildEmptyInput(boutique),
+      ...(initialOrder ? buildEditInput(initialOrder) : prefill),
+      ...buildCorrectionInput(failedEntry?.failure),
+    },
   });
   const { control } = form;
   const [clientId, garmentType] = useWatch({ control, name: ['clientId', 'garmentType'] });
@@ -85,6 +96,12 @@ export function OrderFormContent({
     onSaved: () => onSaved(orderId),
   });
   const { savedOrder, conflictingOrder } = saving;
+  const savedPaidTotal = savedOrder?.paidTotal ?? '0';
+  // The confirmation and advance that wait for a failed create have not reached the server, so they lock nothing.
+  const isClientLocked =
+    savedOrder !== undefined &&
+    failedEntry?.action !== 'create' &&
+    (savedOrder.status !== 'draft' || new Big(savedPaidTotal).gt(0));
   const takesAdvance = canRecordPayments && (!original || original.status === 'draft');
 
   const copySourceSketches = useEffectEvent(() => sourceOrder && sketches.copySketches(sourceOrder));
@@ -111,7 +128,13 @@ export function OrderFormContent({
         <Notice tone="info" message="This order is delivered. Tap a line to correct its price, GST rate or code." />
       ) : (
         <>
-          <GarmentSection form={form} orderId={orderId} savedOrder={savedOrder} onRepeat={sketches.copySketches} />
+          <GarmentSection
+            form={form}
+            orderId={orderId}
+            savedOrder={savedOrder}
+            isClientLocked={isClientLocked}
+            onRepeat={sketches.copySketches}
+          />
           <SketchesSection control={control} {...sketches} />
           <DeadlineSection control={control} orderId={orderId} />
         </>
@@ -131,7 +154,7 @@ export function OrderFormContent({
           <DiscountFields control={control} isPriceCorrection={isPriceCorrection} />
         </>
       )}
-      {takesAdvance && <AdvanceFields control={control} />}
+      {takesAdvance && <AdvanceFields control={control} paidTotal={savedPaidTotal} />}
       {conflictingOrder && (
         <ConflictSheet order={conflictingOrder} onChoose={saving.resolveConflict} onClose={saving.dismissConflict} />
       )}

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { FormError } from '@/components/forms/FormFooter';
+import { OfflineStockNotice } from '@/components/orders/OfflineStockNotice';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useAppSelector } from '@/hooks/useStore';
@@ -48,9 +48,7 @@ export function OrderFormFooter({
   return (
     <>
       <FormError control={control} />
-      {isBlockedOffline && (
-        <Notice tone="warning" icon="cloud-offline-outline" message="Connect to issue invoice or reserve stock" />
-      )}
+      {isBlockedOffline && <OfflineStockNotice />}
       {shortfall && !isBlockedOffline && (
         <Text variant="caption" tone="warning" numberOfLines={2}>
           {`Not enough ${shortfall.item.name} to ${isDraft ? 'confirm' : 'save'} this order.`}

@@ -1,14 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { goBack } from '@/components/layout/navigation';
 import { RecordGate } from '@/components/layout/RecordGate';
 import { Screen } from '@/components/layout/Screen';
 import { NoAccessScreen } from '@/components/layout/UnavailableScreen';
 import { MessageState } from '@/components/ui/MessageState';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useMembership, usePermission } from '@/hooks/useMembership';
 import { useRecord } from '@/hooks/useRecord';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector, useAppStore } from '@/hooks/useStore';
+import { listBlockedOrderEdits, mergeOrderEdits } from '@/store/queue/mergeOrderEdits';
 import { selectServiceSuggestions } from '@/store/selectors/orderForm';
 import type { Order } from '@/types';
 import { isOrderOpen } from '@/utils/orders';
@@ -61,10 +63,29 @@ export function OrderEditScreen(): ReactElement {
   );
 }
 
+/** Returns false until the edits that wait for the order's failed write have been merged into it. */
+function useMergedEdits(orderId: string): boolean {
+  const store = useAppStore();
+  const [isMerged, setIsMerged] = useState(
+    () => listBlockedOrderEdits(store.getState().queue.entries, orderId).length < 2,
+  );
+  useEffect(() => {
+    if (!isMerged) void store.dispatch(mergeOrderEdits(orderId)).then(() => setIsMerged(true));
+  }, [store, orderId, isMerged]);
+  return isMerged;
+}
+
 function OrderEditor({ order }: { order: Order }): ReactElement {
   const canWrite = usePermission('orders.write');
   const canCorrectPrices = usePermission('invoices.void') && order.status === 'delivered';
+  const isMerged = useMergedEdits(order.id);
   if (isOrderOpen(order) && !canWrite) return <NoAccessScreen />;
+  if (!isMerged)
+    return (
+      <Screen title="Edit order">
+        <Skeleton />
+      </Screen>
+    );
   if (isOrderOpen(order) || (canCorrectPrices && !order.invoiceId)) {
     // The key restarts the form as a price correction if the order is delivered meanwhile.
     return <OrderFormContent key={String(canCorrectPrices)} editedOrderId={order.id} onSaved={goBack} />;

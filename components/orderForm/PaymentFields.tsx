@@ -1,3 +1,4 @@
+import { Big } from 'big.js';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -7,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { TextButton } from '@/components/ui/TextButton';
 import { listOptions, PAYMENT_METHODS } from '@/constants/labels';
 import { useMembership } from '@/hooks/useMembership';
+import { formatRupees } from '@/utils/numbers';
 
 import type { OrderForm } from './orderSchema';
 
@@ -43,11 +45,18 @@ export function DiscountFields({
   );
 }
 
-export function AdvanceFields({ control }: FieldsProps): ReactElement {
+export function AdvanceFields({ control, paidTotal }: FieldsProps & { paidTotal: string }): ReactElement {
   const advance = useWatch({ control, name: 'advance' });
+  const hasPayment = new Big(paidTotal).gt(0);
   return (
     <Card>
-      <FormAmountField control={control} name="advance" label="Advance" placeholder="Optional" />
+      <FormAmountField
+        control={control}
+        name="advance"
+        label={hasPayment ? 'Further advance' : 'Advance'}
+        placeholder="Optional"
+        hint={hasPayment ? `${formatRupees(paidTotal)} is already recorded. Enter only new money.` : undefined}
+      />
       {advance ? (
         <FormSegmentedField hideLabel control={control} name="advanceMethod" label="Paid by" options={METHOD_OPTIONS} />
       ) : null}

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { enqueueWrites } from '@/store/queue/submit';
 import { synchronize } from '@/store/sync/synchronize';
 import { createPhone } from '@/tests/createPhone';
+import { fillField, press } from '@/tests/interactions';
 import { buildClient, buildIdentifiers, buildMember, buildOrder, buildOrderLine, CREATED_AT } from '@/tests/records';
 import { renderApp, renderPhone } from '@/tests/renderApp';
 import { buildItem } from '@/tests/stockRecords';
@@ -18,32 +19,21 @@ function buildOptions(...orders) {
   return { records: { clients: [client], items: [item], orders } };
 }
 
-async function pressControl(name, role = 'button') {
-  await act(async () => {
-    fireEvent.press(screen.getByRole(role, { name }));
-    await jest.advanceTimersByTimeAsync(0);
-  });
-}
-
-function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 function listRoutes(api) {
   return api.listWrites().map(({ route }) => route.replace(/[\da-f-]{36}/g, ':id'));
 }
 
 async function editLine(name, label, text) {
-  await pressControl(name);
-  typeText(label, text);
-  await pressControl('Done');
+  await press('button', name);
+  fillField(label, text);
+  await press('button', 'Done');
 }
 
 describe('new order', () => {
   test('names the missing garment and deadline and sends nothing', async () => {
     const { api } = await renderApp(NEW_ORDER_URL, buildOptions());
 
-    await pressControl('Confirm order');
+    await press('button', 'Confirm order');
 
     expect(screen.getByText('Choose a garment, or type its name.')).toBeVisible();
     expect(screen.getByText('Choose a deadline.')).toBeVisible();
@@ -61,8 +51,8 @@ describe('new order', () => {
     }));
     await renderApp(NEW_ORDER_URL, { records: { clients: [client], measurementSets } });
 
-    await pressControl('Kurti', 'radio');
-    await pressControl('Blouse', 'radio');
+    await press('radio', 'Kurti');
+    await press('radio', 'Blouse');
 
     expect(screen.getByRole('button', { name: /^Measurements: Blouse/ })).toBeVisible();
   });
@@ -72,9 +62,21 @@ describe('new order', () => {
     const newerOrder = buildOrder(client, { lines, createdAt: '2026-02-05T10:00:00+05:30' });
     await renderApp(NEW_ORDER_URL, buildOptions(buildOrder(client), newerOrder));
 
-    await pressControl('Blouse stitching · ₹1,200');
+    await press('button', 'Blouse stitching · ₹1,200');
 
     expect(screen.getByText('₹1,260')).toBeVisible();
+    expect(screen.getByText(/Only a registered shop may charge GST/)).toBeVisible();
+  });
+
+  test('warns a shop without a GSTIN about the rate that a stock item prefills', async () => {
+    const records = { clients: [client], items: [buildItem({ name: 'Lace', gstRate: 12 })] };
+    await renderApp(NEW_ORDER_URL, { records });
+
+    await press('button', 'Add stock item');
+    await press('button', /Lace/);
+    expect(await screen.findByText(/Only a registered shop may charge GST/)).toBeOnTheScreen();
+    await press('button', 'Add to order');
+
     expect(screen.getByText(/Only a registered shop may charge GST/)).toBeVisible();
   });
 
@@ -95,12 +97,12 @@ describe('new order', () => {
     // Without a pull the accepted writes stay in the queue, since the stub returns no records for them.
     api.setResponse('GET /sync', buildErrorResponse(500, 'server_error'));
     fireEvent.press(screen.getAllByRole('radio', { name: /Free$/ })[0]);
-    await pressControl('Camera');
-    typeText('Advance', '500');
+    await press('button', 'Camera');
+    fillField('Advance', '500');
 
-    await pressControl('Confirm order');
+    await press('button', 'Confirm order');
     expect(await screen.findByText('The photo is no longer on this phone. Add it again.')).toBeVisible();
-    await pressControl('Confirm order');
+    await press('button', 'Confirm order');
 
     await waitFor(() =>
       expect(listRoutes(api)).toEqual([
@@ -118,8 +120,8 @@ describe('sketches', () => {
     const { device } = await renderApp(NEW_ORDER_URL, buildOptions());
     device.sketchFiles.pick.mockResolvedValueOnce({ status: 'denied' });
 
-    await pressControl('Camera');
-    await pressControl('Open settings');
+    await press('button', 'Camera');
+    await press('button', 'Open settings');
 
     expect(screen.getByText('Taanka can’t use the camera')).toBeVisible();
     expect(device.openAppSettings).toHaveBeenCalledTimes(1);
@@ -138,10 +140,10 @@ describe('sketches', () => {
   test('deletes a picked file when the form is discarded', async () => {
     const { device } = await renderApp(NEW_ORDER_URL, buildOptions());
     device.sketchFiles.pick.mockResolvedValueOnce({ status: 'picked', uris: ['file:///picked.jpg'] });
-    await pressControl('Gallery');
+    await press('button', 'Gallery');
 
-    await pressControl('Back');
-    await pressControl('Discard');
+    await press('button', 'Back');
+    await press('button', 'Discard');
 
     await waitFor(() => expect(device.sketchFiles.remove).toHaveBeenCalledWith('file:///picked.jpg'));
   });
@@ -152,10 +154,10 @@ describe('sketches', () => {
     const { api, device } = await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
     expect(screen.queryByRole('button', { name: 'Gallery' })).toBeNull();
 
-    await pressControl('Sketch 3 of 12');
-    await pressControl('Remove sketch');
-    await pressControl('Gallery');
-    await pressControl('Save changes');
+    await press('button', 'Sketch 3 of 12');
+    await press('button', 'Remove sketch');
+    await press('button', 'Gallery');
+    await press('button', 'Save changes');
 
     expect(device.sketchFiles.pick).toHaveBeenCalledWith('gallery', 1);
     await waitFor(() =>
@@ -169,8 +171,8 @@ describe('editing', () => {
     const order = buildOrder(client, { deadline: '2020-01-14' });
     const { api } = await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
 
-    typeText('Design notes', 'Add lining');
-    await pressControl('Save changes');
+    fillField('Design notes', 'Add lining');
+    await press('button', 'Save changes');
 
     await waitFor(() =>
       expect(api.listWrites()).toEqual([
@@ -183,8 +185,8 @@ describe('editing', () => {
     const order = buildOrder(client, { lines: [itemLine] });
     await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
 
-    await pressControl(/^Silk/);
-    typeText('Quantity', '5.5');
+    await press('button', /^Silk/);
+    fillField('Quantity', '5.5');
 
     expect(screen.getByText('0.5 m short, 5 m available')).toBeVisible();
   });
@@ -209,7 +211,7 @@ describe('editing', () => {
     api.setResponse(`PATCH /orders/${order.id}`, buildErrorResponse(409, 'stock_shortfall', { shortfalls }));
 
     await editLine(/^Silk/, 'Quantity', '5');
-    await pressControl('Save changes');
+    await press('button', 'Save changes');
 
     expect(await screen.findByRole('button', { name: 'Use 4.5 m' })).toBeVisible();
   });
@@ -217,14 +219,14 @@ describe('editing', () => {
   test.each([
     ['Discount', '1,001', 'That’s more than the order’s value of ₹1,000.'],
     ['Discount', 'ten', 'Enter an amount, like 1,250 or 1250.50.'],
-    ['Advance', '851', 'That’s more than the ₹850 due.'],
+    ['Further advance', '851', 'That’s more than the ₹850 due.'],
   ])('refuses %s of %s on a draft with ₹200 paid', async (label, text, expectedMessage) => {
     const order = buildOrder(client, { status: 'draft', paidTotal: '200.00' });
     await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
-    await pressControl(/^Discount/);
+    await press('button', /^Discount/);
 
-    typeText(label, text);
-    await pressControl('Save draft');
+    fillField(label, text);
+    await press('button', 'Save draft');
 
     expect(screen.getByText(expectedMessage)).toBeVisible();
   });
@@ -237,17 +239,44 @@ describe('editing', () => {
     expect(screen.queryByRole('button', { name: /Blouse stitching|Add service/ })).toBeNull();
   });
 
+  test('reports an invoice issued during the edit instead of dropping the new price', async () => {
+    const order = buildOrder(client);
+    const { api, store } = await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
+    await editLine(/^Blouse stitching/, 'Price', '1500');
+    api.addChange({ orders: [{ ...order, invoiceId: buildIdentifiers().id }] });
+    api.setResponse(`PATCH /orders/${order.id}`, buildErrorResponse(409, 'invoice_exists'));
+    await act(() => store.dispatch(synchronize()));
+
+    await press('button', 'Save changes');
+
+    expect(await screen.findByText('This order already has an invoice. Void the invoice first.')).toBeVisible();
+    expect(screen.getByText(/locked by the invoice/)).toBeVisible();
+  });
+
+  test('shows the invalid price that blocks a line marked client-supplied', async () => {
+    const order = buildOrder(client, { lines: [itemLine] });
+    await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
+    await press('button', /^Silk/);
+    fillField('Price', '8..5');
+    fireEvent(screen.getByRole('switch'), 'valueChange', true);
+    expect(screen.queryByLabelText('Price')).toBeNull();
+
+    await press('button', 'Done');
+
+    expect(screen.getByText('Enter an amount, like 1,250 or 1250.50.')).toBeOnTheScreen();
+  });
+
   test('lets an accountant correct only the prices of a delivered order', async () => {
     const order = buildOrder(client, { status: 'delivered', version: 3 });
     const options = { ...buildOptions(order), member: buildMember('accountant') };
     const { api } = await renderApp(`/orders/${order.id}/edit`, options);
     expect(screen.queryByLabelText('Design notes')).toBeNull();
 
-    await pressControl(/^Blouse stitching/);
+    await press('button', /^Blouse stitching/);
     expect(screen.queryByLabelText('Quantity')).toBeNull();
-    typeText('Price', '900');
-    await pressControl('Done');
-    await pressControl('Save changes');
+    fillField('Price', '900');
+    await press('button', 'Done');
+    await press('button', 'Save changes');
 
     await waitFor(() =>
       expect(api.listWrites()).toMatchObject([{ body: { baseVersion: 3, lines: [{ unitPrice: '900.00' }] } }]),
@@ -281,10 +310,10 @@ describe('correcting a failed write', () => {
     const order = buildOrder(client, { deadline: '2020-01-14' });
     const body = { ...pickOrderFields(order), enteredOn: '2020-01-10' };
     const write = { resource: 'orders', action: 'create', recordId: order.id, body };
-    const { api } = await renderFailedWrite([], write, 'POST /orders', buildErrorResponse(409, 'client_deleted'));
+    const { api } = await renderFailedWrite([], write, 'POST /orders', buildErrorResponse(422, 'validation_error'));
 
-    typeText('Garment', 'Silk blouse');
-    await pressControl('Save draft');
+    fillField('Garment', 'Silk blouse');
+    await press('button', 'Save draft');
 
     await waitFor(() =>
       expect(api.listWrites()[1]).toEqual({
@@ -302,8 +331,8 @@ describe('correcting a failed write', () => {
     const { api, store } = await renderFailedWrite([order], write, `PATCH /orders/${order.id}`, refusal);
     expect(within(screen.getByLabelText('Changed on another phone')).getByText(/^4 m ×/)).toBeOnTheScreen();
 
-    await pressControl('Keep mine');
-    await pressControl('Save changes');
+    await press('button', 'Keep mine');
+    await press('button', 'Save changes');
 
     await waitFor(() => expect(store.getState().queue.entries).toEqual([]));
     expect(api.listWrites()[1]).toMatchObject({ body: { baseVersion: 2, lines: [{ qty: '5.000' }] } });

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { FIELD_ERROR_MESSAGES } from '@/constants/errorMessages';
 import { MAX_AMOUNT, MAX_LINE_COUNT, MAX_NAME_LENGTH } from '@/constants/limits';
 import type { Boutique, Order, Payment } from '@/types';
+import type { Failure } from '@/types/failure';
 import { buildAmountSchema, buildNameSchema, notesSchema } from '@/utils/fieldSchemas';
 import { formatDecimal, formatRupees } from '@/utils/numbers';
 import { buildServiceLine, type EditedLine } from '@/utils/orderLines';
@@ -89,6 +90,13 @@ export function buildPricingInput(order: Order): PricingFields {
 
 export function buildEditInput(order: Order): Partial<OrderFormInput> {
   return { ...pickOrderFields(order), ...buildPricingInput(order) };
+}
+
+/** Clears the references that `failure` reports as missing, which the form could neither show nor save. */
+export function buildCorrectionInput(failure: Failure | undefined): Partial<OrderFormInput> {
+  const isMissing = (field: string) => failure?.fields?.[field]?.some(({ code }) => code === 'does_not_exist');
+  if (isMissing('clientId')) return { clientId: '', measurementSetId: null };
+  return isMissing('measurementSetId') ? { measurementSetId: null } : {};
 }
 
 export function buildRepeatInput(order: Order): Partial<OrderFormInput> {

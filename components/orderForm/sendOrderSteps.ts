@@ -2,6 +2,7 @@ import { type SubmitResult, submitWrites } from '@/store/queue/submit';
 import { discardEntry } from '@/store/queue/updates';
 import { selectUnsentEntries } from '@/store/selectors/queue';
 import { runCommand } from '@/store/sync/commands';
+import { synchronize } from '@/store/sync/synchronize';
 import type { Thunk } from '@/store/types';
 import type { Write } from '@/types/writes';
 import type { OrderStep } from '@/utils/orderWrites';
@@ -33,7 +34,11 @@ function sendReservation(write: Write): Thunk<Promise<SubmitResult>> {
     );
     if (!result.ok) return { status: 'refused', failure: result.failure, refusedWrite: write };
     const replaced = selectUnsentEntries(getState()).find((entry) => entry.idempotencyKey === write.replaces);
-    if (replaced) await dispatch(discardEntry(replaced));
+    if (replaced) {
+      await dispatch(discardEntry(replaced));
+      // Sends the writes that waited for the replaced one.
+      void dispatch(synchronize());
+    }
     return { status: 'saved' };
   };
 }

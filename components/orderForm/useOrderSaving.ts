@@ -89,8 +89,8 @@ export function useOrderSaving({ form, orderId, edited, onShortfall, onSaved }: 
     const savedSketchIds = selectOrderSketches(store.getState(), orderId).map((sketch) => sketch.id);
     const failedBody = getFailedBody(edited);
     const hasAdvance = new Big(advance).gt(0);
-    // An invoice may have been issued since the lines were edited here.
-    const { lines, discount, pricesIncludeGst } = (getOrder()?.invoiceId && baseline.fields) || fields;
+    // Edited lines are dropped only once the form shows them as locked. Until then the server's refusal explains why.
+    const { lines, discount, pricesIncludeGst } = (savedOrder?.invoiceId && baseline.fields) || fields;
     return {
       orderId,
       fields: { ...fields, lines, discount, pricesIncludeGst },

@@ -27,7 +27,7 @@ export function CustomerLinkSheet({ order, onClose }: OrderSheetProps): ReactEle
   async function replaceLink(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Replace the customer link?',
-      message: 'The old link stops working for everyone who has it. You’ll need to send her the new one.',
+      message: 'The old link stops working for everyone who has it. You’ll need to send the client the new one.',
       confirmLabel: 'Replace link',
       isDestructive: true,
     });
@@ -45,7 +45,7 @@ export function CustomerLinkSheet({ order, onClose }: OrderSheetProps): ReactEle
   return (
     <ActionSheet
       title="Customer link"
-      subtitle="She sees progress, deadline, balance and invoice, but no measurements or notes."
+      subtitle="Shows progress, deadline, balance and invoice, but no measurements or notes."
       onClose={onClose}
       actions={[
         {
@@ -58,7 +58,7 @@ export function CustomerLinkSheet({ order, onClose }: OrderSheetProps): ReactEle
         {
           icon: 'open-outline',
           label: 'Open the page',
-          description: 'See what she sees.',
+          description: 'See what the client sees.',
           disabledReason: unsyncedReason || (!isOnline && 'Connect to open the page.'),
           onPress: () => runDeviceAction(({ sharing }) => sharing.openUrl(url)),
         },

@@ -120,9 +120,8 @@ export function DeliverSheet({ order, onClose }: OrderSheetProps): ReactElement 
       <Text variant="caption" tone="secondary">
         Delivery can’t be undone. The invoice and payments can still be added afterwards.
       </Text>
-      {/* Without onIssued, the invoice would open and interrupt the hand-over. */}
       {nestedSheet === 'invoice' && (
-        <IssueInvoiceSheet order={order} onIssued={() => undefined} onClose={closeNestedSheet} />
+        <IssueInvoiceSheet order={order} onCloseParent={onClose} onClose={closeNestedSheet} />
       )}
       {(nestedSheet === 'payment' || nestedSheet === 'refund') && (
         <PaymentSheet order={order} kind={nestedSheet} onClose={closeNestedSheet} />

@@ -15,7 +15,6 @@ import { selectClientName } from '@/store/selectors/clients';
 import type { Order } from '@/types';
 import { describeOrderBalance, describeOrderDate, getProgressLabel } from '@/utils/orderLabels';
 import { formatOrderNumber, isOrderLate } from '@/utils/orders';
-import { joinParts } from '@/utils/text';
 
 import { StageBar } from './StageBar';
 
@@ -23,6 +22,7 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
   const today = useToday();
   const clientName = useAppSelector((state) => selectClientName(state, order.clientId));
   const dateTone = isOrderLate(order, today) ? 'danger' : 'neutral';
+  const number = formatOrderNumber(order);
   const balance = describeOrderBalance(order);
 
   return (
@@ -33,9 +33,12 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
           <Text variant="strong" numberOfLines={2}>
             {order.garmentType}
           </Text>
-          <Text variant="caption" tone="secondary" numberOfLines={2}>
-            {joinParts(clientName, formatOrderNumber(order))}
-          </Text>
+          <Row gap="xs">
+            <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.clientName}>
+              {clientName}
+            </Text>
+            {number ? <Text variant="caption" tone="secondary">{`· ${number}`}</Text> : null}
+          </Row>
         </Column>
         <SyncBadge recordId={order.id}>
           <Badge {...getProgressLabel(order)} />
@@ -57,4 +60,9 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 10 }, names: { paddingLeft: 2 }, date: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  names: { paddingLeft: 2 },
+  clientName: { flexShrink: 1 },
+  date: { flex: 1 },
+});

@@ -16,6 +16,7 @@ import { selectIsOrderFetched } from '@/store/selectors/orders';
 import type { Order } from '@/types';
 import { formatOrderTitle } from '@/utils/orderLabels';
 import { listNextSteps } from '@/utils/orderSteps';
+import { getFirstName } from '@/utils/text';
 
 import { AdvanceNotice } from './AdvanceNotice';
 import { OrderDesignCard } from './OrderDesignCard';
@@ -74,7 +75,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
       <OrderSummaryCard order={order} />
       {canWrite && order.status === 'ready' && (
         <Button
-          label="Tell her it’s ready"
+          label={`Tell ${getFirstName(clientName)} it’s ready`}
           icon="logo-whatsapp"
           variant="tinted"
           onPress={() => setSheetName('message')}

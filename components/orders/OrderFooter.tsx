@@ -5,7 +5,6 @@ import { IssueInvoiceButton } from '@/components/invoices/IssueInvoiceButton';
 import { sendOrderSteps } from '@/components/orderForm/sendOrderSteps';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
-import { Notice } from '@/components/ui/Notice';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useIsOnline } from '@/hooks/useSync';
 import { showWriteToast } from '@/hooks/useWrites';
@@ -13,6 +12,7 @@ import { showFailureToast } from '@/services/toasts';
 import { needsMoreStock } from '@/utils/orderLines';
 import type { NextStep } from '@/utils/orderSteps';
 
+import { OfflineStockNotice } from './OfflineStockNotice';
 import type { OrderPartProps } from './types';
 import { useOrderDocuments } from './useOrderDocuments';
 
@@ -43,9 +43,7 @@ export function OrderFooter({ order, steps, onOpenSheet }: OrderPartProps & { st
 
   return (
     <>
-      {isReservationBlocked && (
-        <Notice tone="warning" icon="cloud-offline-outline" message="Connect to issue invoice or reserve stock" />
-      )}
+      {isReservationBlocked && <OfflineStockNotice />}
       <Row gap="sm">
         {steps.map((step, index) => {
           const variant = index === steps.length - 1 ? 'primary' : 'tinted';

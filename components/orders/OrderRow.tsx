@@ -34,7 +34,7 @@ export function OrderRow({ order, hideClient }: { order: Order; hideClient?: boo
           </Text>
         </>
       }
-      subtitleLineCount={3}
+      subtitleLineCount={8}
       trailing={
         <Column align="flex-end" gap="xs">
           <SyncBadge recordId={order.id}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { StageTracker } from '@/components/production/StageTracker';
-import { OrderThumbnail } from '@/components/sketches/OrderThumbnail';
+import { SketchPreview } from '@/components/sketches/SketchPreview';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
@@ -17,7 +17,7 @@ export function OrderSummaryCard({ order }: { order: Order }): ReactElement {
   return (
     <Card>
       <Row align="flex-start">
-        <OrderThumbnail order={order} size={72} />
+        <SketchPreview order={order} size={72} />
         <Column fill gap="xs" align="flex-start">
           <Column gap="none">
             <Text role="heading" variant="title">

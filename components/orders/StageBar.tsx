@@ -11,7 +11,7 @@ import type { Order } from '@/types';
 
 const DASH_COUNT = 7;
 
-/** One segment for each stage: filled when done, dashed when active, faint when skipped. The card's badge says the same in words. */
+/** One segment for each stage: filled when done, dashed when active, faint when skipped. */
 export function StageBar({ order }: { order: Order }): ReactElement {
   const styles = useStyles();
   const tasks = useAppSelector((state) => selectOrderTasks(state, order.id));

@@ -1,20 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { synchronize } from '@/store/sync/synchronize';
+import { fillField, press } from '@/tests/interactions';
 import { buildClient, buildMember, buildOrder, buildPayment, buildTask } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
 import { buildErrorResponse } from '@/tests/stubApi';
 import type { Order, Role } from '@/types';
 
 const client = buildClient();
-
-async function pressButton(name: string | RegExp) {
-  await act(async () => {
-    fireEvent.press(screen.getByRole('button', { name }));
-    // On iOS, a menu action runs once its sheet has closed.
-    await jest.advanceTimersByTimeAsync(100);
-  });
-}
 
 async function renderOrder(fields: Partial<Order>, { role = 'owner' as Role, query = '' } = {}) {
   const order = buildOrder(client, fields);
@@ -53,8 +47,8 @@ describe('orders list', () => {
       data: { results: params.number === 77 ? [olderOrder] : [], next: null },
     }));
 
-    await pressButton('Search orders');
-    fireEvent.changeText(screen.getByLabelText('Client, garment or number'), '#77');
+    await press('button', 'Search orders');
+    fillField('Client, garment or number', '#77');
 
     expect(await screen.findByText('Sherwani')).toBeVisible();
     expect(screen.queryByText('Kurti')).toBeNull();
@@ -108,18 +102,37 @@ describe('order detail', () => {
   test('opens the client’s chat with the edited message', async () => {
     const { device } = await renderOrder({ status: 'ready' });
 
-    await pressButton('Tell her it’s ready');
-    fireEvent.changeText(screen.getByLabelText('Message'), 'Ready & pressed');
-    await pressButton('Open WhatsApp');
+    await press('button', 'Tell Ananya it’s ready');
+    fillField('Message', 'Ready & pressed');
+    await press('button', 'Open WhatsApp');
 
     expect(device.sharing.openUrl).toHaveBeenCalledWith('https://wa.me/919845022314?text=Ready%20%26%20pressed');
+  });
+
+  test('switches to the ready message when the chosen reminder no longer applies', async () => {
+    const { api, store, order } = await renderOrder({ status: 'ready' });
+    await press('button', 'Tell Ananya it’s ready');
+    await press('radio', 'Balance due');
+
+    api.addChange({ orders: [{ ...order, paidTotal: '1050.00', balance: '0.00' }] });
+    await act(() => store.dispatch(synchronize()));
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(/is ready to collect/);
+  });
+
+  test('opens a tailor’s sketches from the thumbnail', async () => {
+    await renderOrder({ sketchUrls: ['/orders/1/sketches/1', '/orders/1/sketches/2'] }, { role: 'tailor' });
+
+    await press('button', 'View sketches');
+
+    expect(screen.getByText('1 of 2')).toBeOnTheScreen();
   });
 
   test('shares the job card with a tailor’s footer button', async () => {
     const { api, device, order } = await renderOrder({}, { role: 'tailor' });
     api.setResponse(`GET /orders/${order.id}/job-card`, { data: '<p>Job card</p>', contentType: 'text/html' });
 
-    await pressButton('Job card');
+    await press('button', 'Job card');
 
     expect(device.sharing.sharePdf).toHaveBeenCalledWith({
       html: '<p>Job card</p>',
@@ -132,15 +145,16 @@ describe('order detail', () => {
 describe('cancelling', () => {
   async function openCancelSheet() {
     const phone = await renderOrder({ paidTotal: '500.00', balance: '550.00' });
-    await pressButton('More actions');
-    await pressButton('Cancel order');
+    await press('button', 'More actions');
+    await press('button', 'Cancel order');
+    await screen.findByText('Cancel this order?');
     return phone;
   }
 
   test('is unavailable while the order has an invoice', async () => {
     await renderOrder({ invoiceId: 'invoice-1' });
 
-    await pressButton('More actions');
+    await press('button', 'More actions');
 
     expect(screen.getByText('Void its invoice first.')).toBeVisible();
     expect(screen.queryByRole('button', { name: /Cancel order/ })).toBeNull();
@@ -149,7 +163,7 @@ describe('cancelling', () => {
   test('requires a decision about the advance', async () => {
     const { api } = await openCancelSheet();
 
-    await pressButton('Cancel order');
+    await press('button', 'Cancel order');
 
     expect(screen.getByText('Choose whether to refund or keep it.')).toBeVisible();
     expect(api.listWrites()).toEqual([]);
@@ -158,8 +172,8 @@ describe('cancelling', () => {
   test('sends the decision to keep the advance', async () => {
     const { api, order } = await openCancelSheet();
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Keep it' }));
-    await pressButton('Cancel order');
+    await press('radio', 'Keep it');
+    await press('button', 'Cancel order');
 
     await waitFor(() =>
       expect(api.listWrites()).toEqual([
@@ -172,8 +186,8 @@ describe('cancelling', () => {
     const { api, order } = await openCancelSheet();
     api.setResponse(`POST /orders/${order.id}/cancel`, buildErrorResponse(409, 'invoice_exists'));
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Refund it' }));
-    await pressButton('Cancel order');
+    await press('radio', 'Refund it');
+    await press('button', 'Cancel order');
 
     expect(await screen.findByText('This order already has an invoice. Void the invoice first.')).toBeVisible();
     expect(api.listWrites()).toEqual([{ route: `POST /orders/${order.id}/cancel`, body: {} }]);

@@ -26,11 +26,17 @@ export function SketchViewer({ urls, initialIndex, onRemove, onClose }: SketchVi
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<string>>(null);
-  const [index, setIndex] = useState(initialIndex);
-  const [zoomedUrls, setZoomedUrls] = useState<Record<string, boolean>>({});
+  const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
+  const [zoomedUrl, setZoomedUrl] = useState<string | null>(null);
   const [height, setHeight] = useState(0);
+  // A bounce scrolls past either end, and a sync may remove a sketch.
+  const index = Math.max(Math.min(scrolledIndex, urls.length - 1), 0);
   const currentUrl = urls[index] ?? '';
-  const showPage = (pageIndex: number) => listRef.current?.scrollToIndex({ index: pageIndex });
+
+  function showPage(pageIndex: number): void {
+    setZoomedUrl(null);
+    listRef.current?.scrollToIndex({ index: pageIndex });
+  }
 
   return (
     <Modal aria-label="Sketches" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
@@ -45,7 +51,7 @@ export function SketchViewer({ urls, initialIndex, onRemove, onClose }: SketchVi
           ref={listRef}
           horizontal
           pagingEnabled
-          scrollEnabled={!zoomedUrls[currentUrl]}
+          scrollEnabled={zoomedUrl !== currentUrl}
           showsHorizontalScrollIndicator={false}
           data={urls}
           keyExtractor={(url) => url}
@@ -54,12 +60,12 @@ export function SketchViewer({ urls, initialIndex, onRemove, onClose }: SketchVi
           windowSize={3}
           getItemLayout={(_, pageIndex) => ({ index: pageIndex, length: width, offset: width * pageIndex })}
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-          onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
+          onScroll={({ nativeEvent }) => setScrolledIndex(Math.round(nativeEvent.contentOffset.x / width))}
           renderItem={({ item: url }) => (
             <ZoomableSketch
               {...{ url, width, height }}
-              isZoomed={Boolean(zoomedUrls[url])}
-              onZoomChange={(isZoomed) => setZoomedUrls((all) => ({ ...all, [url]: isZoomed }))}
+              isZoomed={url === zoomedUrl}
+              onZoomChange={(isZoomed) => setZoomedUrl(isZoomed ? url : null)}
             />
           )}
         />

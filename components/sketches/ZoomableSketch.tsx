@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -31,6 +31,9 @@ export function ZoomableSketch({ url, width, height, isZoomed, onZoomChange }: Z
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+  useEffect(() => {
+    if (!isZoomed) scale.set(withTiming(1));
+  }, [isZoomed, scale]);
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange }) => scale.set(Math.min(Math.max(scale.get() * scaleChange, 1), MAX_SCALE)))
