@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormClientField } from '@/components/clients/FormClientField';
@@ -37,7 +37,6 @@ export function BookingSheet({ onSaved, onClose, ...options }: BookingSheetProps
   });
   const { control, setValue } = form;
   const nowMs = useNowMs();
-  const [isShown, setIsShown] = useState(false);
   const clientId = useWatch({ control, name: 'clientId' });
   const staffNames = useAppSelector(selectStaffNames);
   const staffOptions = useAppSelector(selectBookableStaff).map(({ id, name }) => ({
@@ -57,7 +56,6 @@ export function BookingSheet({ onSaved, onClose, ...options }: BookingSheetProps
     <FormSheet
       control={control}
       title={isNew ? 'New appointment' : 'Change appointment'}
-      onShow={() => setIsShown(true)}
       onClose={onClose}
       footer={
         <FormFooter
@@ -74,7 +72,7 @@ export function BookingSheet({ onSaved, onClose, ...options }: BookingSheetProps
         name="clientId"
         hideLabel
         disabled={!isNew}
-        isInitiallyOpen={isShown && !appointment && !prefill}
+        isInitiallyOpen={!appointment && !prefill}
         onSelect={(selectedId) => selectedId !== clientId && setValue('orderId', null)}
       />
       <FormSegmentedField control={control} name="type" label="Type" hideLabel options={TYPE_OPTIONS} />

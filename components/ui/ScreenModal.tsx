@@ -28,9 +28,8 @@ const ParentModalContext = createContext<ParentModal | null>(null);
  */
 export function ScreenModal({
   children,
-  onShow,
   ...props
-}: Pick<ModalProps, 'aria-label' | 'children' | 'transparent' | 'onRequestClose'> & { onShow?(): void }): ReactElement {
+}: Pick<ModalProps, 'aria-label' | 'children' | 'transparent' | 'onRequestClose'>): ReactElement {
   const parent = use(ParentModalContext);
   const isFocused = useIsFocused();
   const [isPresented, setIsPresented] = useState(false);
@@ -53,10 +52,7 @@ export function ScreenModal({
       visible={isVisible}
       statusBarTranslucent
       navigationBarTranslucent
-      onShow={() => {
-        setIsPresented(true);
-        onShow?.();
-      }}
+      onShow={() => setIsPresented(true)}
     >
       <ParentModalContext value={context}>{children}</ParentModalContext>
     </Modal>

@@ -24,8 +24,6 @@ export interface SheetFrameProps {
   footer?: ReactNode;
   /** Takes the full height, for content that is a virtualized list. */
   isTall?: boolean;
-  /** Called once the sheet is presented. Until then iOS cannot present another sheet over it. */
-  onShow?(): void;
 }
 
 const ENTRY_OFFSET = 80;
@@ -38,7 +36,6 @@ export function SheetFrame({
   children,
   footer,
   isTall,
-  onShow,
   overlay,
 }: SheetFrameProps & { overlay?: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -49,7 +46,7 @@ export function SheetFrame({
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   return (
-    <ScreenModal aria-label={title} transparent onShow={onShow} onRequestClose={onClose}>
+    <ScreenModal aria-label={title} transparent onRequestClose={onClose}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
