@@ -51,7 +51,6 @@ export function GarmentSection({
     applyInput(form, buildRepeatInput(order));
     preselectedSetId.current = null;
     preselectMeasurementSet();
-    isClientLocked: boolean;
     onRepeat(order);
   }
 
