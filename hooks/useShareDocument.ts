@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import type { Repositories } from '@/repositories';
 import { buildNetworkFailure } from '@/services/apiError';
 import { showFailureToast, showToast } from '@/services/toasts';
@@ -21,8 +23,9 @@ export function useShareDocument(): (request: DocumentRequest) => Promise<void> 
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const runDeviceAction = useDeviceAction();
+  const isSharing = useRef(false);
 
-  return async ({ key, fetchHtml, ...pdf }) => {
+  async function shareDocument({ key, fetchHtml, ...pdf }: DocumentRequest): Promise<void> {
     // The document should include a payment that was recorded a moment ago.
     if (isOnline) await dispatch(flushQueue());
     const result = isOnline
@@ -36,5 +39,12 @@ export function useShareDocument(): (request: DocumentRequest) => Promise<void> 
     if (!saved) return showFailureToast(result.failure);
     showToast('info', `You’re offline. This is the copy from ${formatInstant(saved.fetchedAtMs)}.`);
     await runDeviceAction(({ sharing }) => sharing.sharePdf({ ...pdf, html: saved.value }));
+  }
+
+  // A chip or menu row has no busy state, so a double tap would otherwise open two share sheets.
+  return async (request) => {
+    if (isSharing.current) return;
+    isSharing.current = true;
+    await shareDocument(request).finally(() => (isSharing.current = false));
   };
 }

@@ -29,6 +29,8 @@ const WORDING = {
 
 interface PaymentSheetProps {
   order: Order;
+  /** Replaces the suggested amount. */
+  initialAmount?: string;
   kind?: Payment['kind'];
   /** A refused payment or refund of this order, to correct. */
   failedEntry?: QueueEntry;
@@ -50,7 +52,7 @@ export function PaymentSheet({ order, failedEntry, onSaved, onClose, ...props }:
     resolver: zodResolver(paymentSchema),
     defaultValues: failedBody
       ? { amount: formatDecimal(failedBody.amount), method: failedBody.method, at: failedBody.at }
-      : buildPaymentFormInput(suggestAmount(order, kind)),
+      : buildPaymentFormInput(props.initialAmount ?? suggestAmount(order, kind)),
   });
   const { control, formState } = form;
   const maxAmount = getMaxAmount(useFrozenValue(order, formState.isSubmitting), kind);
