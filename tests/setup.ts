@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import './failOnConsole';
+
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
   default: jest.requireActual('./FakeModal').FakeModal,
