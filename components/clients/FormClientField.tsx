@@ -9,12 +9,14 @@ import { Avatar } from '@/components/ui/IconTile';
 import { MessageState } from '@/components/ui/MessageState';
 import { PickerField } from '@/components/ui/PickerField';
 import { SearchSheet } from '@/components/ui/SearchSheet';
+import { runAfterSheetCloses } from '@/components/ui/SheetFrame';
 import { useRecord } from '@/hooks/useRecord';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectMatchingClients } from '@/store/selectors/clients';
 
 import { ClientContactFields } from './ClientContactFields';
 import { ClientRow } from './ClientRow';
+import { buildClientPrefill } from './clientSchema';
 import { useClientForm } from './useClientForm';
 
 interface ClientFieldOptions {
@@ -96,8 +98,11 @@ function ClientPickerSheet({ onSelect, onClose }: ClientSheetProps): ReactElemen
 }
 
 function NewClientSheet({ query, onSelect, onClose }: ClientSheetProps & { query: string }): ReactElement {
-  const prefill = /\d/.test(query) ? { phone: query } : { name: query };
-  const { clientId, control, submit } = useClientForm({ prefill, onSaved: onSelect });
+  const selectClient = (clientId: string) => {
+    onClose();
+    runAfterSheetCloses(() => onSelect(clientId));
+  };
+  const { recordId, control, submit } = useClientForm({ prefill: buildClientPrefill(query), onSaved: selectClient });
   return (
     <FormSheet
       control={control}
@@ -105,7 +110,7 @@ function NewClientSheet({ query, onSelect, onClose }: ClientSheetProps & { query
       onClose={onClose}
       footer={<FormFooter control={control} label="Save client" onPress={submit} />}
     >
-      <ClientContactFields control={control} clientId={clientId} onSelectExisting={onSelect} />
+      <ClientContactFields control={control} clientId={recordId} onSelectExisting={selectClient} />
     </FormSheet>
   );
 }
