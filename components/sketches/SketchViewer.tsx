@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef, useState } from 'react';
-import { FlatList, Modal, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
+import { ScreenModal } from '@/components/ui/ScreenModal';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, sizes, spacing, viewerColors } from '@/theme/tokens';
@@ -39,7 +40,7 @@ export function SketchViewer({ urls, initialIndex, onRemove, onClose }: SketchVi
   }
 
   return (
-    <Modal aria-label="Sketches" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <ScreenModal aria-label="Sketches" onRequestClose={onClose}>
       <StatusBar style="light" />
       {/* On Android a modal is a separate window, which needs a gesture root of its own. */}
       <GestureHandlerRootView style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -87,7 +88,7 @@ export function SketchViewer({ urls, initialIndex, onRemove, onClose }: SketchVi
           />
         </Row>
       </GestureHandlerRootView>
-    </Modal>
+    </ScreenModal>
   );
 }
 
