@@ -54,7 +54,7 @@ export function SketchesSection({
         <SketchGallery urls={sketches.map((sketch) => sketch.url)} onRemove={removeSketch}>
           {isBusy ? (
             <View style={styles.tile}>
-              <ActivityIndicator aria-label="Adding sketches" color={colors.brand} />
+              <ActivityIndicator accessible accessibilityLabel="Adding sketches" color={colors.brand} />
             </View>
           ) : (
             !isFull &&

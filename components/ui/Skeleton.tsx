@@ -13,7 +13,7 @@ export function Spinner(): ReactElement | null {
   const { colors } = useTheme();
   const styles = useStyles();
   return useDelayedFlag(true) ? (
-    <ActivityIndicator aria-label="Loading" color={colors.brand} style={styles.spinner} />
+    <ActivityIndicator accessible accessibilityLabel="Loading" color={colors.brand} style={styles.spinner} />
   ) : null;
 }
 

@@ -28,7 +28,8 @@ export function SwitchRow({ label, description, value, onChange, disabled }: Swi
         ) : null}
       </Column>
       <Switch
-        aria-label={label}
+        // Switch does not pass aria-label to the native control.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
