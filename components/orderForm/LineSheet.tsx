@@ -99,7 +99,12 @@ export function LineSheet({
       }
     >
       {isService && !isPriceCorrection && (
-        <FormTextField control={control} name="description" label="Service" placeholder="Blouse stitching" />
+        <FormTextField
+          control={control}
+          name="description"
+          label="Service"
+          placeholder="Stitching, embroidery, fall and pico"
+        />
       )}
       {isService && isNew && (
         <SuggestionChips

@@ -8,12 +8,14 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
+import { PAYMENT_METHODS } from '@/constants/labels';
 import { useAppSelector } from '@/hooks/useStore';
 import { useIsOnline } from '@/hooks/useSync';
 import { selectIsInterstate } from '@/store/selectors/orderForm';
 import type { Order } from '@/types';
 import { formatRupees, parseDecimal } from '@/utils/numbers';
 import { findShortfalls, needsMoreStock } from '@/utils/orderLines';
+import { joinParts } from '@/utils/text';
 import { calculateTotals } from '@/utils/totals';
 
 import type { OrderForm } from './orderSchema';
@@ -70,9 +72,9 @@ export function OrderFormFooter({
 }
 
 function TotalRows({ control, paidTotal }: { control: OrderForm['control']; paidTotal: string }): ReactElement {
-  const [clientId, lines, discount, pricesIncludeGst, advance] = useWatch({
+  const [clientId, lines, discount, pricesIncludeGst, advance, advanceMethod] = useWatch({
     control,
-    name: ['clientId', 'lines', 'discount', 'pricesIncludeGst', 'advance'],
+    name: ['clientId', 'lines', 'discount', 'pricesIncludeGst', 'advance', 'advanceMethod'],
   });
   const isInterstate = useAppSelector((state) => selectIsInterstate(state, clientId));
   const { total, cgst, igst } = calculateTotals(lines, {
@@ -80,7 +82,8 @@ function TotalRows({ control, paidTotal }: { control: OrderForm['control']; paid
     pricesIncludeGst,
     isInterstate,
   });
-  const receivedTotal = new Big(paidTotal).plus(parseDecimal(advance) ?? 0);
+  const newAdvance = parseDecimal(advance) ?? new Big(0);
+  const receivedTotal = newAdvance.plus(paidTotal);
   const refundDue = new Big(paidTotal).minus(total);
   return (
     <>
@@ -92,7 +95,12 @@ function TotalRows({ control, paidTotal }: { control: OrderForm['control']; paid
       )}
       {receivedTotal.gt(0) && receivedTotal.lte(total) && (
         <Text variant="caption" tone="secondary" align="right">
-          {`${formatRupees(receivedTotal)} paid · ${formatRupees(total.minus(receivedTotal))} balance`}
+          {joinParts(
+            new Big(paidTotal).gt(0) && `${formatRupees(paidTotal)} paid`,
+            // The keyboard hides the choice of method while the advance is typed.
+            newAdvance.gt(0) && `${formatRupees(newAdvance)} now (${PAYMENT_METHODS[advanceMethod].label})`,
+            `${formatRupees(total.minus(receivedTotal))} balance`,
+          )}
         </Text>
       )}
     </>

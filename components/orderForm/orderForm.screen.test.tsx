@@ -231,6 +231,15 @@ describe('editing', () => {
     expect(screen.getByText(expectedMessage)).toBeVisible();
   });
 
+  test('states the method of a new advance apart from what was paid before', async () => {
+    const order = buildOrder(client, { status: 'draft', paidTotal: '200.00' });
+    await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
+
+    fillField('Further advance', '300');
+
+    expect(screen.getByText('₹200 paid · ₹300 now (Cash) · ₹550 balance')).toBeVisible();
+  });
+
   test('locks the lines of an invoiced order', async () => {
     const order = buildOrder(client, { invoiceId: buildIdentifiers().id });
     await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
@@ -258,7 +267,7 @@ describe('editing', () => {
     await renderApp(`/orders/${order.id}/edit`, buildOptions(order));
     await press('button', /^Silk/);
     fillField('Price', '8..5');
-    fireEvent(screen.getByRole('switch'), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Client-supplied'), 'valueChange', true);
     expect(screen.queryByLabelText('Price')).toBeNull();
 
     await press('button', 'Done');

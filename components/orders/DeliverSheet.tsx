@@ -21,7 +21,7 @@ import { selectOrderTasks } from '@/store/selectors/tasks';
 import { spacing } from '@/theme/tokens';
 import type { Write } from '@/types/writes';
 import { isOrderInvoiceable } from '@/utils/invoices';
-import { formatRupees } from '@/utils/numbers';
+import { formatDecimal, formatRupees } from '@/utils/numbers';
 import { isOrderInProgress } from '@/utils/orders';
 import { formatGarmentWithNumber } from '@/utils/tasks';
 import { joinParts } from '@/utils/text';
@@ -124,7 +124,12 @@ export function DeliverSheet({ order, onClose }: OrderSheetProps): ReactElement 
         <IssueInvoiceSheet order={order} onCloseParent={onClose} onClose={closeNestedSheet} />
       )}
       {(nestedSheet === 'payment' || nestedSheet === 'refund') && (
-        <PaymentSheet order={order} kind={nestedSheet} onClose={closeNestedSheet} />
+        <PaymentSheet
+          order={order}
+          kind={nestedSheet}
+          initialAmount={formatDecimal(balance.abs())}
+          onClose={closeNestedSheet}
+        />
       )}
     </Sheet>
   );

@@ -37,7 +37,7 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
             <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.clientName}>
               {clientName}
             </Text>
-            {number ? <Text variant="caption" tone="secondary">{`· ${number}`}</Text> : null}
+            {number ? <Text variant="caption" tone="secondary" style={styles.number}>{`· ${number}`}</Text> : null}
           </Row>
         </Column>
         <SyncBadge recordId={order.id}>
@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   names: { paddingLeft: 2 },
   clientName: { flexShrink: 1 },
+  number: { flexShrink: 0 },
   date: { flex: 1 },
 });

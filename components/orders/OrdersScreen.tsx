@@ -136,7 +136,7 @@ export function OrdersScreen(): ReactElement {
       filterKey={`${filter}/${searchText}`}
       renderRow={(order) => <OrderCard order={order} />}
       empty={renderEmptyState()}
-      fab={(!isFirstUse || Boolean(searchText)) && createAction}
+      fab={!isFirstUse && !search && createAction}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { synchronize } from '@/store/sync/synchronize';
@@ -126,6 +126,27 @@ describe('order detail', () => {
     await press('button', 'View sketches');
 
     expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+  });
+
+  test('shares one slip after a double tap', async () => {
+    const { api, device, order } = await renderOrder({}, { query: '?isNew=1' });
+    api.setResponse(`GET /orders/${order.id}/slip`, { data: '<p>Slip</p>', contentType: 'text/html' });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Order slip' }));
+    await press('button', 'Order slip');
+
+    expect(device.sharing.sharePdf).toHaveBeenCalledTimes(1);
+  });
+
+  test('suggests the whole balance when an unfinished order is handed over', async () => {
+    await renderOrder({}, { role: 'frontdesk' });
+    await press('button', 'More actions');
+    await press('button', 'Deliver');
+    const checklist = await screen.findByLabelText('Deliver order');
+
+    fireEvent.press(within(checklist).getByRole('button', { name: 'Record payment' }));
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1050');
   });
 
   test('shares the job card with a tailor’s footer button', async () => {
