@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Order } from '@/types';
 
 import { expect, signIn, test } from './support';
+import { getButton, getTextbox, getVisibleText } from './support/elements';
 
 const LIVE_UPDATE_TIMEOUT_MS = 5000;
 
@@ -27,12 +28,12 @@ test('acceptance check 8: the board shows within 5 s that a tailor started cutti
   await tailorPage.getByRole('tab', { name: 'Tasks' }).click();
   await tailorPage.getByRole('radio', { name: 'Unassigned' }).click();
 
-  await getTaskCard(tailorPage, 'Cutting · Blouse · #1').getByRole('button', { name: 'Start', exact: true }).click();
+  await getButton(getTaskCard(tailorPage, 'Cutting · Blouse · #1'), 'Start').click();
 
   await expect(page.getByRole('checkbox', { name: 'Cutting: 1 order' })).toBeVisible({
     timeout: LIVE_UPDATE_TIMEOUT_MS,
   });
-  await page.getByRole('button', { name: /^Blouse.*Started · Imran Shaikh$/ }).click();
+  await getButton(page, /^Blouse.*Started · Imran Shaikh$/).click();
   await expect(page.getByText('Ananya Rao · In production')).toBeVisible();
   expect(await owner.get<Order>(`/orders/${order.id}`)).toMatchObject({ status: 'in_production' });
 });
@@ -46,9 +47,9 @@ test('a tailor marks an unstarted task done in 2 taps from Home', async ({ api, 
   await signIn(page, tailor);
 
   await page.getByRole('tab', { name: 'Tasks' }).click();
-  await page.getByRole('button', { name: 'Mark done' }).click();
+  await getButton(page, 'Mark done').click();
 
-  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await expect(getButton(page, 'Undo')).toBeVisible();
   await expect.poll(() => owner.getTask(order, 'stitching')).toMatchObject({ status: 'done' });
 });
 
@@ -65,9 +66,9 @@ test('an order shared with a tailor reaches his inbox and opens from it', async 
   await signIn(page, owner);
   await page.goto(`/orders/${order.id}`);
 
-  await page.getByRole('button', { name: 'Share with tailor' }).click();
+  await getButton(page, 'Share with tailor').click();
   await expect(page.getByRole('radio', { name: 'Imran Shaikh' })).toBeChecked();
-  await page.getByRole('button', { name: 'Share', exact: true }).click();
+  await getButton(page, 'Share').click();
 
   const message = expect.stringMatching(
     /^Blouse · #1\nDue .+\n\nMeasurements \(inches\)\nBust: 36\nWaist: 30\n\nDesign notes\nBoat neck$/,
@@ -78,8 +79,8 @@ test('an order shared with a tailor reaches his inbox and opens from it', async 
   await expect
     .poll(() => tailorPage.evaluate(() => window.taankaDev.notifications))
     .toMatchObject([{ title: 'Blouse · #1', data: { orderId: order.id } }]);
-  await tailorPage.getByRole('button', { name: 'Inbox, 1 unread' }).click();
-  await tailorPage.getByRole('button', { name: /Meera shared this order with you/ }).click();
+  await getButton(tailorPage, 'Inbox, 1 unread').click();
+  await getButton(tailorPage, /Meera shared this order with you/).click();
   await expect(tailorPage.getByRole('heading', { name: 'Order #1' })).toBeVisible();
   await expect.poll(() => tailor.list('/notifications')).toMatchObject([{ readAt: expect.any(String) }]);
 });
@@ -97,15 +98,15 @@ test('an alteration returns a ready order to production with a note for the tail
   }
   await signIn(page, owner);
   await page.goto(`/orders/${order.id}`);
-  await expect(page.getByText('Ready', { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect(getVisibleText(page, 'Ready')).toBeVisible();
 
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: 'Alteration' }).click();
-  await page.getByRole('textbox', { name: 'Note for the tailor' }).fill('The sleeve is tight');
-  await page.getByRole('button', { name: 'Send for alteration' }).click();
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Alteration').click();
+  await getTextbox(page, 'Note for the tailor').fill('The sleeve is tight');
+  await getButton(page, 'Send for alteration').click();
 
   await expect(page.getByText('Sent for alteration')).toBeVisible();
-  await expect(page.getByText('In production', { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect(getVisibleText(page, 'In production')).toBeVisible();
   const tailorPage = await openPhone();
   await signIn(tailorPage, tailor);
   await expect(getTaskCard(tailorPage, 'Stitching · Blouse · #1')).toContainText('The sleeve is tight');
@@ -128,12 +129,12 @@ test('a draft confirmed after the first sync reaches the tailor with its measure
 
   await owner.post(`/orders/${draft.id}/confirm`);
 
-  const orderButton = getTaskCard(page, 'Cutting · Blouse · #1').getByRole('button', { name: /Blouse/ });
+  const orderButton = getButton(getTaskCard(page, 'Cutting · Blouse · #1'), /Blouse/);
   await expect(orderButton).toBeVisible();
   // The detail screen would fetch a measurement set that the sync had omitted.
   await page.route('**/measurement-sets/*', (route) => route.abort());
   await orderButton.click();
   await expect(page.getByRole('group', { name: /^Bust: 36/ })).toBeVisible();
-  const sketch = page.getByRole('button', { name: 'Sketch 1 of 1' }).locator('img');
+  const sketch = getButton(page, 'Sketch 1 of 1').locator('img');
   await expect.poll(() => sketch.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
 });

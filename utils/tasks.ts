@@ -2,6 +2,7 @@ import { TASK_STATUSES } from '@/constants/labels';
 import type { Tone } from '@/theme/tokens';
 import type { Member, Order, Task } from '@/types';
 
+import { countDaysBetween, formatDate, formatDueDate } from './dates';
 import { formatOrderNumber } from './orders';
 import { joinParts } from './text';
 
@@ -19,6 +20,13 @@ export function describeTaskStatus(task: Task): { label: string; tone: Tone } {
 /** Returns "Cotton kurti · #139". */
 export function formatGarmentWithNumber(order: Pick<Order, 'garmentType' | 'number'>): string {
   return joinParts(order.garmentType, formatOrderNumber(order));
+}
+
+/** Returns "2 days late", "due today", "due Tue" within a week, or "due 24 Jan". */
+export function formatShortDueDate(dueDate: string, today: string): string {
+  const dayCount = countDaysBetween(today, dueDate);
+  if (dayCount < 0) return formatDueDate(dueDate, today);
+  return dayCount === 0 ? 'due today' : `due ${formatDate(dueDate, dayCount < 7 ? 'weekdayName' : 'short')}`;
 }
 
 /** Whether the member's task lists hold their own tasks rather than everyone's. */

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AppointmentRow } from '@/components/appointments/AppointmentRow';
 import { OrderRow } from '@/components/orders/OrderRow';
 import { TaskCard } from '@/components/production/TaskCard';
+import { useTapLock } from '@/components/production/useTapLock';
 import { Card, RowsCard } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
@@ -11,10 +12,12 @@ import type { TextButtonProps } from '@/components/ui/TextButton';
 import { useNowMs, useToday } from '@/hooks/useClock';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectAppointmentsOn } from '@/store/selectors/appointments';
-import { selectOrdersByFilter, selectReadyOrders } from '@/store/selectors/orders';
+import { selectOrdersByFilter } from '@/store/selectors/orders';
+import { selectById } from '@/store/selectors/tables';
 import { selectTaskLists } from '@/store/selectors/tasks';
 import type { Order } from '@/types';
 import { pickNearestAppointments } from '@/utils/home';
+import type { OrderFilter } from '@/utils/orderFilters';
 import { isAdvanceUndecided } from '@/utils/orderLabels';
 
 const MAX_APPOINTMENT_COUNT = 4;
@@ -41,7 +44,7 @@ export function TodayAppointments(): ReactElement {
   const label = scheduled.length > MAX_APPOINTMENT_COUNT ? `See all ${scheduled.length}` : 'Calendar';
   return (
     <>
-      <SectionTitle title="Today" action={{ label, onPress: () => router.navigate('/calendar') }} />
+      <SectionTitle title="Today" action={{ label, onPress: () => router.navigate('/calendar?filter=today') }} />
       {scheduled.length === 0 ? (
         <EmptyCard message={appointments.length > 0 ? 'No more appointments today.' : 'Nothing booked for today.'} />
       ) : (
@@ -58,6 +61,7 @@ export function TodayAppointments(): ReactElement {
 /** A tailor's own tasks, or the unassigned ones once none of those is left. */
 export function NextTasks(): ReactElement {
   const { todo, unassigned } = useAppSelector(selectTaskLists);
+  const tapLock = useTapLock();
   const isShowingUnassigned = todo.length === 0 && unassigned.length > 0;
   const rows = isShowingUnassigned ? unassigned : todo;
   const title = isShowingUnassigned ? 'Tasks you can take' : 'Your next tasks';
@@ -67,27 +71,29 @@ export function NextTasks(): ReactElement {
       <SectionTitle title={title} action={buildListLink(rows.length, title, href)} />
       {rows.length === 0 && <EmptyCard message="You’re all caught up. New tasks appear here." />}
       {rows.slice(0, MAX_PREVIEW_COUNT).map(({ task }) => (
-        <TaskCard key={task.id} task={task} />
+        <TaskCard key={task.id} task={task} tapLock={tapLock} />
       ))}
     </>
   );
 }
 
-export function ReadyOrders(): ReactElement | null {
-  const orders = useAppSelector(selectReadyOrders);
-  const title = 'Ready, not collected';
+/** The first orders of one filter of the Orders tab. */
+export function OrderPreview({ title, filter }: { title: string; filter: OrderFilter }): ReactElement | null {
+  const orders = useAppSelector((state) => selectOrdersByFilter(state)[filter]);
   if (orders.length === 0) return null;
   return (
     <>
-      <SectionTitle title={title} action={buildListLink(orders.length, title, '/orders?filter=ready')} />
+      <SectionTitle title={title} action={buildListLink(orders.length, title, `/orders?filter=${filter}`)} />
       <OrderRows orders={orders.slice(0, MAX_PREVIEW_COUNT)} />
     </>
   );
 }
 
-/** Cancelled orders whose advance is neither refunded nor kept yet. */
+/** Cancelled orders whose advance is neither refunded nor kept yet. The server refuses both for a deleted client. */
 export function UndecidedAdvances(): ReactElement | null {
-  const orders = useAppSelector((state) => selectOrdersByFilter(state).cancelled).filter(isAdvanceUndecided);
+  const clients = useAppSelector(selectById.clients);
+  const cancelledOrders = useAppSelector((state) => selectOrdersByFilter(state).cancelled);
+  const orders = cancelledOrders.filter((order) => isAdvanceUndecided(order) && order.clientId in clients);
   if (orders.length === 0) return null;
   return (
     <>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { OrderThumbnail } from '@/components/sketches/OrderThumbnail';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -14,11 +14,10 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { BoardOrder } from '@/store/selectors/board';
 import { selectClientName } from '@/store/selectors/clients';
 import { spacing } from '@/theme/tokens';
-import { formatDueDate } from '@/utils/dates';
-import { describeTaskStatus } from '@/utils/tasks';
+import { describeTaskStatus, formatShortDueDate } from '@/utils/tasks';
 import { joinParts } from '@/utils/text';
 
-/** Below this width, in points at the default text size, the badge sits above the assignee. */
+/** Below this width, in points at the default text size, the due date and the assignee each take their own line. */
 const MIN_INLINE_WIDTH = 350;
 
 export function BoardRow({ row, onPress }: { row: BoardOrder; onPress(): void }): ReactElement {
@@ -28,9 +27,9 @@ export function BoardRow({ row, onPress }: { row: BoardOrder; onPress(): void })
   const clientName = useAppSelector((state) => selectClientName(state, order.clientId));
   const assignee = useRecord('members', task?.assigneeId);
   const dueDate = task?.dueDate ?? order.deadline;
-  const dueText = formatDueDate(dueDate, today);
+  const dueText = formatShortDueDate(dueDate, today);
   const status = task && describeTaskStatus(task);
-  const alterationText = hasAlteration && 'Alteration';
+  const isNarrow = width / fontScale < MIN_INLINE_WIDTH;
 
   return (
     <Touchable
@@ -38,7 +37,7 @@ export function BoardRow({ row, onPress }: { row: BoardOrder; onPress(): void })
         order.garmentType,
         clientName,
         dueText,
-        alterationText,
+        hasAlteration && 'Alteration',
         status?.label,
         assignee?.name ?? 'Unassigned',
       )}
@@ -50,21 +49,26 @@ export function BoardRow({ row, onPress }: { row: BoardOrder; onPress(): void })
           <Text variant="strong" numberOfLines={2}>
             {order.garmentType}
           </Text>
-          <View style={styles.details}>
-            <Text variant="caption" tone="secondary" numberOfLines={1}>
+          <Row gap="none" style={isNarrow && styles.stackedDetails}>
+            <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.clientName}>
               {clientName}
             </Text>
-            <Text variant="caption" tone={dueDate < today ? 'danger' : undefined}>
+            <Text variant="caption" tone={dueDate < today ? 'danger' : 'secondary'} style={styles.dueDate}>
+              {!isNarrow && (
+                <Text variant="caption" tone="secondary">
+                  {' · '}
+                </Text>
+              )}
               {dueText}
             </Text>
-            {alterationText && (
-              <Text variant="caption" tone="warning">
-                {alterationText}
-              </Text>
-            )}
-          </View>
+          </Row>
+          {hasAlteration && (
+            <Text variant="caption" tone="warning">
+              Alteration
+            </Text>
+          )}
         </Column>
-        <Row gap="sm" style={width / fontScale < MIN_INLINE_WIDTH && styles.stacked}>
+        <Row gap="sm" style={isNarrow && styles.stackedStatus}>
           <SyncBadge recordId={task?.id ?? order.id}>{status && <Badge {...status} />}</SyncBadge>
           {assignee ? (
             <Avatar name={assignee.name} size={30} />
@@ -79,6 +83,8 @@ export function BoardRow({ row, onPress }: { row: BoardOrder; onPress(): void })
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  stacked: { flexDirection: 'column', alignItems: 'flex-end', gap: spacing.xs },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  stackedStatus: { flexDirection: 'column', alignItems: 'flex-end', gap: spacing.xs },
+  stackedDetails: { flexDirection: 'column', alignItems: 'stretch' },
+  clientName: { flexShrink: 1 },
+  dueDate: { flexShrink: 0 },
 });

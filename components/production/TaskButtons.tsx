@@ -7,10 +7,10 @@ import type { Task } from '@/types';
 import { useTaskActions } from './useTaskActions';
 
 /** Start and Mark done for an open task, and Reopen for a done one. */
-export function TaskButtons({ task, onPressed }: { task: Task; onPressed?(): void }): ReactElement {
+export function TaskButtons({ task, onPressed }: { task: Task; onPressed(): void }): ReactElement {
   const { start, complete, reopen } = useTaskActions(task);
   const runAction = (action: () => Promise<void>) => {
-    onPressed?.();
+    onPressed();
     return action();
   };
 

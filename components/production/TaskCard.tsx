@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { OrderThumbnail } from '@/components/sketches/OrderThumbnail';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -13,6 +14,7 @@ import { STAGES, TASK_STATUSES } from '@/constants/labels';
 import { useToday } from '@/hooks/useClock';
 import { useMembership } from '@/hooks/useMembership';
 import { useRecord } from '@/hooks/useRecord';
+import { spacing } from '@/theme/tokens';
 import type { Task } from '@/types';
 import { formatDate, formatDueDate, getIndiaDate } from '@/utils/dates';
 import { isOrderInProgress } from '@/utils/orders';
@@ -22,13 +24,14 @@ import { joinParts } from '@/utils/text';
 import { AlterationNotice } from './AlterationNotice';
 import { FailedTaskNotice } from './FailedTaskNotice';
 import { TaskButtons } from './TaskButtons';
+import type { TapLock } from './useTapLock';
 
 function describeSchedule(task: Task, today: string): string {
   if (task.status === 'done') return `Done ${formatDate(getIndiaDate(task.updatedAt))}`;
   return task.dueDate ? formatDueDate(task.dueDate, today) : 'No due date';
 }
 
-export function TaskCard({ task }: { task: Task }): ReactElement | null {
+export function TaskCard({ task, tapLock }: { task: Task; tapLock: TapLock }): ReactElement | null {
   const { member } = useMembership();
   const today = useToday();
   const order = useRecord('orders', task.orderId);
@@ -38,13 +41,17 @@ export function TaskCard({ task }: { task: Task }): ReactElement | null {
   const stageLabel = STAGES[task.stage].label;
   const isMovable = isOrderInProgress(order) || (order.status === 'ready' && task.stage === 'finishing');
   return (
-    <Column role="group" aria-label={joinParts(stageLabel, formatGarmentWithNumber(order))}>
+    <Column
+      role="group"
+      aria-label={joinParts(stageLabel, formatGarmentWithNumber(order))}
+      style={tapLock.isLocked && styles.locked}
+    >
       <Card>
         <Touchable onPress={() => router.push(`/orders/${order.id}`)}>
           <Row>
             <OrderThumbnail order={order} size={68} />
             <Column fill gap="none">
-              <Row wrap gap="sm">
+              <Row wrap gap="none" style={styles.line}>
                 <Text variant="figure">{stageLabel}</Text>
                 <SyncBadge recordId={task.id}>
                   {task.status === 'started' && <Badge {...TASK_STATUSES.started} />}
@@ -53,7 +60,7 @@ export function TaskCard({ task }: { task: Task }): ReactElement | null {
               <Text tone="secondary" numberOfLines={2}>
                 {formatGarmentWithNumber(order)}
               </Text>
-              <Row wrap gap="sm">
+              <Row wrap gap="none" style={styles.line}>
                 <Text variant="label" tone={isTaskLate(task, today) ? 'danger' : undefined}>
                   {describeSchedule(task, today)}
                 </Text>
@@ -69,8 +76,10 @@ export function TaskCard({ task }: { task: Task }): ReactElement | null {
         </Touchable>
         <FailedTaskNotice taskId={task.id} />
         <AlterationNotice task={task} />
-        {isMovable && canMoveTask(member, task) && <TaskButtons task={task} />}
+        {isMovable && canMoveTask(member, task) && <TaskButtons task={task} onPressed={tapLock.acquire} />}
       </Card>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ locked: { pointerEvents: 'none' }, line: { columnGap: spacing.sm } });

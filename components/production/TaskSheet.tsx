@@ -67,7 +67,7 @@ function AssignmentValues({ task }: { task: Task }): ReactElement {
   const assignee = useRecord('members', task.assigneeId);
   return (
     <>
-      <ValueRow label="Assigned to" value={assignee?.name ?? 'No one'} />
+      <ValueRow label="Assigned to" value={assignee?.name ?? 'Unassigned'} />
       <ValueRow label="Due date" value={task.dueDate ? formatDate(task.dueDate) : 'Not set'} />
     </>
   );

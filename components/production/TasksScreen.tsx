@@ -6,26 +6,24 @@ import { InboxButton } from '@/components/notifications/InboxButton';
 import type { Option } from '@/components/ui/Chips';
 import { MessageState, type MessageStateProps } from '@/components/ui/MessageState';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
-import { useMembership } from '@/hooks/useMembership';
+import { useMembership, usePermission } from '@/hooks/useMembership';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectTaskLists, type TaskFilter } from '@/store/selectors/tasks';
 import { hasPersonalTaskList } from '@/utils/tasks';
 import { getFirstName, joinParts } from '@/utils/text';
 
 import { TaskCard } from './TaskCard';
+import { useTapLock } from './useTapLock';
 import { useTaskPolling } from './useTaskPolling';
 
-const COMMON_FILTERS: Option<TaskFilter>[] = [
-  { value: 'unassigned', label: 'Unassigned' },
-  { value: 'done', label: 'Done' },
-];
-/** Without `today`, since "Mine" starts with the tasks that are late or due today. */
-const PERSONAL_FILTERS: Option<TaskFilter>[] = [{ value: 'todo', label: 'Mine' }, ...COMMON_FILTERS];
-const TEAM_FILTERS: Option<TaskFilter>[] = [
-  { value: 'today', label: 'Today' },
-  { value: 'todo', label: 'To do' },
-  ...COMMON_FILTERS,
-];
+function listFilters(isPersonal: boolean): Option<TaskFilter>[] {
+  return [
+    { value: 'today', label: 'Today' },
+    { value: 'todo', label: isPersonal ? 'Mine' : 'To do' },
+    { value: 'unassigned', label: 'Unassigned' },
+    { value: 'done', label: 'Done' },
+  ];
+}
 
 const EMPTY_STATES: Record<TaskFilter, MessageStateProps> = {
   today: { icon: 'sunny-outline', title: 'Nothing due today', message: 'No task is late, either.' },
@@ -34,38 +32,49 @@ const EMPTY_STATES: Record<TaskFilter, MessageStateProps> = {
   done: { icon: 'checkmark-done-outline', title: 'Nothing done yet', message: 'Finished tasks appear here.' },
 };
 
+function setFilter(filter: TaskFilter): void {
+  router.setParams({ filter });
+}
+
+function EmptyTaskList({ filter, hasUnassigned }: { filter: TaskFilter; hasUnassigned: boolean }): ReactElement {
+  const canCreateOrder = usePermission('orders.write');
+  if (filter !== 'todo') return <MessageState {...EMPTY_STATES[filter]} />;
+  return hasUnassigned ? (
+    <MessageState
+      {...EMPTY_STATES.todo}
+      message="There’s work that no one has taken yet."
+      action={{ label: 'See unassigned tasks', variant: 'tinted', onPress: () => setFilter('unassigned') }}
+    />
+  ) : (
+    <MessageState
+      {...EMPTY_STATES.todo}
+      action={canCreateOrder && { label: 'New order', icon: 'add', onPress: () => router.push('/orders/new') }}
+    />
+  );
+}
+
 export function TasksScreen(): ReactElement {
   useTaskPolling();
   const { member } = useMembership();
   const params = useLocalSearchParams<{ filter?: string }>();
   const lists = useAppSelector(selectTaskLists);
+  const tapLock = useTapLock();
   const isPersonal = hasPersonalTaskList(member);
-  const options = isPersonal ? PERSONAL_FILTERS : TEAM_FILTERS;
+  const options = listFilters(isPersonal);
   const filter = options.find((option) => option.value === params.filter)?.value ?? 'todo';
-  const selectFilter = (value: TaskFilter) => router.setParams({ filter: value });
-  const suggestsUnassigned = filter === 'todo' && lists.unassigned.length > 0;
+  const countText = filter === 'today' ? `${lists.today.length} due today or late` : `${lists.todo.length} to do`;
 
   return (
     <ListScreen
       title={isPersonal ? 'My tasks' : 'Tasks'}
-      subtitle={joinParts(isPersonal && getFirstName(member.name), `${lists.todo.length} to do`)}
+      subtitle={joinParts(isPersonal && getFirstName(member.name), countText)}
       actions={<InboxButton />}
-      toolbar={<SegmentedTabs label="Tasks to show" options={options} value={filter} onChange={selectFilter} />}
+      toolbar={<SegmentedTabs label="Tasks to show" options={options} value={filter} onChange={setFilter} />}
       layout="cards"
       rows={lists[filter]}
       filterKey={filter}
-      renderRow={({ task }) => <TaskCard task={task} />}
-      empty={
-        suggestsUnassigned ? (
-          <MessageState
-            {...EMPTY_STATES.todo}
-            message="There’s work that no one has taken yet."
-            action={{ label: 'See unassigned tasks', variant: 'tinted', onPress: () => selectFilter('unassigned') }}
-          />
-        ) : (
-          <MessageState {...EMPTY_STATES[filter]} />
-        )
-      }
+      renderRow={({ task }) => <TaskCard task={task} tapLock={tapLock} />}
+      empty={<EmptyTaskList filter={filter} hasUnassigned={lists.unassigned.length > 0} />}
     />
   );
 }

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { STAGE_SEQUENCE } from '@/constants/labels';
+import { press } from '@/tests/interactions';
 import { buildClient, buildMember, buildOrder, buildTask } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
 import { buildErrorResponse, type StubApi } from '@/tests/stubApi';
@@ -20,10 +21,6 @@ const kurtiCutting = buildTask(kurti, 'cutting', { status: 'started', assigneeId
 const records = { clients: [client], orders: [blouse, kurti], tasks: [...blouseTasks, kurtiCutting] };
 const teamRecords = { ...records, members: [tailor] };
 
-function pressControl(name: string | RegExp, role = 'button') {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
-
 function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
@@ -36,7 +33,7 @@ describe('production board', () => {
   test('shows only the tapped stage', async () => {
     await renderApp('/production', { records: teamRecords });
 
-    await pressControl('Cutting: 1 order', 'checkbox');
+    await press('checkbox', 'Cutting: 1 order');
 
     expect(screen.getByText('Kurti')).toBeVisible();
     expect(screen.queryByText('Blouse')).toBeNull();
@@ -45,8 +42,8 @@ describe('production board', () => {
   test('filters the orders and counts by assignee', async () => {
     await renderApp('/production', { records: teamRecords });
 
-    await pressControl('Filter by assignee');
-    await pressControl('Unassigned');
+    await press('button', 'Filter by assignee');
+    await press('button', 'Unassigned');
 
     expect(screen.getByRole('checkbox', { name: 'Cutting: 0 orders' })).toBeVisible();
     expect(screen.getByText('Blouse')).toBeVisible();
@@ -84,9 +81,9 @@ describe('production board', () => {
   test('assigns every open stage in one step', async () => {
     const { api } = await renderApp('/production', { records: teamRecords });
 
-    await pressControl(/^Blouse/);
-    await pressControl('Assign all stages');
-    await pressControl(/Tailor · 1 task to do/);
+    await press('button', /^Blouse/);
+    await press('button', 'Assign all stages');
+    await press('button', /Tailor · 1 task to do/);
 
     await waitFor(() =>
       expect(api.listWrites()).toEqual(
@@ -98,8 +95,8 @@ describe('production board', () => {
   test('skips a stage from its sheet', async () => {
     const { api } = await renderApp('/production', { records: teamRecords });
 
-    await pressControl(/^Kurti/);
-    await pressControl('Skip this stage');
+    await press('button', /^Kurti/);
+    await press('button', 'Skip this stage');
 
     await waitFor(() => expect(api.listWrites()).toEqual([{ route: `POST /tasks/${kurtiCutting.id}/skip`, body: {} }]));
   });
@@ -107,7 +104,7 @@ describe('production board', () => {
   test('shows the front desk a read-only task sheet', async () => {
     await renderApp('/production', { member: buildMember('frontdesk'), records: teamRecords });
 
-    await pressControl(/^Kurti/);
+    await press('button', /^Kurti/);
 
     expect(screen.getByText('Imran Shaikh')).toBeVisible();
     expect(screen.queryByRole('button', { name: /Mark done|Skip this stage|Due date/ })).toBeNull();
@@ -120,7 +117,7 @@ describe('task lists', () => {
     expect(screen.getByText('Kurti · #143')).toBeVisible();
     expect(screen.queryByText('Blouse · #142')).toBeNull();
 
-    await pressControl('Unassigned', 'radio');
+    await press('radio', 'Unassigned');
 
     expect(screen.getAllByText('Blouse · #142')).toHaveLength(5);
     expect(screen.queryByText('Kurti · #143')).toBeNull();
@@ -139,11 +136,35 @@ describe('task lists', () => {
     expect(screen.queryByText('Blouse · #142')).toBeNull();
   });
 
+  test('opens from Home as many tasks as its "Tasks due today" figure counts', async () => {
+    const laterTask = buildTask(kurti, 'stitching', { assigneeId: tailor.id, dueDate: '2999-01-01' });
+    await renderApp('/', { member: tailor, records: { ...records, tasks: [kurtiCutting, laterTask] } });
+
+    await press('button', 'Tasks due today: 1');
+
+    expect(screen.getByRole('radio', { name: 'Today' })).toBeChecked();
+    expect(screen.getAllByRole('button', { name: 'Mark done' })).toHaveLength(1);
+  });
+
+  test('ignores the second half of a double tap on Start', async () => {
+    const task = { ...kurtiCutting, status: 'todo' as const };
+    const { device } = await renderApp('/tasks', { member: tailor, records: { ...records, tasks: [task] } });
+    await act(async () => device.setOnline(false));
+
+    await press('button', 'Start');
+    await press('button', 'Mark done');
+    expect(screen.queryByText('Nothing to do')).toBeNull();
+
+    await advanceTime(500);
+    await press('button', 'Mark done');
+    expect(screen.getByText('Nothing to do')).toBeVisible();
+  });
+
   test('shows on the card why the server refused a change', async () => {
     const { api } = await renderApp('/tasks', { member: tailor, records });
     api.setResponse(`POST /tasks/${kurtiCutting.id}/complete`, buildErrorResponse(409, 'invalid_status'));
 
-    await pressControl('Mark done');
+    await press('button', 'Mark done');
 
     expect(await screen.findByText('Not saved: Task done')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Fix or discard' })).toBeVisible();
@@ -152,8 +173,8 @@ describe('task lists', () => {
   test('restores a started task on Undo', async () => {
     const { api } = await renderApp('/tasks', { member: tailor, records });
 
-    await pressControl('Mark done');
-    await pressControl('Undo');
+    await press('button', 'Mark done');
+    await press('button', 'Undo');
 
     await waitFor(() =>
       expect(api.listWrites().map(({ route }) => route)).toEqual([
