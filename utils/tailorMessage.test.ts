@@ -13,14 +13,14 @@ describe('buildTailorMessage', () => {
 
     const message = buildTailorMessage(
       { ...order, designNotes: 'Boat neck' },
-      { unit: 'in', values: { bust: 36.5, 'upper chest': 34 } },
+      { unit: 'in', values: { bust: 36.5, 'upper chest': 34 }, notes: 'Left shoulder is lower' },
       tasks,
     );
 
     expect(message.split('\n\n')).toEqual([
       'Blouse · #142\nDue Thu, 14 Jan',
       'Alteration (Stitching)\nThe sleeve is tight',
-      'Measurements (inches)\nBust: 36½\nUpper chest: 34',
+      'Measurements (inches)\nBust: 36½\nUpper chest: 34\nLeft shoulder is lower',
       'Design notes\nBoat neck',
     ]);
   });

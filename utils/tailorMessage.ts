@@ -5,13 +5,13 @@ import { formatDate } from './dates';
 import { formatFieldName, formatMeasurement } from './measurements';
 import { formatGarmentWithNumber, hasOpenAlteration } from './tasks';
 
-type Measurements = Pick<MeasurementSet, 'unit' | 'values'>;
+type Measurements = Pick<MeasurementSet, 'unit' | 'values' | 'notes'>;
 
-function formatMeasurements({ unit, values }: Measurements): string {
+function formatMeasurements({ unit, values, notes }: Measurements): string {
   const lines = Object.entries(values).map(
     ([key, value]) => `${formatFieldName(key)}: ${formatMeasurement(value, unit)}`,
   );
-  return [`Measurements (${unit === 'in' ? 'inches' : 'cm'})`, ...lines].join('\n');
+  return [`Measurements (${unit === 'in' ? 'inches' : 'cm'})`, ...lines, notes].filter(Boolean).join('\n');
 }
 
 /** The order's fields are an allowlist, which keeps prices and the customer link out of the message. */

@@ -19,9 +19,11 @@ import { useIsOnline } from '@/hooks/useSync';
 import { showToast } from '@/services/toasts';
 import { selectAssignableMembers, selectOrderTasks } from '@/store/selectors/tasks';
 import { sendRequest } from '@/store/sync/requests';
+import { flushQueue } from '@/store/sync/synchronize';
 import { radius, spacing } from '@/theme/tokens';
 import type { Member, Order } from '@/types';
 import { formatDate } from '@/utils/dates';
+import { isUploadedSketch } from '@/utils/sketches';
 import { buildTailorMessage, findDefaultRecipient } from '@/utils/tailorMessage';
 import { formatGarmentWithNumber } from '@/utils/tasks';
 import { getFirstName } from '@/utils/text';
@@ -49,22 +51,24 @@ export function ShareWithTailorSheet({ order, onClose }: { order: Order; onClose
   );
   const recipient = candidates.find(({ id }) => id === recipientId);
   const message = buildTailorMessage(order, measurementSet, tasks);
-  const [sketchUrl] = order.sketchUrls;
+  const sketchUrl = order.sketchUrls.find(isUploadedSketch);
 
-  function notifyRecipient(userId: string, name: string): void {
+  async function notifyRecipient(userId: string, name: string): Promise<void> {
     const title = [...formatGarmentWithNumber(order)].slice(0, MAX_NAME_LENGTH).join('');
     const body = `${getFirstName(member.name)} shared this order with you. It’s due ${formatDate(order.deadline)}.`;
-    pushSender.send(userId, title, body, { orderId: order.id }).then(
-      () => showToast('success', `Sent to ${name}’s inbox`),
-      (error: unknown) => {
-        device.crashReporter.captureError(error);
-        showToast('info', `It didn’t reach ${name}’s Taanka inbox.`);
-      },
-    );
+    // The recipient can open the order only once its confirmation has reached the server.
+    await dispatch(flushQueue());
+    try {
+      await pushSender.send(userId, title, body, { orderId: order.id });
+      showToast('success', `Sent to ${name}’s inbox`);
+    } catch (error) {
+      device.crashReporter.captureError(error);
+      showToast('info', `It didn’t reach ${name}’s Taanka inbox.`);
+    }
   }
 
   async function shareOrder(): Promise<void> {
-    if (recipient?.userId) notifyRecipient(recipient.userId, getFirstName(recipient.name));
+    if (recipient?.userId) void notifyRecipient(recipient.userId, getFirstName(recipient.name));
     const sketch =
       sketchUrl && isOnline ? await dispatch(sendRequest(({ orders }) => orders.getSketch(sketchUrl))) : null;
     const jpegBytes = sketch?.ok ? sketch.value : undefined;
@@ -98,7 +102,7 @@ export function ShareWithTailorSheet({ order, onClose }: { order: Order; onClose
           <Text selectable style={styles.message}>
             {message}
           </Text>
-          {sketchUrl ? <OrderThumbnail order={order} size={84} /> : null}
+          {sketchUrl && isOnline ? <OrderThumbnail order={{ sketchUrls: [sketchUrl] }} size={84} /> : null}
         </Row>
       </FieldFrame>
     </Sheet>

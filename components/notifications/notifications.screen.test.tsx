@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { synchronize } from '@/store/sync/synchronize';
 import { createPhone, type Phone } from '@/tests/createPhone';
+import { press } from '@/tests/interactions';
 import { buildClient, buildIdentifiers, buildMember, buildOrder } from '@/tests/records';
 import { renderApp, renderPhone } from '@/tests/renderApp';
 import { buildErrorResponse } from '@/tests/stubApi';
@@ -25,10 +26,6 @@ async function deliverNotification({ api, store }: Phone, notification: Notifica
 
 function listPresentedTitles({ device }: Phone) {
   return device.notifications.present.mock.calls.map(([message]) => message.title);
-}
-
-function pressButton(name: string | RegExp) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 describe('device notifications', () => {
@@ -80,10 +77,12 @@ describe('device notifications', () => {
 });
 
 describe('share with tailor', () => {
-  async function openShareSheet() {
-    const phone = await renderApp(`/orders/${order.id}`, { records: { ...records, members: [tailor] } });
+  async function openShareSheet(sketchUrls = order.sketchUrls) {
+    const phone = await renderApp(`/orders/${order.id}`, {
+      records: { ...records, orders: [{ ...order, sketchUrls }], members: [tailor] },
+    });
     phone.api.setResponse('GET /sketches/1', { data: new Uint8Array([1, 2]).buffer, contentType: 'image/jpeg' });
-    await pressButton('Share with tailor');
+    await press('button', 'Share with tailor');
     return phone;
   }
   const message = 'Blouse · #142\nDue Wed, 14 Jan';
@@ -91,7 +90,7 @@ describe('share with tailor', () => {
   test('shares the text and sketch, and sends the push to the tailor', async () => {
     const { device, pushSender } = await openShareSheet();
 
-    await pressButton('Share');
+    await press('button', 'Share');
 
     await waitFor(() =>
       expect(device.sharing.shareText).toHaveBeenCalledWith({ message, jpegBytes: new Uint8Array([1, 2]) }),
@@ -111,17 +110,26 @@ describe('share with tailor', () => {
     const error = new Error('push delivery failed');
     jest.spyOn(pushSender, 'send').mockRejectedValue(error);
 
-    await pressButton('Share');
+    await press('button', 'Share');
 
     await waitFor(() => expect(device.sharing.shareText).toHaveBeenCalledTimes(1));
     expect(device.crashReporter.captureError).toHaveBeenCalledWith(error);
+  });
+
+  test('does not request a sketch that is still on the phone from the server', async () => {
+    const { api, device } = await openShareSheet(['file:///queued.jpg']);
+
+    await press('button', 'Share');
+
+    await waitFor(() => expect(device.sharing.shareText).toHaveBeenCalledTimes(1));
+    expect(api.requests.map(({ route }) => route)).not.toContain('GET file:///queued.jpg');
   });
 
   test('shares the text alone when the sketch request fails', async () => {
     const { api, device } = await openShareSheet();
     api.setResponse('GET /sketches/1', buildErrorResponse(404, 'not_found'));
 
-    await pressButton('Share');
+    await press('button', 'Share');
 
     await waitFor(() => expect(device.sharing.shareText).toHaveBeenCalledWith({ message, jpegBytes: undefined }));
   });
