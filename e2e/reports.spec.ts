@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { type Account, API_URL, expect, getIndiaDate, signIn, test } from './support';
 import type { Api } from './support/api';
+import { getButton, getTextbox, getVisibleText } from './support/elements';
 
 /** Creates an invoice of 1,050 with 500 paid by UPI, and an uninvoiced order of 1,050. */
 async function createBoutiqueWithSales(api: Api) {
@@ -36,13 +37,25 @@ test('the sales report shows the totals, and a tapped column shows its value', a
   await expect(salesColumn).toContainText('₹1.1K');
 });
 
+test('the chart’s buttons move the selection by one month', async ({ api, page }) => {
+  const { owner } = await createBoutiqueWithSales(api);
+  await openReports(page, owner);
+  await page.getByRole('radio', { name: '6 months' }).click();
+
+  await getButton(page, 'Previous month').click();
+  await expect(getVisibleText(page, '₹0 invoiced')).toBeVisible();
+  await getButton(page, 'Next month').click();
+
+  await expect(getVisibleText(page, '₹1,050 invoiced')).toBeVisible();
+});
+
 test('a row of the pending report opens its client', async ({ api, page }) => {
   const { owner, client } = await createBoutiqueWithSales(api);
   await openReports(page, owner);
 
   await page.getByRole('radio', { name: 'Pending' }).click();
   await expect(page.getByLabel('Not yet invoiced: ₹1,050')).toBeVisible();
-  await page.getByRole('button', { name: 'अनन्या राव: ₹1,600 · Blouse #1, Kurti #2' }).click();
+  await getButton(page, 'अनन्या राव: ₹1,600 · Blouse #1, Kurti #2').click();
 
   await expect(page).toHaveURL(`/clients/${client.id}`);
 });
@@ -58,7 +71,10 @@ test('a report refreshes when its tab regains focus', async ({ api, page }) => {
   await expect(page.getByLabel('Collected: ₹1,050')).toBeVisible();
 });
 
-test('a report is readable with its time after a restart offline on the next day', async ({ api, page }) => {
+test('a report is readable with its time and its own dates after a restart offline on the next day', async ({
+  api,
+  page,
+}) => {
   const { owner } = await createBoutiqueWithSales(api);
   await openReports(page, owner);
   const updatedText = await page.getByText(/^Updated /).innerText();
@@ -69,6 +85,18 @@ test('a report is readable with its time after a restart offline on the next day
 
   await expect(page.getByText(updatedText.replace('Updated', 'Figures from'))).toBeVisible();
   await expect(page.getByLabel('Collected: ₹500')).toBeVisible();
+  await expect(page.getByText(/^These are for /)).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'This month' })).not.toBeChecked();
+});
+
+test('a method with more refunds than payments is explained', async ({ api, page }) => {
+  const { owner, order } = await createBoutiqueWithSales(api);
+  await owner.recordPayment(order, '200', { method: 'card' });
+  await owner.recordPayment(order, '200', { method: 'cash', kind: 'refund' });
+
+  await openReports(page, owner);
+
+  await expect(getVisibleText(page, 'Cash refunds were ₹200 more than the payments on these dates.')).toBeVisible();
 });
 
 test('a custom range is refused while reversed and limits the report once valid', async ({ api, page }) => {
@@ -76,15 +104,15 @@ test('a custom range is refused while reversed and limits the report once valid'
   await openReports(page, owner);
   async function pickDate(label: string, date: string): Promise<void> {
     await page.getByRole('button', { name: new RegExp(`^${label}: `) }).click();
-    await page.getByRole('textbox', { name: label, exact: true }).fill(date);
-    await page.getByRole('button', { name: 'Done' }).click();
+    await getTextbox(page, label).fill(date);
+    await getButton(page, 'Done').click();
   }
 
-  await page.getByRole('button', { name: 'Choose dates' }).click();
+  await getButton(page, 'Choose dates').click();
   await pickDate('To', '2024-02-29');
-  await expect(page.getByRole('button', { name: 'Show these dates' })).toBeDisabled();
+  await expect(getButton(page, 'Show these dates')).toBeDisabled();
   await pickDate('From', '2024-02-01');
-  await page.getByRole('button', { name: 'Show these dates' }).click();
+  await getButton(page, 'Show these dates').click();
 
   await expect(page.getByText('1 Feb to 29 Feb 2024')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'No sales on these dates' })).toBeVisible();
@@ -95,8 +123,8 @@ test('the sales register is shared as a CSV file named for its range', async ({ 
   await openReports(page, owner);
 
   await page.getByRole('radio', { name: 'Today' }).click();
-  await page.getByRole('button', { name: 'Export' }).click();
-  await page.getByRole('button', { name: 'Share Sales register' }).click();
+  await getButton(page, 'Export').click();
+  await getButton(page, 'Share Sales register').click();
 
   await expect
     .poll(() => page.evaluate(() => window.taankaDev.shares))

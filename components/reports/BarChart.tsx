@@ -1,6 +1,6 @@
 import type { BigSource } from 'big.js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
@@ -21,14 +21,13 @@ export interface Bar {
   value: BigSource;
   valueText: string;
   detail?: string;
-  onPress?(): void;
+  onPress(): void;
 }
 
 function BarRow({ bar, fraction, color }: { bar: Bar; fraction: number; color: string }): ReactElement {
   const { label, valueText, detail, onPress } = bar;
-  const props = {
-    'aria-label': joinParts(`${label}: ${valueText}`, detail),
-    children: (
+  return (
+    <Touchable aria-label={joinParts(`${label}: ${valueText}`, detail)} onPress={onPress} style={styles.target}>
       <Row gap="sm">
         <Column fill gap="xs">
           <Row justify="space-between">
@@ -44,20 +43,15 @@ function BarRow({ bar, fraction, color }: { bar: Bar; fraction: number; color: s
             </Text>
           ) : null}
         </Column>
-        {onPress && <Icon name="chevron-forward" size={18} />}
+        <Icon name="chevron-forward" size={18} />
       </Row>
-    ),
-  };
-  return onPress ? (
-    <Touchable {...props} onPress={onPress} style={styles.target} />
-  ) : (
-    <View {...props} accessible role="group" />
+    </Touchable>
   );
 }
 
 interface BarChartProps {
   title: string;
-  note?: string;
+  note: string;
   bars: readonly Bar[];
   color: string;
 }

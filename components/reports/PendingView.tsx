@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { FigureTile } from '@/components/ui/FigureTile';
-import { Row } from '@/components/ui/Flex';
 import { MessageState } from '@/components/ui/MessageState';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAppSelector } from '@/hooks/useStore';
@@ -12,6 +10,7 @@ import { formatDate } from '@/utils/dates';
 import { formatCount, formatRupees } from '@/utils/numbers';
 
 import { type Bar, BarChart } from './BarChart';
+import { ReportFigures } from './ReportFigures';
 
 export function PendingView({ report }: { report: Schemas['PendingPaymentsReport'] }): ReactElement {
   const { colors } = useTheme();
@@ -42,23 +41,27 @@ export function PendingView({ report }: { report: Schemas['PendingPaymentsReport
   });
   return (
     <>
-      <Row>
-        <FigureTile
-          icon="wallet-outline"
-          tone="warning"
-          label={`Pending on ${lastDay}`}
-          value={formatRupees(report.total)}
-        />
-      </Row>
-      <Row wrap align="stretch">
-        <FigureTile icon="receipt-outline" tone="brand" label="Invoiced" value={formatRupees(report.invoicedTotal)} />
-        <FigureTile
-          icon="shirt-outline"
-          tone="info"
-          label="Not yet invoiced"
-          value={formatRupees(report.uninvoicedTotal)}
-        />
-      </Row>
+      <ReportFigures
+        figures={[
+          {
+            icon: 'wallet-outline',
+            tone: 'warning',
+            label: `Pending on ${lastDay}`,
+            value: formatRupees(report.total),
+          },
+        ]}
+      />
+      <ReportFigures
+        figures={[
+          { icon: 'receipt-outline', tone: 'brand', label: 'Invoiced', value: formatRupees(report.invoicedTotal) },
+          {
+            icon: 'shirt-outline',
+            tone: 'info',
+            label: 'Not yet invoiced',
+            value: formatRupees(report.uninvoicedTotal),
+          },
+        ]}
+      />
       <BarChart title="By client" note={formatCount(bars.length, 'client')} bars={bars} color={colors.warningFill} />
     </>
   );

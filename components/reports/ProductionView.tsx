@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/ui/Badge';
 import { Card, RowsCard } from '@/components/ui/Card';
-import { FigureTile } from '@/components/ui/FigureTile';
-import { Row } from '@/components/ui/Flex';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { STAGES } from '@/constants/labels';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -20,6 +18,7 @@ import { formatGarmentWithNumber } from '@/utils/tasks';
 import { joinParts } from '@/utils/text';
 
 import { BarChart } from './BarChart';
+import { ReportFigures } from './ReportFigures';
 import { usePagedRows } from './usePagedRows';
 
 function LateOrders({ orders }: { orders: Schemas['LateOrder'][] }): ReactElement {
@@ -36,9 +35,15 @@ function LateOrders({ orders }: { orders: Schemas['LateOrder'][] }): ReactElemen
               key={order.id}
               leading={<IconTile icon={stage.icon} tone={stage.tone} />}
               title={formatGarmentWithNumber(order)}
-              subtitle={joinParts(order.clientName, stage.label)}
+              subtitle={
+                <>
+                  <Text variant="caption" tone="danger">
+                    {formatDueDate(order.deadline, today)}
+                  </Text>
+                  {` · ${joinParts(stage.label, order.clientName)}`}
+                </>
+              }
               subtitleLineCount={2}
-              trailing={<Badge label={formatDueDate(order.deadline, today)} tone="danger" />}
               onPress={() => router.push(`/orders/${order.id}`)}
             />
           );
@@ -53,22 +58,24 @@ export function ProductionView({ report }: { report: Schemas['ProductionReport']
   const { colors } = useTheme();
   return (
     <>
-      <Row wrap align="stretch">
-        <FigureTile
-          icon="alarm-outline"
-          tone="danger"
-          label="Late now"
-          value={String(report.lateOrders.length)}
-          onPress={() => router.navigate('/orders?filter=late')}
-        />
-        <FigureTile
-          icon="bag-check-outline"
-          tone="success"
-          label="Ready to collect"
-          value={String(report.readyCount)}
-          onPress={() => router.navigate('/orders?filter=ready')}
-        />
-      </Row>
+      <ReportFigures
+        figures={[
+          {
+            icon: 'alarm-outline',
+            tone: 'danger',
+            label: 'Late now',
+            value: String(report.lateOrders.length),
+            onPress: () => router.navigate('/orders?filter=late'),
+          },
+          {
+            icon: 'bag-check-outline',
+            tone: 'success',
+            label: 'Ready to collect',
+            value: String(report.readyCount),
+            onPress: () => router.navigate('/orders?filter=ready'),
+          },
+        ]}
+      />
       <BarChart
         title="Orders per stage"
         note="Now"

@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { FigureTile } from '@/components/ui/FigureTile';
-import { Row } from '@/components/ui/Flex';
 import { MessageState } from '@/components/ui/MessageState';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Schemas } from '@/types';
@@ -10,6 +8,7 @@ import { formatCount, formatRupees } from '@/utils/numbers';
 import { joinParts } from '@/utils/text';
 
 import { type Bar, BarChart } from './BarChart';
+import { ReportFigures } from './ReportFigures';
 
 export function PurchasesView({ report }: { report: Schemas['PurchaseCostsReport'] }): ReactElement {
   const { colors } = useTheme();
@@ -23,10 +22,12 @@ export function PurchasesView({ report }: { report: Schemas['PurchaseCostsReport
   }));
   return (
     <>
-      <Row wrap align="stretch">
-        <FigureTile icon="cart-outline" tone="teal" label="Spent" value={formatRupees(report.total)} />
-        <FigureTile icon="pricetag-outline" tone="info" label="Before GST" value={formatRupees(report.cost)} />
-      </Row>
+      <ReportFigures
+        figures={[
+          { icon: 'cart-outline', tone: 'teal', label: 'Spent', value: formatRupees(report.total) },
+          { icon: 'pricetag-outline', tone: 'info', label: 'Before GST', value: formatRupees(report.cost) },
+        ]}
+      />
       {bars.length > 0 ? (
         <BarChart title="By vendor" note={formatCount(bars.length, 'vendor')} bars={bars} color={colors.teal} />
       ) : (

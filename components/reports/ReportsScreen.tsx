@@ -1,19 +1,19 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { Screen } from '@/components/layout/Screen';
+import { ScreenFrame, useRefreshControl } from '@/components/layout/Screen';
 import { Chip, ChipGroup, type Option } from '@/components/ui/Chips';
 import { IconButton } from '@/components/ui/IconButton';
 import { FailureState } from '@/components/ui/MessageState';
 import { Notice } from '@/components/ui/Notice';
+import { ScrollArea } from '@/components/ui/ScrollArea';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { listOptions } from '@/constants/labels';
 import { useToday } from '@/hooks/useClock';
-import type { SavedResponseState } from '@/hooks/useSavedResponse';
 import { useIsOnline } from '@/hooks/useSync';
-import { formatInstant } from '@/utils/dates';
+import { formatDate, formatInstant } from '@/utils/dates';
 import { describeFailure } from '@/utils/failures';
 import { buildRangePresets, formatDateRange, type RangePreset } from '@/utils/reports';
 
@@ -23,7 +23,7 @@ import { ProductionView } from './ProductionView';
 import { PurchasesView } from './PurchasesView';
 import { type RangeChoice, RangeSheet } from './RangeSheet';
 import { SalesView } from './SalesView';
-import { type Report, type ReportView, useReport } from './useReport';
+import { type ReportState, type ReportView, useReport } from './useReport';
 
 const VIEWS: Option<ReportView>[] = [
   { value: 'sales', label: 'Sales' },
@@ -33,21 +33,21 @@ const VIEWS: Option<ReportView>[] = [
 ];
 const CUSTOM_OPTION = { value: 'custom', label: 'Pick dates' } as const;
 
-function ReportContent({ response, failure, refetch }: SavedResponseState<Report>): ReactElement {
+function ReportContent({ response, failure, isStale, hasOtherDates, refetch }: ReportState): ReactElement {
   const isOnline = useIsOnline();
   if (!response) return failure ? <FailureState failure={failure} onRetry={refetch} /> : <Skeleton rowCount={4} />;
 
   const report = response.value;
   const fetchedAt = formatInstant(response.fetchedAtMs);
-  const isSavedCopy = failure !== null || !isOnline;
+  const reason = isOnline && failure ? describeFailure(failure) : 'They’ll update when you’re back online.';
   return (
     <>
-      {isSavedCopy && (
+      {isStale && (
         <Notice
           tone="warning"
           icon="time-outline"
           title={`Figures from ${fetchedAt}`}
-          message={isOnline && failure ? describeFailure(failure) : 'They’ll update when you’re back online.'}
+          message={hasOtherDates ? `These are for ${formatDateRange(report)}. ${reason}` : reason}
         >
           {isOnline && <Chip label="Retry" onPress={() => void refetch()} />}
         </Notice>
@@ -56,7 +56,7 @@ function ReportContent({ response, failure, refetch }: SavedResponseState<Report
       {report.view === 'pending' && <PendingView report={report} />}
       {report.view === 'purchases' && <PurchasesView report={report} />}
       {report.view === 'production' && <ProductionView report={report} />}
-      {!isSavedCopy && (
+      {!isStale && (
         <Text variant="caption" tone="secondary" align="center">
           {`Updated ${fetchedAt}`}
         </Text>
@@ -77,13 +77,15 @@ export function ReportsScreen(): ReactElement {
   const range = isPreset ? presets[choice].range : choice;
   const rangeKey = isPreset ? choice : `${choice.from}/${choice.to}`;
   const reportState = useReport(view, rangeKey, range);
+  const refreshControl = useRefreshControl(reportState.refetch);
+  const shownRange = reportState.response?.value ?? range;
+  const period = isPreset ? choice : CUSTOM_OPTION.value;
   const closeSheet = () => setOpenSheet(null);
 
   return (
-    <Screen
+    <ScreenFrame
       title="Reports"
-      // A saved copy may cover an earlier day's range.
-      subtitle={formatDateRange(reportState.response?.value ?? range)}
+      subtitle={view === 'pending' ? `As of ${formatDate(shownRange.to, 'withYear')}` : formatDateRange(shownRange)}
       actions={
         <>
           <IconButton icon="calendar-outline" label="Choose dates" onPress={() => setOpenSheet('range')} />
@@ -101,16 +103,18 @@ export function ReportsScreen(): ReactElement {
           <ChipGroup<RangePreset | 'custom'>
             label="Period"
             options={[...listOptions(presets), CUSTOM_OPTION]}
-            value={isPreset ? choice : CUSTOM_OPTION.value}
+            value={reportState.hasOtherDates ? null : period}
             onChange={(value) => (value === CUSTOM_OPTION.value ? setOpenSheet('range') : setChoice(value))}
           />
         </>
       }
-      refresh={reportState.refetch}
     >
-      <ReportContent key={rangeKey} {...reportState} />
+      {/* Each report opens at its top, where a saved copy's notice is. */}
+      <ScrollArea key={`${view}/${rangeKey}`} keyboardOffset={0} paddingTop={0} refreshControl={refreshControl}>
+        <ReportContent {...reportState} />
+      </ScrollArea>
       {openSheet === 'range' && <RangeSheet choice={choice} range={range} onSelect={setChoice} onClose={closeSheet} />}
       {openSheet === 'export' && <ExportSheet range={range} onClose={closeSheet} />}
-    </Screen>
+    </ScreenFrame>
   );
 }

@@ -1,9 +1,11 @@
-import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Big } from 'big.js';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStylesHook, useTheme } from '@/contexts/ThemeContext';
@@ -17,54 +19,75 @@ type SalesPoint = Schemas['SalesPoint'];
 
 const PLOT_HEIGHT = 140;
 const TOOLTIP_HEIGHT = 28;
-const TOOLTIP_WIDTH = 64;
+const AXIS_HEIGHT = 22;
+const OVERLAY_WIDTH = 64;
 const MIN_BAR_HEIGHT = 2;
+const MAX_LABEL_COUNT = 7;
+
+function getLargerAmount({ invoiced, collected }: SalesPoint): string {
+  return new Big(collected).gt(invoiced) ? collected : invoiced;
+}
 
 function formatAmounts({ invoiced, collected }: SalesPoint): string {
   return `${formatRupees(invoiced)} invoiced, ${formatRupees(collected)} collected`;
 }
 
-/** Paired columns per day or month. It scrolls sideways, and opens at the latest point with sales. */
+/**
+ * Paired columns per day or month, all within the card's width. The tallest starts selected, to show the scale.
+ *
+ * A month's columns are narrower than a touch target, so two buttons also move the selection.
+ */
 export function SalesChart({ series, interval }: Pick<Schemas['SalesReport'], 'series' | 'interval'>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const [tappedDate, setTappedDate] = useState<string>();
+  const [selectedDate, setSelectedDate] = useState<string>();
   const getFraction = buildBarScale(series.flatMap((point) => [point.invoiced, point.collected]));
   const getHeight = (amount: string) => Math.max(getFraction(amount) * PLOT_HEIGHT, MIN_BAR_HEIGHT);
-  const latestIndex = series
-    .map((point) => getFraction(point.invoiced) + getFraction(point.collected) > 0)
-    .lastIndexOf(true);
-  const selectedPoint = series.find((point) => point.date === tappedDate) ?? series[latestIndex];
+  const tallestPoint = series.find((point) => getFraction(getLargerAmount(point)) === 1);
+  const selectedPoint = series.find((point) => point.date === selectedDate) ?? tallestPoint ?? series.at(-1);
+  const labelStep = Math.ceil(series.length / MAX_LABEL_COUNT);
   const isDaily = interval === 'day';
 
   const formatPeriod = ({ date }: SalesPoint) => formatDate(date, isDaily ? 'weekday' : 'month');
 
-  function renderColumn(point: SalesPoint): ReactElement {
+  function renderColumn(point: SalesPoint, index: number): ReactElement {
     const isSelected = point === selectedPoint;
-    const tallerAmount = getFraction(point.collected) > getFraction(point.invoiced) ? point.collected : point.invoiced;
     return (
       <Touchable
         key={point.date}
         aria-label={`${formatPeriod(point)}: ${formatAmounts(point)}`}
-        onPress={() => setTappedDate(point.date)}
+        onPress={() => setSelectedDate(point.date)}
         style={[styles.column, isSelected && styles.selectedColumn]}
       >
-        <View style={styles.plot}>
-          <View style={[styles.bar, { height: getHeight(point.invoiced), backgroundColor: colors.brand }]} />
-          <View style={[styles.bar, { height: getHeight(point.collected), backgroundColor: colors.successFill }]} />
-          {isSelected && (
-            <View style={[styles.tooltipAnchor, { bottom: getHeight(tallerAmount) + spacing.xs }]}>
-              <Text variant="label" color={colors.canvas} allowFontScaling={false} style={styles.tooltip}>
-                {formatCompactRupees(tallerAmount)}
-              </Text>
-            </View>
-          )}
-        </View>
-        <Text variant="caption" tone={isSelected ? 'brand' : 'secondary'} align="center" maxFontSizeMultiplier={1.2}>
-          {formatDate(point.date, isDaily ? 'dayNumber' : 'monthName')}
-        </Text>
+        <View style={[styles.bar, { height: getHeight(point.invoiced), backgroundColor: colors.brand }]} />
+        <View style={[styles.bar, { height: getHeight(point.collected), backgroundColor: colors.successFill }]} />
+        {isSelected && (
+          <View style={[styles.overlay, styles.tooltipAnchor]}>
+            <Text variant="label" color={colors.canvas} allowFontScaling={false} style={styles.tooltip}>
+              {formatCompactRupees(getLargerAmount(point))}
+            </Text>
+          </View>
+        )}
+        {index % labelStep === 0 && (
+          <View style={[styles.overlay, styles.axisLabel]}>
+            <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.2}>
+              {formatDate(point.date, isDaily ? 'dayNumber' : 'monthName')}
+            </Text>
+          </View>
+        )}
       </Touchable>
+    );
+  }
+
+  function renderStepButton(point: SalesPoint, step: -1 | 1): ReactElement {
+    const neighbor = series[series.indexOf(point) + step];
+    if (!neighbor) return <View style={styles.buttonSpacer} />;
+    return (
+      <IconButton
+        icon={step < 0 ? 'chevron-back' : 'chevron-forward'}
+        label={`${step < 0 ? 'Previous' : 'Next'} ${interval}`}
+        onPress={() => setSelectedDate(neighbor.date)}
+      />
     );
   }
 
@@ -72,31 +95,26 @@ export function SalesChart({ series, interval }: Pick<Schemas['SalesReport'], 's
     <Card>
       <Row wrap gap="sm">
         <Text role="heading" variant="heading" style={styles.title}>
-          {isDaily ? 'By day' : 'By month'}
+          {`By ${interval}`}
         </Text>
         <Row gap="sm">
           <Badge label="Invoiced" tone="brand" />
           <Badge label="Collected" tone="success" />
         </Row>
       </Row>
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        onContentSizeChange={() =>
-          scrollViewRef.current?.scrollTo({ x: Math.max(latestIndex - 4, 0) * sizes.touchTarget, animated: false })
-        }
-        style={styles.scrollView}
-        contentContainerStyle={styles.columns}
-      >
-        {series.map(renderColumn)}
-      </ScrollView>
+      <View style={styles.plot}>{series.map(renderColumn)}</View>
       {selectedPoint && (
-        <Column gap="none" align="center">
-          <Text variant="label">{formatPeriod(selectedPoint)}</Text>
-          <Text variant="caption" tone="secondary" align="center">
-            {formatAmounts(selectedPoint)}
-          </Text>
-        </Column>
+        <Row gap="xs">
+          {renderStepButton(selectedPoint, -1)}
+          <Column fill accessible aria-live="polite" gap="none" align="center">
+            <Text variant="label">{formatPeriod(selectedPoint)}</Text>
+            <Row wrap gap="none" justify="center" style={styles.amounts}>
+              <Text variant="caption" tone="brand">{`${formatRupees(selectedPoint.invoiced)} invoiced`}</Text>
+              <Text variant="caption" tone="success">{`${formatRupees(selectedPoint.collected)} collected`}</Text>
+            </Row>
+          </Column>
+          {renderStepButton(selectedPoint, 1)}
+        </Row>
       )}
     </Card>
   );
@@ -104,26 +122,28 @@ export function SalesChart({ series, interval }: Pick<Schemas['SalesReport'], 's
 
 const useStyles = createStylesHook((colors) => ({
   title: { flexGrow: 1 },
-  scrollView: { marginHorizontal: -spacing.md },
-  columns: { flexGrow: 1, paddingHorizontal: 10 },
-  column: { flexGrow: 1, minWidth: sizes.touchTarget, gap: 2 },
-  selectedColumn: { zIndex: 1 },
-  plot: {
+  plot: { flexDirection: 'row', paddingHorizontal: spacing.sm, paddingBottom: AXIS_HEIGHT },
+  column: {
+    flex: 1,
     height: PLOT_HEIGHT + TOOLTIP_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'center',
-    gap: 3,
+    borderTopLeftRadius: spacing.sm,
+    borderTopRightRadius: spacing.sm,
   },
-  bar: { width: 15, borderTopLeftRadius: 5, borderTopRightRadius: 5 },
-  tooltipAnchor: {
+  selectedColumn: { zIndex: 1, backgroundColor: colors.input },
+  bar: { width: '34%', maxWidth: 24, marginHorizontal: '3%', borderTopLeftRadius: 5, borderTopRightRadius: 5 },
+  overlay: {
     position: 'absolute',
     left: '50%',
-    width: TOOLTIP_WIDTH,
-    marginLeft: -TOOLTIP_WIDTH / 2,
+    width: OVERLAY_WIDTH,
+    marginLeft: -OVERLAY_WIDTH / 2,
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  tooltipAnchor: { top: 0 },
+  axisLabel: { top: '100%', marginTop: 2 },
   tooltip: {
     fontSize: 12,
     paddingHorizontal: 7,
@@ -132,4 +152,6 @@ const useStyles = createStylesHook((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.text,
   },
+  amounts: { alignSelf: 'stretch', columnGap: spacing.sm },
+  buttonSpacer: { width: sizes.touchTarget },
 }));
