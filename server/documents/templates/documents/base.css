@@ -134,3 +134,8 @@ thead th { white-space: nowrap; }
   object-fit: contain;
   break-inside: avoid;
 }
+/* The first sketch sits beside the notes and materials, so that a typical job card fits on one page. */
+.design { display: flex; gap: 6mm; align-items: flex-start; }
+.design > :first-child { flex: 1; min-width: 0; }
+.design .sketches { display: block; flex: 0 0 62mm; }
+.design .sketches img { display: block; height: 62mm; }

@@ -21,29 +21,36 @@
   {% endif %}
 </section>
 
-{% if order.design_notes %}
-<section>
-  <h2>Design notes</h2>
-  <p class="instructions">{{ order.design_notes|linebreaksbr }}</p>
-</section>
-{% endif %}
+<div class="design">
+  <div>
+    {% if order.design_notes %}
+    <section>
+      <h2>Design notes</h2>
+      <p class="instructions">{{ order.design_notes|linebreaksbr }}</p>
+    </section>
+    {% endif %}
 
-{% if order.lines.all %}
-<section>
-  <table class="lines">
-    <thead><tr><th colspan="2">Work and materials</th><th class="number">Qty</th></tr></thead>
-    <tbody>
-      {% for line in order.lines.all %}
-      <tr>
-        <td class="description">{{ line.description }}</td>
-        <td class="muted nowrap">{% if line.client_supplied %}Client-supplied{% endif %}</td>
-        <td class="number spaced">{{ line.qty|decimal }} {{ line.unit }}</td>
-      </tr>
-      {% endfor %}
-    </tbody>
-  </table>
-</section>
-{% endif %}
+    {% if order.lines.all %}
+    <section>
+      <table class="lines">
+        <thead><tr><th colspan="2">Work and materials</th><th class="number">Qty</th></tr></thead>
+        <tbody>
+          {% for line in order.lines.all %}
+          <tr>
+            <td class="description">{{ line.description }}</td>
+            <td class="muted nowrap">{% if line.client_supplied %}Client-supplied{% endif %}</td>
+            <td class="number spaced">{{ line.qty|decimal }} {{ line.unit }}</td>
+          </tr>
+          {% endfor %}
+        </tbody>
+      </table>
+    </section>
+    {% endif %}
+  </div>
+  {% if sketch_data_uris %}
+  <section class="sketches"><img src="{{ sketch_data_uris.0 }}" alt="Sketch 1"></section>
+  {% endif %}
+</div>
 
 {% if tasks %}
 <section class="unbroken">
@@ -68,11 +75,11 @@
 </section>
 {% endif %}
 
-{% if sketch_data_uris %}
+{% if sketch_data_uris|length > 1 %}
 <section>
-  <h2>Sketches</h2>
+  <h2>More sketches</h2>
   <div class="sketches">
-    {% for data_uri in sketch_data_uris %}<img src="{{ data_uri }}" alt="Sketch {{ forloop.counter }}">{% endfor %}
+    {% for data_uri in sketch_data_uris|slice:"1:" %}<img src="{{ data_uri }}" alt="Sketch {{ forloop.counter|add:1 }}">{% endfor %}
   </div>
 </section>
 {% endif %}
