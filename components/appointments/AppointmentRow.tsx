@@ -20,9 +20,10 @@ import { joinParts } from '@/utils/text';
 interface AppointmentRowProps {
   appointment: Appointment;
   showDate?: boolean;
+  hideStaff?: boolean;
 }
 
-export function AppointmentRow({ appointment, showDate }: AppointmentRowProps): ReactElement {
+export function AppointmentRow({ appointment, showDate, hideStaff }: AppointmentRowProps): ReactElement {
   const { id, start, status, type } = appointment;
   const clientName = useAppSelector((state) => selectClientName(state, appointment.clientId));
   const staffName = useAppSelector((state) => selectStaffName(state, appointment.staffId));
@@ -48,7 +49,7 @@ export function AppointmentRow({ appointment, showDate }: AppointmentRowProps): 
       subtitle={joinParts(
         showDate && formatDate(getIndiaDate(start)),
         isScheduled ? order?.garmentType : APPOINTMENT_TYPES[type].label,
-        `with ${staffName}`,
+        !hideStaff && `with ${staffName}`,
       )}
       subtitleLineCount={2}
       trailing={

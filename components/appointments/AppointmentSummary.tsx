@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { ActionTiles } from '@/components/ui/ActionTiles';
 import { Badge } from '@/components/ui/Badge';
 import { Card, RowsCard } from '@/components/ui/Card';
@@ -33,10 +34,14 @@ export function ClientSummary({ appointment }: { appointment: Appointment }): Re
       <Row>
         <Avatar name={clientName} size={56} />
         <Column fill gap="xs">
-          <Text variant="title">{clientName}</Text>
+          <Text variant="figure" numberOfLines={3}>
+            {clientName}
+          </Text>
           <Row wrap gap="xs">
             <Badge {...APPOINTMENT_TYPES[type]} />
-            <Badge {...APPOINTMENT_STATUSES[status]} />
+            <SyncBadge recordId={appointment.id}>
+              <Badge {...APPOINTMENT_STATUSES[status]} />
+            </SyncBadge>
           </Row>
         </Column>
       </Row>

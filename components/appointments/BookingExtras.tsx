@@ -9,7 +9,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { ORDER_STATUSES } from '@/constants/labels';
 import { useLoadedRecord } from '@/hooks/useRecord';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectAll } from '@/store/selectors/tables';
+import { selectClientOrders } from '@/store/selectors/orders';
 import { formatOrderNumber } from '@/utils/orders';
 import { joinParts } from '@/utils/text';
 
@@ -22,8 +22,8 @@ export function BookingExtras({ form: { control, setValue } }: { form: BookingFo
   const [isNoteOpen, setIsNoteOpen] = useState(notes !== '');
   // Brings a linked order from outside the working set into the options.
   useLoadedRecord('orders', orderId);
-  const orderOptions = useAppSelector(selectAll.orders)
-    .filter((order) => order.clientId === clientId && (order.status !== 'cancelled' || order.id === orderId))
+  const orderOptions = useAppSelector((state) => selectClientOrders(state, clientId))
+    .filter((order) => order.status !== 'cancelled' || order.id === orderId)
     .map((order) => ({
       value: order.id,
       label: joinParts(order.garmentType, formatOrderNumber(order)),

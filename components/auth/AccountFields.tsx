@@ -8,8 +8,8 @@ import type { TextFieldProps } from '@/components/ui/TextField';
 
 import type { newUserSchema } from './schemas';
 
-type FieldProps<Values extends FieldValues> = FieldBinding<Values, string> &
-  Pick<TextFieldProps, 'hint' | 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'>;
+type ReturnKeyProps = Pick<TextFieldProps, 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'>;
+type FieldProps<Values extends FieldValues> = FieldBinding<Values, string> & ReturnKeyProps & { hint?: string };
 
 /** Makes the keyboard's return key move on to another field without closing the keyboard. */
 export const NEXT_FIELD_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
@@ -26,8 +26,14 @@ export function InviteCodeField<Values extends FieldValues>(props: FieldProps<Va
   );
 }
 
+interface NewUserFieldsProps {
+  emailHint?: string;
+  /** The action of the return key in the password field, which comes last. */
+  passwordProps: ReturnKeyProps;
+}
+
 /** Needs a `FormProvider` whose form includes `newUserSchema`. */
-export function NewUserFields({ emailHint }: { emailHint?: string }): ReactElement {
+export function NewUserFields({ emailHint, passwordProps }: NewUserFieldsProps): ReactElement {
   const { control, setFocus } = useFormContext<z.input<typeof newUserSchema>>();
   return (
     <>
@@ -50,7 +56,7 @@ export function NewUserFields({ emailHint }: { emailHint?: string }): ReactEleme
         autoComplete="email"
         onSubmitEditing={() => setFocus('password')}
       />
-      <NewPasswordField control={control} name="password" label="Password" />
+      <NewPasswordField {...passwordProps} control={control} name="password" label="Password" />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/components/layout/navigation';
@@ -15,6 +15,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { createStylesHook } from '@/contexts/ThemeContext';
 import { heroColors, radius, sizes, spacing } from '@/theme/tokens';
 
+/** Below this window height the header shrinks, so that every way to sign in or sign up is visible. */
+const COMPACT_WINDOW_HEIGHT = 740;
+/** How far the panel overlaps the header. */
+const PANEL_OVERLAP = 40;
+
 interface AuthPageProps {
   title: string;
   message?: string;
@@ -27,6 +32,7 @@ interface AuthPageProps {
 export function AuthPage({ title, message, hasBackButton, children }: AuthPageProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const brandPadding = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? spacing.md : 60;
   return (
     <ScrollArea keyboardOffset={96} paddingTop={0} paddingBottom={insets.bottom + spacing.xxl} style={styles.page}>
       {useIsFocused() && <StatusBar style="light" />}
@@ -42,7 +48,9 @@ export function AuthPage({ title, message, hasBackButton, children }: AuthPagePr
           </Row>
         </BrandGradient>
       ) : (
-        <BrandGradient style={[styles.brand, { paddingTop: insets.top + 72 }]}>
+        <BrandGradient
+          style={[styles.brand, { paddingTop: insets.top + brandPadding, paddingBottom: PANEL_OVERLAP + brandPadding }]}
+        >
           <View style={styles.logo}>
             <Logo size={78} />
           </View>
@@ -67,12 +75,12 @@ export function AuthPage({ title, message, hasBackButton, children }: AuthPagePr
 
 const useStyles = createStylesHook((colors) => ({
   page: { backgroundColor: colors.surface },
-  brand: { marginHorizontal: -spacing.lg, paddingBottom: 88, alignItems: 'center', gap: spacing.xs },
-  shortBrand: { marginHorizontal: -spacing.lg, paddingHorizontal: 6, paddingBottom: 40 },
+  brand: { marginHorizontal: -spacing.lg, alignItems: 'center', gap: spacing.xs },
+  shortBrand: { marginHorizontal: -spacing.lg, paddingHorizontal: 6, paddingBottom: PANEL_OVERLAP },
   backButton: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   logo: { marginBottom: spacing.sm, borderWidth: 1, borderColor: heroColors.overlay, borderRadius: 23 },
   panel: {
-    marginTop: -40,
+    marginTop: -PANEL_OVERLAP,
     marginHorizontal: -spacing.lg,
     paddingTop: spacing.xl,
     paddingHorizontal: spacing.lg,

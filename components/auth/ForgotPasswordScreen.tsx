@@ -14,6 +14,7 @@ import { showFailureToast, showToast } from '@/services/toasts';
 import { authenticate } from '@/store/session/lifecycle';
 import { sendRequest } from '@/store/sync/requests';
 import { emailSchema } from '@/utils/fieldSchemas';
+import { normalizeDigits } from '@/utils/numbers';
 
 import { NewPasswordField } from './AccountFields';
 import { AuthPage } from './AuthPage';
@@ -21,7 +22,11 @@ import { newPasswordSchema } from './schemas';
 
 const requestSchema = z.object({ email: emailSchema });
 const resetSchema = z.object({
-  code: z.string().trim().min(1, 'Enter the code from the email.'),
+  // The server allows few attempts, so a code that cannot match is not sent.
+  code: z
+    .string()
+    .overwrite((text) => normalizeDigits(text).replace(/\s/g, ''))
+    .regex(/^\d{6}$/, 'Enter the 6-digit code from the email.'),
   password: newPasswordSchema,
 });
 

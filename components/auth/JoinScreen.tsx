@@ -33,7 +33,10 @@ export function JoinScreen(): ReactElement {
         onSubmitEditing={() => form.setFocus('name')}
       />
       <FormProvider {...form}>
-        <NewUserFields emailHint="The address that the invite was sent to." />
+        <NewUserFields
+          emailHint="The address that the invite was sent to."
+          passwordProps={{ returnKeyType: 'go', onSubmitEditing: submit }}
+        />
       </FormProvider>
       <FormFooter control={form.control} label="Join boutique" onPress={submit} />
       <Notice tone="info" title="Already have an account?" message="Sign in first, then choose “I have an invite”.">

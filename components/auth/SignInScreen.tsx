@@ -35,7 +35,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <AuthPage title="Welcome back">
-      {expiredEmail && (
+      {expiredEmail !== null && (
         <Notice tone="info" message="Please sign in again. Any changes that hadn’t synced are still on this phone." />
       )}
       <FormEmailField

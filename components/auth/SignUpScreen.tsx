@@ -10,7 +10,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
 import { authenticate } from '@/store/session/lifecycle';
 
-import { NewUserFields } from './AccountFields';
+import { NewUserFields, NEXT_FIELD_PROPS } from './AccountFields';
 import { AuthPage } from './AuthPage';
 import { NewBoutiqueFields } from './NewBoutiqueFields';
 import { NEW_BOUTIQUE_DEFAULTS, NEW_USER_DEFAULTS, newBoutiqueSchema, newUserSchema } from './schemas';
@@ -29,7 +29,7 @@ export function SignUpScreen(): ReactElement {
   return (
     <AuthPage hasBackButton title="Create your boutique" message="You’ll be its owner, and can invite your team next.">
       <FormProvider {...form}>
-        <NewUserFields />
+        <NewUserFields passwordProps={{ ...NEXT_FIELD_PROPS, onSubmitEditing: () => form.setFocus('boutique.name') }} />
         <Divider />
         <SectionTitle title="Your boutique" />
         <NewBoutiqueFields />

@@ -1,3 +1,4 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 
 import { BookingSheet } from '@/components/appointments/BookingSheet';
@@ -40,9 +41,22 @@ export function CalendarScreen(): ReactElement {
   const [prefill, setPrefill] = useState<BookingPrefill | null>(null);
   const staffName = useAppSelector((state) => staffId && selectStaffName(state, staffId));
 
+  // The tab stays mounted, so the parameter is cleared once applied and a later link applies it again.
+  const { filter } = useLocalSearchParams<{ filter?: string }>();
+  useFocusEffect(
+    useCallback(() => {
+      if (filter !== 'today') return;
+      setView('day');
+      setPinnedDate(null);
+      setStaffId(null);
+      router.setParams({ filter: undefined });
+    }, [filter]),
+  );
+
   const date = pinnedDate ?? today;
   const { days, pages } = useCalendarWeek(date, staffId);
   const day = days.find((weekDay) => weekDay.date === date);
+  const isComplete = !pages.isLoading && !pages.failure;
   const selectDate = (selectedDate: string) => setPinnedDate(selectedDate === today ? null : selectedDate);
   const openDay = (selectedDate: string) => {
     selectDate(selectedDate);
@@ -91,9 +105,15 @@ export function CalendarScreen(): ReactElement {
       fab={canBook && { label: 'Book', onPress: () => openBooking({ date: date > today ? date : today }) }}
     >
       {view === 'day' && day ? (
-        <DayView key={`${date}/${staffId}`} day={day} staffId={staffId} onBook={canBook ? openBooking : undefined} />
+        <DayView
+          key={`${date}/${staffId}`}
+          day={day}
+          staffId={staffId}
+          isComplete={isComplete}
+          onBook={canBook ? openBooking : undefined}
+        />
       ) : (
-        <WeekView key={date} days={days} isComplete={!pages.isLoading && !pages.failure} onOpenDay={openDay} />
+        <WeekView key={date} days={days} isComplete={isComplete} onOpenDay={openDay} />
       )}
       {prefill && (
         <BookingSheet

@@ -11,6 +11,9 @@ import { formatCount } from '@/utils/numbers';
 
 import type { CalendarDay } from './useCalendarWeek';
 
+/** Widens a row of seven days, so that each is 44 points wide on a 320-point screen. */
+export const DAY_ROW_STYLE = { marginHorizontal: -10 };
+
 interface DayButtonProps {
   day: CalendarDay;
   /** Leave it undefined where the day is a link rather than a choice. */

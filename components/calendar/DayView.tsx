@@ -24,12 +24,14 @@ interface DayViewProps {
   day: CalendarDay;
   /** The staff filter. */
   staffId: string | null;
+  /** False while an older week is loading or could not be fetched. */
+  isComplete: boolean;
   /** Undefined for a read-only calendar. */
   onBook?(prefill: BookingPrefill): void;
 }
 
 /** A day's grid. The hours and the staff names stay in sight while it scrolls. It opens at a useful hour on mount. */
-export function DayView({ day, staffId, onBook }: DayViewProps): ReactElement {
+export function DayView({ day, staffId, isComplete, onBook }: DayViewProps): ReactElement {
   const { date, appointments } = day;
   const styles = useStyles();
   const availableWidth = useWindowDimensions().width - GUTTER_WIDTH;
@@ -56,11 +58,16 @@ export function DayView({ day, staffId, onBook }: DayViewProps): ReactElement {
         <View style={styles.headingClip}>
           <Animated.View style={[styles.headings, headingsStyle]}>
             {columns.map((column) => (
-              <StaffHeading key={column.staffId} column={column} />
+              <StaffHeading key={column.staffId} column={column} isComplete={isComplete} />
             ))}
           </Animated.View>
         </View>
       </View>
+      {isComplete && appointments.length === 0 && (
+        <Text variant="caption" tone="secondary" align="center" style={styles.emptyPrompt}>
+          {onBook ? 'Nothing booked. Tap a time to book it.' : 'Nothing booked.'}
+        </Text>
+      )}
       <ScrollView
         ref={scrollViewRef}
         refreshControl={useRefreshControl()}
@@ -121,6 +128,7 @@ const useStyles = createStylesHook((colors) => ({
   headingBar: { paddingLeft: GUTTER_WIDTH, borderBottomWidth: 1, borderBottomColor: colors.border },
   headingClip: { overflow: 'hidden' },
   headings: { flexDirection: 'row' },
+  emptyPrompt: { padding: spacing.sm, backgroundColor: colors.input },
   content: { paddingTop: spacing.lg },
   hour: { position: 'absolute', left: 0, right: 0, flexDirection: 'row' },
   hourLabel: { width: GUTTER_WIDTH, paddingRight: spacing.sm, marginTop: -spacing.sm },

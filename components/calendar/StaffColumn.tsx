@@ -17,12 +17,13 @@ import { sortByKey } from '@/utils/collections';
 import { AppointmentBlock } from './AppointmentBlock';
 import type { StaffColumnLayout } from './useStaffColumns';
 
-export function StaffHeading({ column }: { column: StaffColumnLayout }): ReactElement {
+export function StaffHeading({ column, isComplete }: { column: StaffColumnLayout; isComplete: boolean }): ReactElement {
   const styles = useStyles();
   const member = useRecord('members', column.staffId);
   const staffName = useAppSelector((state) => selectStaffName(state, column.staffId));
   const bookedCount = column.blocks.filter(({ appointment }) => isAppointmentActive(appointment)).length;
-  const loadText = bookedCount > 0 ? `${bookedCount} booked` : 'Free';
+  const emptyText = isComplete ? 'Free' : 'Not loaded';
+  const loadText = bookedCount > 0 ? `${bookedCount} booked` : emptyText;
   const hasLeft = !member?.active;
   return (
     <Row accessible gap="sm" style={[styles.heading, { width: column.width }]}>

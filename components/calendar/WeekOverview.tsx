@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { APPOINTMENT_TYPES } from '@/constants/labels';
 import { createStylesHook, useTheme } from '@/contexts/ThemeContext';
@@ -11,7 +10,7 @@ import { getMidnightMs, HOUR_MS, isAppointmentActive } from '@/utils/appointment
 import { findHourRange, formatHour, getBlockFrame, layOutBlocks } from '@/utils/calendarLayout';
 import { type Instant, toEpochMs } from '@/utils/dates';
 
-import { DayButton } from './DayButton';
+import { DAY_ROW_STYLE, DayButton } from './DayButton';
 import type { CalendarDay } from './useCalendarWeek';
 
 const TRACK_HEIGHT = 130;
@@ -28,15 +27,15 @@ export function WeekOverview({ days, onSelect }: WeekOverviewProps): ReactElemen
   const { colors } = useTheme();
   const hourRange = findHourRange(days);
   return (
-    <Card style={styles.card}>
-      <Row gap="none">
+    <Column gap="sm">
+      <Row gap="none" style={DAY_ROW_STYLE}>
         {days.map((day) => (
           <DayButton key={day.date} day={day} onPress={() => onSelect(day.date)}>
             <DayTrack day={day} {...hourRange} />
           </DayButton>
         ))}
       </Row>
-      <Row wrap gap="sm" justify="space-between" style={styles.legend}>
+      <Row wrap gap="sm" justify="space-between">
         <Row gap="sm">
           {Object.values(APPOINTMENT_TYPES).map(({ label, tone }) => (
             <Row key={label} gap="xs">
@@ -51,7 +50,7 @@ export function WeekOverview({ days, onSelect }: WeekOverviewProps): ReactElemen
           {`${formatHour(hourRange.startHour)} to ${formatHour(hourRange.endHour)}`}
         </Text>
       </Row>
-    </Card>
+    </Column>
   );
 }
 
@@ -75,17 +74,17 @@ function DayTrack({ day, startHour, endHour }: { day: CalendarDay; startHour: nu
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { padding: spacing.xs, gap: 0 },
   track: {
     alignSelf: 'stretch',
     height: TRACK_HEIGHT,
     marginHorizontal: 6,
     marginTop: spacing.xs,
     borderRadius: 6,
-    backgroundColor: colors.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
     overflow: 'hidden',
   },
   bar: { position: 'absolute', borderRadius: 2 },
-  legend: { padding: spacing.sm },
   swatch: { width: 8, height: 8, borderRadius: radius.pill },
 }));

@@ -6,7 +6,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { radius } from '@/theme/tokens';
 import { isAppointmentActive } from '@/utils/appointments';
 
-import { DayButton } from './DayButton';
+import { DAY_ROW_STYLE, DayButton } from './DayButton';
 import type { CalendarDay } from './useCalendarWeek';
 
 const MAX_DOT_COUNT = 3;
@@ -43,8 +43,7 @@ export function WeekStrip({ days, selectedDate, onSelect }: WeekStripProps): Rea
 }
 
 const styles = StyleSheet.create({
-  // The wider strip keeps each day 44 wide on a 320-point screen.
-  strip: { marginHorizontal: -10, marginVertical: -4 },
+  strip: { ...DAY_ROW_STYLE, marginVertical: -4 },
   dots: { flexDirection: 'row', gap: 2, height: DOT_SIZE, marginTop: 2 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
 });

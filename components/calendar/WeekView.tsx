@@ -10,6 +10,8 @@ import { Column } from '@/components/ui/Flex';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useToday } from '@/hooks/useClock';
 import { spacing } from '@/theme/tokens';
+import type { Appointment } from '@/types';
+import { isAppointmentActive } from '@/utils/appointments';
 import { formatDate, getIndiaDate } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
 import { joinParts } from '@/utils/text';
@@ -27,13 +29,14 @@ interface WeekViewProps {
 /** The week's overview above its agenda, which stays readable however many appointments overlap. */
 export function WeekView({ days, isComplete, onOpenDay }: WeekViewProps): ReactElement {
   const today = useToday();
-  const emptyNote = isComplete ? 'Nothing booked' : 'Not loaded yet';
+  const describeDay = (appointments: Appointment[]) => {
+    if (appointments.length === 0) return isComplete ? 'Nothing booked' : 'Not loaded yet';
+    const activeCount = appointments.filter(isAppointmentActive).length;
+    return activeCount > 0 ? formatCount(activeCount, 'appointment') : undefined;
+  };
   const renderDay = ({ item: { date, appointments } }: { item: CalendarDay }) => (
     <Column style={styles.day}>
-      <SectionTitle
-        title={joinParts(date === today && 'Today', formatDate(date))}
-        note={appointments.length > 0 ? formatCount(appointments.length, 'appointment') : emptyNote}
-      />
+      <SectionTitle title={joinParts(date === today && 'Today', formatDate(date))} note={describeDay(appointments)} />
       {appointments.length > 0 && (
         <RowsCard>
           {appointments.map((row) => (

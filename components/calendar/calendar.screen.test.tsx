@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { APPOINTMENT_DATE, buildAppointment, buildStart } from '@/tests/appointmentRecords';
+import { fillField, press } from '@/tests/interactions';
 import { buildClient, buildMember, buildOrder } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
 import { buildErrorResponse } from '@/tests/stubApi';
@@ -19,17 +20,10 @@ function buildTrial(time: string, fields: Partial<Appointment> = {}) {
   return buildAppointment(time, { clientId: ananya.id, staffId: farida.id, ...fields });
 }
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  await act(async () => {
-    fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
-    await jest.advanceTimersByTimeAsync(200);
-  });
-}
-
 async function pickValue(buttonName: string | RegExp, label: string, value: string) {
-  await pressControl(buttonName);
-  fireEvent.changeText(screen.getByLabelText(`${label} picker`), value);
-  await pressControl(/^Done$/i);
+  await press('button', buttonName);
+  fillField(`${label} picker`, value);
+  await press('button', /^Done$/i);
 }
 
 async function renderCalendar(appointments: Appointment[], member = owner) {
@@ -43,10 +37,10 @@ function renderDetail(appointment: Appointment, otherAppointments: Appointment[]
   return renderApp(`/appointments/${appointment.id}`, { member, records: { appointments, clients, members } });
 }
 
-async function startBooking(slotName: string, clientName: RegExp) {
-  await pressControl(slotName);
-  await pressControl(/^Client:/);
-  await pressControl(clientName);
+async function startBooking(slotName: string, clientName: string) {
+  await press('button', slotName);
+  await press('button', /^Client:/);
+  await press('button', new RegExp(`${clientName} \\d`));
 }
 
 describe('calendar', () => {
@@ -64,15 +58,45 @@ describe('calendar', () => {
     expect(screen.queryByLabelText(/^Book Imran/)).toBeNull();
   });
 
+  test('puts the column of the signed-in member first', async () => {
+    await renderCalendar([buildTrial('11:00'), buildTrial('12:00', { staffId: owner.id })]);
+
+    expect(screen.getAllByText(/^(Meera|Farida)$/)[0]).toHaveTextContent('Meera');
+  });
+
+  test('prompts to book on an empty day', async () => {
+    await renderCalendar([]);
+
+    expect(screen.getByText('Nothing booked. Tap a time to book it.')).toBeVisible();
+  });
+
+  test('does not call staff free in a week that failed to load', async () => {
+    const { api } = await renderCalendar([]);
+    api.setResponse('GET /appointments', buildErrorResponse(500, 'server_error'));
+
+    await pickValue('Go to date', 'Date', '2020-03-04');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+    expect(screen.queryByText(/^Free$|Nothing booked/)).toBeNull();
+  });
+
   test('filters the week by staff member', async () => {
     await renderCalendar([buildTrial('11:00'), buildTrial('12:00', { clientId: kavya.id, staffId: owner.id })]);
 
-    await pressControl('Week', 'radio');
-    await pressControl('Filter by staff');
-    await pressControl(/Farida Ansari/);
+    await press('radio', 'Week');
+    await press('button', 'Filter by staff');
+    await press('button', /Farida Ansari/);
 
     expect(screen.getByText('Ananya Rao')).toBeVisible();
     expect(screen.queryByText('Kavya Patel')).toBeNull();
+  });
+
+  test('leaves a cancelled appointment out of the count of its day', async () => {
+    await renderCalendar([buildTrial('11:00'), buildTrial('12:00', { status: 'cancelled' })]);
+
+    await press('radio', 'Week');
+
+    expect(screen.getByText('1 appointment')).toBeVisible();
   });
 
   test('fetches every page of a week outside the working set', async () => {
@@ -93,7 +117,7 @@ describe('booking sheet', () => {
   test('does not offer the accountant or a removed member as staff', async () => {
     await renderCalendar([]);
 
-    await pressControl('Book Farida at 11:00 am');
+    await press('button', 'Book Farida at 11:00 am');
 
     expect(screen.getByRole('radio', { name: 'Farida', checked: true })).toBeVisible();
     expect(screen.queryByRole('radio', { name: /Suresh|Imran/ })).toBeNull();
@@ -103,9 +127,9 @@ describe('booking sheet', () => {
     const { api } = await renderCalendar([]);
     const conflict = buildTrial('10:45', { durationMin: 60 });
     api.setResponse('POST /appointments', buildErrorResponse(409, 'appointment_conflict', { conflict }));
-    await startBooking('Book Farida at 11:00 am', /Kavya Patel/);
+    await startBooking('Book Farida at 11:00 am', 'Kavya Patel');
 
-    await pressControl('Book appointment');
+    await press('button', 'Book appointment');
 
     expect(await screen.findByText('Trial with Ananya Rao, 10:45 am to 11:45 am')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Free at 11:45 am' })).toBeVisible();
@@ -115,7 +139,7 @@ describe('booking sheet', () => {
   test('allows saving when the client is with other staff at that time', async () => {
     await renderCalendar([buildTrial('11:00')]);
 
-    await startBooking('Book Meera at 11:00 am', /Ananya Rao/);
+    await startBooking('Book Meera at 11:00 am', 'Ananya Rao');
 
     expect(screen.getByText('Ananya Rao has another appointment then')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Book appointment' })).toBeEnabled();
@@ -123,11 +147,11 @@ describe('booking sheet', () => {
 
   test.each(['14', '241', '1.5', ''])('rejects a duration of "%s"', async (duration) => {
     const { api } = await renderCalendar([]);
-    await startBooking('Book Meera at 11:00 am', /Ananya Rao/);
+    await startBooking('Book Meera at 11:00 am', 'Ananya Rao');
 
-    await pressControl('Other', 'radio');
-    fireEvent.changeText(screen.getByLabelText('Minutes'), duration);
-    await pressControl('Book appointment');
+    await press('radio', 'Other');
+    fillField('Minutes', duration);
+    await press('button', 'Book appointment');
 
     expect(screen.getByText('Enter 15 to 240 minutes.')).toBeVisible();
     expect(api.listWrites()).toEqual([]);
@@ -135,9 +159,9 @@ describe('booking sheet', () => {
 
   test('offers only the orders of the client', async () => {
     await renderCalendar([]);
-    await startBooking('Book Meera at 11:00 am', /Ananya Rao/);
+    await startBooking('Book Meera at 11:00 am', 'Ananya Rao');
 
-    await pressControl('Link an order');
+    await press('button', 'Link an order');
 
     expect(screen.getByText('Lehenga · #142')).toBeVisible();
     expect(screen.queryByText('Kurti · #142')).toBeNull();
@@ -145,13 +169,13 @@ describe('booking sheet', () => {
 
   test('unlinks the order when the client changes', async () => {
     const { api } = await renderCalendar([]);
-    await startBooking('Book Meera at 11:00 am', /Ananya Rao/);
-    await pressControl('Link an order');
-    await pressControl(/Lehenga/);
+    await startBooking('Book Meera at 11:00 am', 'Ananya Rao');
+    await press('button', 'Link an order');
+    await press('button', /Lehenga/);
 
-    await pressControl(/^Client:/);
-    await pressControl(/Kavya Patel/);
-    await pressControl('Book appointment');
+    await press('button', /^Client:/);
+    await press('button', /Kavya Patel/);
+    await press('button', 'Book appointment');
 
     expect(api.listWrites()).toMatchObject([{ body: { clientId: kavya.id, orderId: null } }]);
   });
@@ -166,9 +190,9 @@ describe('appointment detail', () => {
       return { data: {} };
     });
 
-    await pressControl('Reschedule');
+    await press('button', 'Reschedule');
     await pickValue(/^Starts:/, 'Starts', '16:00');
-    await pressControl('Save appointment');
+    await press('button', 'Save appointment');
 
     expect(await screen.findByDisplayValue(/has moved to Wednesday, 14 January at 4:00 pm/)).toBeVisible();
   });
@@ -178,9 +202,9 @@ describe('appointment detail', () => {
       buildTrial('11:00', { clientId: kavya.id }),
     ]);
 
-    await pressControl('Scheduled', 'radio');
-    await pressControl('Free at 11:30 am');
-    await pressControl('Save appointment');
+    await press('radio', 'Scheduled');
+    await press('button', 'Free at 11:30 am');
+    await press('button', 'Save appointment');
 
     expect(api.listWrites()).toMatchObject([{ body: { status: 'scheduled', start: '2099-01-14T11:30:00+05:30' } }]);
   });
@@ -188,9 +212,9 @@ describe('appointment detail', () => {
   test('cancels only after confirmation', async () => {
     const { api } = await renderDetail(buildTrial('11:00'));
 
-    await pressControl('Cancelled', 'radio');
+    await press('radio', 'Cancelled');
     expect(api.listWrites()).toEqual([]);
-    await pressControl('Cancel appointment');
+    await press('button', 'Cancel appointment');
 
     await waitFor(() => expect(api.listWrites()).toMatchObject([{ body: { status: 'cancelled' } }]));
   });
@@ -199,9 +223,9 @@ describe('appointment detail', () => {
     const appointment = buildTrial('11:00', { staffId: removedMember.id });
     const { api } = await renderDetail(appointment);
 
-    await pressControl('Reassign');
-    await pressControl('Farida', 'radio');
-    await pressControl('Save appointment');
+    await press('button', 'Reassign');
+    await press('radio', 'Farida');
+    await press('button', 'Save appointment');
 
     expect(api.listWrites()).toEqual([
       { route: `PATCH /appointments/${appointment.id}`, body: { staffId: farida.id } },

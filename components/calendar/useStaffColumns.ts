@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useAppSelector } from '@/hooks/useStore';
 import { selectBookableStaff } from '@/store/selectors/appointments';
+import { selectMemberId } from '@/store/selectors/tables';
 import { type Block, layOutBlocks, type TimeScale } from '@/utils/calendarLayout';
 import { groupByKey } from '@/utils/collections';
 
@@ -26,13 +27,14 @@ interface StaffColumnOptions {
   availableWidth: number;
 }
 
-/** Returns the day's columns. Members with appointments come first, so that theirs need no sideways scrolling. */
+/** Returns the day's columns. Members with appointments come first, led by the user, to save horizontal scrolling. */
 export function useStaffColumns({ day, staffId, getOffset, availableWidth }: StaffColumnOptions): StaffColumnLayout[] {
   const bookableStaff = useAppSelector(selectBookableStaff);
+  const ownId = useAppSelector(selectMemberId);
   return useMemo(() => {
     const appointmentsByStaff = groupByKey(day.appointments, (appointment) => appointment.staffId);
     const bookableIds = bookableStaff.map(({ id }) => id);
-    const busyIds = bookableIds.filter((id) => appointmentsByStaff.has(id));
+    const busyIds = [ownId, ...bookableIds].filter((id) => appointmentsByStaff.has(id));
     const staffIds = staffId ? [staffId] : [...new Set([...busyIds, ...appointmentsByStaff.keys(), ...bookableIds])];
 
     return staffIds.map((id) => {
@@ -41,5 +43,5 @@ export function useStaffColumns({ day, staffId, getOffset, availableWidth }: Sta
       const width = Math.floor(Math.max(availableWidth / staffIds.length, MIN_COLUMN_WIDTH, ...laneWidths));
       return { staffId: id, isBookable: bookableIds.includes(id), blocks, width };
     });
-  }, [availableWidth, bookableStaff, day, getOffset, staffId]);
+  }, [availableWidth, bookableStaff, day, getOffset, ownId, staffId]);
 }

@@ -22,6 +22,11 @@ const VENDORS_MODULE: Module = {
   permission: 'purchases.read',
 };
 
+function describeQueue(unsentCount: number, failedCount: number): string {
+  if (failedCount > 0) return `${failedCount} to fix or discard`;
+  return unsentCount > 0 ? 'Waiting to sync' : 'Everything has synced';
+}
+
 export function MoreScreen(): ReactElement {
   const { member, boutique } = useMembership();
   const canManageBoutique = usePermission('boutique.manage');
@@ -46,13 +51,7 @@ export function MoreScreen(): ReactElement {
           icon={unsentCount > 0 ? 'cloud-upload-outline' : 'cloud-done-outline'}
           tone={unsentCount > 0 ? 'warning' : 'success'}
           label="Unsent changes"
-          description={
-            unsentCount === 0
-              ? 'Everything has synced'
-              : failedCount > 0
-                ? `${failedCount} to fix or discard`
-                : 'Waiting to sync'
-          }
+          description={describeQueue(unsentCount, failedCount)}
           badge={unsentCount > 0 && { label: String(unsentCount), tone: failedCount > 0 ? 'danger' : 'warning' }}
           onPress={() => router.push('/unsent')}
         />

@@ -47,7 +47,13 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }): ReactElem
         autoComplete="current-password"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <NewPasswordField control={control} name="password" label="New password" />
+      <NewPasswordField
+        control={control}
+        name="password"
+        label="New password"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
     </FormSheet>
   );
 }

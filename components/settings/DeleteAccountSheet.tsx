@@ -8,6 +8,7 @@ import { passwordSchema } from '@/components/auth/schemas';
 import { FormPasswordField } from '@/components/forms/TextFields';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { runAfterSheetCloses } from '@/components/ui/SheetFrame';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -56,7 +57,7 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactEleme
 function LastOwnerSheet({ onClose }: { onClose(): void }): ReactElement {
   const openRoute = (href: Href) => {
     onClose();
-    router.push(href);
+    runAfterSheetCloses(() => router.push(href));
   };
   return (
     <Sheet

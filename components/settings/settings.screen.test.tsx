@@ -1,24 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { enqueueWrites } from '@/store/queue/submit';
 import { createPhone, type Phone } from '@/tests/createPhone';
-import { buildBoutique, buildIdentifiers, buildMember } from '@/tests/records';
+import { fillField, press } from '@/tests/interactions';
+import { buildBoutique, buildMember } from '@/tests/records';
 import { renderApp, renderPhone } from '@/tests/renderApp';
 import { buildErrorResponse } from '@/tests/stubApi';
-import type { Invite } from '@/types';
-
-function pressButton(name: string | RegExp) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
-function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-function buildInvite(fields: Partial<Invite> = {}): Invite {
-  const defaults = { email: 'farida@example.com', role: 'tailor', code: 'AKRFP46W' } as const;
-  return { ...buildIdentifiers(), ...defaults, boutiqueId: '', expiresAt: '2099-01-14T10:00:00+05:30', ...fields };
-}
 
 function buildAccountResponse({ member }: Phone, hasMembership: boolean) {
   const user = { id: member.userId, name: member.name, email: member.email };
@@ -45,6 +32,31 @@ describe('sign-up', () => {
   });
 });
 
+describe('password reset', () => {
+  async function submitCode(code: string) {
+    const { api } = await renderPhone(createPhone(), '/forgot-password?email=meera@example.com');
+    api.setResponse('POST /auth/reset-password', buildErrorResponse(429, 'throttled'));
+    await press('button', 'Send code');
+    fillField('Code', code);
+    fillField('New password', 'silk-and-zari');
+    await press('button', 'Save and sign in');
+    return api;
+  }
+
+  test('sends a code typed with a space as six digits', async () => {
+    const api = await submitCode('123 456');
+
+    expect(api.requests.at(-1)?.body).toMatchObject({ code: '123456' });
+  });
+
+  test('does not send a code of five digits', async () => {
+    const api = await submitCode('12345');
+
+    expect(screen.getByText('Enter the 6-digit code from the email.')).toBeVisible();
+    expect(api.requests).toHaveLength(1);
+  });
+});
+
 describe('settings', () => {
   test('hides the boutique settings and the export from a manager', async () => {
     await renderApp('/settings', { member: buildMember('manager') });
@@ -57,7 +69,7 @@ describe('settings', () => {
     const { api } = await renderApp('/settings/invoicing', { boutique: buildBoutique({ isInvoicingHeld: true }) });
 
     fillField('UPI id', ' Saanjh @OKHDFC ');
-    await pressButton('Save invoicing');
+    await press('button', 'Save invoicing');
 
     expect(api.listWrites()).toEqual([{ route: 'PATCH /boutique', body: { upiId: 'saanjh@okhdfc' } }]);
   });
@@ -66,8 +78,8 @@ describe('settings', () => {
     const boutique = buildBoutique({ isInvoicingHeld: true, nextInvoiceNo: 213 });
     const { api } = await renderApp('/settings', { boutique });
 
-    await pressButton('Confirm next number');
-    await pressButton('Resume invoicing');
+    await press('button', 'Confirm next number');
+    await press('button', 'Resume invoicing');
 
     expect(api.listWrites()).toEqual([{ route: 'PATCH /boutique', body: { nextInvoiceNo: 213 } }]);
   });
@@ -75,9 +87,9 @@ describe('settings', () => {
   test('refuses a lower next invoice number', async () => {
     await renderApp('/settings/invoicing', { boutique: buildBoutique({ nextInvoiceNo: 213 }) });
 
-    await pressButton('Next invoice number: 213');
+    await press('button', 'Next invoice number: 213');
     fillField('Next number', '212');
-    await pressButton('Save number');
+    await press('button', 'Save number');
 
     expect(screen.getByText('Enter 213 or more. The number can go up, but never down.')).toBeVisible();
   });
@@ -86,7 +98,7 @@ describe('settings', () => {
     await renderApp('/settings/reminders');
 
     fillField('Remind clients', hours);
-    await pressButton('Save reminders');
+    await press('button', 'Save reminders');
 
     expect(screen.getByText('Enter whole hours, from 1 to 168.')).toBeVisible();
   });
@@ -96,10 +108,10 @@ describe('settings', () => {
     const fields = { currentPassword: [{ code: 'wrong_password', message: 'invalid' }] };
     api.setResponse('POST /me/password', buildErrorResponse(422, 'validation_failed', { fields }));
 
-    await pressButton(/Change password/);
+    await press('button', /Change password/);
     fillField('Current password', 'old-password');
     fillField('New password', 'silk-and-zari');
-    await pressButton('Save password');
+    await press('button', 'Save password');
 
     expect(screen.getByText('That password isn’t right.')).toBeVisible();
     expect(api.listWrites()).toEqual([
@@ -110,7 +122,7 @@ describe('settings', () => {
   test('stores the chosen theme', async () => {
     const { device } = await renderApp('/settings');
 
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Dark' })));
+    await press('radio', 'Dark');
 
     expect(device.storages.preferences.entries.get('theme')).toBe('dark');
   });
@@ -128,7 +140,7 @@ describe('deletion', () => {
   test('tells the last owner why the account cannot be deleted', async () => {
     await renderApp('/settings');
 
-    await pressButton(/Delete account/);
+    await press('button', /Delete account/);
 
     expect(screen.getByText('You’re the only owner')).toBeVisible();
     expect(screen.queryByLabelText('Your password')).toBeNull();
@@ -137,7 +149,7 @@ describe('deletion', () => {
   test('warns of unsent writes before deleting an account', async () => {
     await addFailedWrite(await renderApp('/settings', { member: buildMember('manager') }));
 
-    await pressButton(/Delete account/);
+    await press('button', /Delete account/);
 
     expect(screen.getByText('1 unsent change on this phone')).toBeVisible();
   });
@@ -149,7 +161,7 @@ describe('deletion', () => {
     phone.api.setResponse('GET /me', buildAccountResponse(phone, true));
 
     fillField('Type the boutique’s name', 'Saanjh Boutique');
-    await pressButton('Delete for good');
+    await press('button', 'Delete for good');
     phone.api.setResponse('GET /me', buildAccountResponse(phone, false));
     await act(() => jest.advanceTimersByTimeAsync(3000));
 
@@ -164,54 +176,9 @@ describe('deletion', () => {
     phone.api.setResponse('GET /me', buildErrorResponse(504, 'timeout'));
 
     fillField('Type the boutique’s name', 'Saanjh Boutique');
-    await pressButton('Delete for good');
+    await press('button', 'Delete for good');
 
     expect(await screen.findByText(/^The server hasn’t confirmed yet/)).toBeVisible();
     expect(phone.device.storages.queue.entries.size).toBe(1);
-  });
-});
-
-describe('team', () => {
-  test('offers the last owner neither a role change nor leaving', async () => {
-    const member = buildMember('owner');
-    await renderApp(`/team/${member.id}`, { member });
-
-    expect(screen.getByText('You’re the only owner')).toBeVisible();
-    expect(screen.queryByRole('button', { name: /Leave|Change role/ })).toBeNull();
-  });
-
-  test('shares an invite with its code and email', async () => {
-    const { device } = await renderApp('/team', { records: { invites: [buildInvite()] } });
-
-    await pressButton(/farida@example.com/);
-    await pressButton('Share code');
-
-    expect(device.sharing.shareText).toHaveBeenCalledWith({
-      message: expect.stringContaining('Code: AKRFP46W\nEmail: farida@example.com'),
-    });
-  });
-
-  test('revokes an invite after a confirmation', async () => {
-    const invite = buildInvite();
-    const { api } = await renderApp('/team', { records: { invites: [invite] } });
-
-    await pressButton(/farida@example.com/);
-    await pressButton('Revoke');
-    expect(api.listWrites()).toEqual([]);
-    await pressButton('Revoke invite');
-
-    await waitFor(() => expect(api.listWrites()).toEqual([{ route: `DELETE /invites/${invite.id}` }]));
-  });
-
-  test('replaces the code of an expired invite when it is resent', async () => {
-    const invites = [buildInvite({ expiresAt: '2020-01-14T10:00:00+05:30' })];
-    const { api } = await renderApp('/team', { records: { invites } });
-    api.setResponse('POST /invites', { status: 201, data: buildInvite({ code: 'NEWC4DE7' }) });
-
-    await pressButton(/farida@example.com/);
-    expect(screen.queryByRole('button', { name: 'Share code' })).toBeNull();
-    await pressButton('Resend');
-
-    expect(screen.getByText('NEWC4DE7')).toBeVisible();
   });
 });

@@ -44,7 +44,7 @@ export function ChangeRoleSheet({ member, onClose }: { member: Member; onClose()
       title="Change role"
       subtitle={member.name}
       onClose={onClose}
-      footer={<OnlineFormFooter control={form.control} label="Save role" onPress={submit} />}
+      footer={<OnlineFormFooter control={form.control} label="Save role" disabled={!isChanged} onPress={submit} />}
     >
       <RolePicker value={field.value} onChange={field.onChange} />
       {isChanged && isSelf && (

@@ -18,7 +18,7 @@ import { useRecord } from '@/hooks/useRecord';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useIsOnline } from '@/hooks/useSync';
 import { showFailureToast, showToast } from '@/services/toasts';
-import { selectFutureAppointmentsByStaff, selectIsLastOwner } from '@/store/selectors/team';
+import { selectFutureAppointmentsByStaff, selectIsLastOwner, selectMembersToReassign } from '@/store/selectors/team';
 import { runCommand } from '@/store/sync/commands';
 import type { Member } from '@/types';
 import { formatCount } from '@/utils/numbers';
@@ -31,6 +31,7 @@ export function MemberScreen(): ReactElement {
   const isLastOwner = useAppSelector((state) => selectIsLastOwner(state, member));
   const nowMs = useNowMs();
   const appointmentsByStaff = useAppSelector((state) => selectFutureAppointmentsByStaff(state, nowMs));
+  const membersToReassign = useAppSelector((state) => selectMembersToReassign(state, nowMs));
   if (!member) return <NotFoundScreen />;
   const appointments = appointmentsByStaff.get(member.id) ?? [];
 
@@ -39,7 +40,7 @@ export function MemberScreen(): ReactElement {
       title="Team member"
       layout="rows"
       rows={appointments}
-      renderRow={(appointment) => <AppointmentRow appointment={appointment} showDate />}
+      renderRow={(appointment) => <AppointmentRow appointment={appointment} showDate hideStaff />}
       header={
         <>
           <MemberCard member={member} />
@@ -50,7 +51,7 @@ export function MemberScreen(): ReactElement {
               message="To change your role or leave, first make someone else an owner."
             />
           )}
-          {!member.active && appointments.length > 0 && (
+          {membersToReassign.includes(member) && (
             <Notice
               tone="warning"
               title={`${formatCount(appointments.length, 'appointment')} to reassign`}

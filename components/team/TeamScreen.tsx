@@ -14,8 +14,7 @@ import { useNowMs } from '@/hooks/useClock';
 import { useMembership } from '@/hooks/useMembership';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectActiveMembers } from '@/store/selectors/membership';
-import { selectAll } from '@/store/selectors/tables';
-import { selectFutureAppointmentsByStaff, selectInvites } from '@/store/selectors/team';
+import { selectFutureAppointmentsByStaff, selectInvites, selectMembersToReassign } from '@/store/selectors/team';
 import type { Invite } from '@/types';
 import { formatCount } from '@/utils/numbers';
 import { joinParts } from '@/utils/text';
@@ -23,7 +22,6 @@ import { joinParts } from '@/utils/text';
 import { formatInviteExpiry, isInviteExpired } from './invites';
 import { InviteSheet } from './InviteSheet';
 import { NewInviteSheet } from './NewInviteSheet';
-import { ROLE_DESCRIPTIONS } from './roleDescriptions';
 
 export function TeamScreen(): ReactElement {
   const currentMemberId = useMembership().member.id;
@@ -44,16 +42,15 @@ export function TeamScreen(): ReactElement {
       subtitle={joinParts(formatCount(members.length, 'member'), invites.length > 0 && `${invites.length} invited`)}
       fab={{ label: 'Invite', onPress: () => setIsInviting(true) }}
     >
-      <FormerMembersSection />
+      <ReassignmentSection />
       <SectionTitle title="Members" />
       <RowsCard>
-        {members.map(({ id, name, role }) => (
+        {members.map(({ id, name, email, role }) => (
           <ListRow
             key={id}
             leading={<Avatar name={name} />}
             title={id === currentMemberId ? `${name} (you)` : name}
-            subtitle={ROLE_DESCRIPTIONS[role]}
-            subtitleLineCount={3}
+            subtitle={email}
             trailing={<Badge {...ROLES[role]} />}
             onPress={() => router.push(`/team/${id}`)}
           />
@@ -101,24 +98,24 @@ function InvitesSection({ invites, onSelect }: { invites: Invite[]; onSelect(inv
   );
 }
 
-/** Lists those who have left the team until their future appointments are reassigned. */
-function FormerMembersSection(): ReactElement | null {
+function ReassignmentSection(): ReactElement | null {
   const nowMs = useNowMs();
   const appointmentsByStaff = useAppSelector((state) => selectFutureAppointmentsByStaff(state, nowMs));
-  const formerMembers = useAppSelector(selectAll.members).filter(
-    ({ id, active }) => !active && appointmentsByStaff.has(id),
-  );
-  if (formerMembers.length === 0) return null;
+  const members = useAppSelector((state) => selectMembersToReassign(state, nowMs));
+  if (members.length === 0) return null;
   return (
     <>
       <SectionTitle title="Appointments to reassign" />
       <RowsCard>
-        {formerMembers.map(({ id, name }) => (
+        {members.map(({ id, name, active, role }) => (
           <ListRow
             key={id}
             leading={<IconTile icon="calendar-outline" tone="warning" size={44} />}
             title={name}
-            subtitle={`Left the team · ${formatCount(appointmentsByStaff.get(id)?.length ?? 0, 'appointment')}`}
+            subtitle={joinParts(
+              active ? `Now ${ROLES[role].label.toLowerCase()}` : 'Left the team',
+              formatCount(appointmentsByStaff.get(id)?.length ?? 0, 'appointment'),
+            )}
             onPress={() => router.push(`/team/${id}`)}
           />
         ))}

@@ -5,6 +5,7 @@ import { groupByKey, sortByKey } from '@/utils/collections';
 import { toEpochMs } from '@/utils/dates';
 
 import type { RootState } from '../types';
+import { selectBookableStaff } from './appointments';
 import { selectActiveMembers } from './membership';
 import { selectAll } from './tables';
 
@@ -29,4 +30,11 @@ export const selectFutureAppointmentsByStaff = createSelector(
       ({ staffId }) => staffId,
     );
   },
+);
+
+/** The members who have future appointments but can no longer be booked, after a removal or a role change. */
+export const selectMembersToReassign = createSelector(
+  [selectAll.members, selectBookableStaff, selectFutureAppointmentsByStaff],
+  (members, bookableStaff, appointmentsByStaff): Member[] =>
+    members.filter(({ id }) => appointmentsByStaff.has(id) && !bookableStaff.some((staff) => staff.id === id)),
 );
