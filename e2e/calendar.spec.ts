@@ -1,33 +1,16 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { Appointment, Client, Order } from '@/types';
 import { HOUR_MS } from '@/utils/appointments';
 import { buildInstant, getIndiaDate as getDateOfInstant, getIndiaTime, shiftDate } from '@/utils/dates';
 
 import { buildUniqueEmail, expect, getIndiaDate, signIn, test } from './support';
+import { chooseClient, openCalendar } from './support/calendarSteps';
+import { getButton, getTextbox } from './support/elements';
+import { pickValue } from './support/forms';
 
 /** Far enough ahead that no reminder is due. */
 const BOOKING_DATE = getIndiaDate(5);
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
-}
-
-async function pickValue(page: Page, buttonName: string | RegExp, label: string, value: string): Promise<void> {
-  await getButton(page, buttonName).click();
-  await page.getByRole('textbox', { name: label, exact: true }).fill(value);
-  await getButton(page, 'Done').click();
-}
-
-async function openCalendar(page: Page, date = BOOKING_DATE): Promise<void> {
-  await page.getByRole('tab', { name: 'Calendar' }).click();
-  await pickValue(page, 'Go to date', 'Date', date);
-}
-
-async function chooseClient(page: Page, name: string): Promise<void> {
-  await getButton(page, /^Client:/).click();
-  await page.getByRole('dialog', { name: 'Choose a client' }).getByRole('button', { name }).click();
-}
 
 async function saveBooking(page: Page): Promise<void> {
   await getButton(page, 'Book appointment').click();
@@ -40,7 +23,7 @@ test('acceptance check 2: an overlap blocks saving, and a colleague can take the
   await owner.createAppointment(await owner.createClient(), { start: buildInstant(BOOKING_DATE, '10:00') });
   await owner.createClient({ name: 'Kavya Patel' });
   await signIn(page, owner);
-  await openCalendar(page);
+  await openCalendar(page, BOOKING_DATE);
 
   await getButton(page, 'Book Meera at 10:30 am').click();
   await chooseClient(page, 'Kavya Patel');
@@ -89,7 +72,7 @@ test('an offline booking that overlaps stays as failed while later writes sync',
   const ananya = await owner.createClient();
   await owner.createClient({ name: 'Kavya Patel' });
   await signIn(page, owner);
-  await openCalendar(page);
+  await openCalendar(page, BOOKING_DATE);
   await context.setOffline(true);
   await owner.createAppointment(ananya, { start: buildInstant(BOOKING_DATE, '10:45') });
 
@@ -101,8 +84,8 @@ test('an offline booking that overlaps stays as failed while later writes sync',
   await page.getByRole('tab', { name: 'Home' }).click();
   await getButton(page, 'New order').click();
   await getButton(page, 'New client').click();
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Divya Reddy');
-  await page.getByRole('textbox', { name: 'Phone', exact: true }).fill('98200 12345');
+  await getTextbox(page, 'Name').fill('Divya Reddy');
+  await getTextbox(page, 'Phone').fill('98200 12345');
   await getButton(page, 'Save client').click();
   await page.getByRole('radio', { name: 'Blouse', exact: true }).click();
   await page.getByRole('radiogroup', { name: 'Deadline' }).getByRole('radio').first().click();
@@ -116,7 +99,7 @@ test('an offline booking that overlaps stays as failed while later writes sync',
   expect(await owner.list<Appointment>('/appointments')).toMatchObject([{ clientId: ananya.id }]);
 
   await getButton(page, 'Back').click();
-  await openCalendar(page);
+  await openCalendar(page, BOOKING_DATE);
   // The failed booking, from 11:00 to 11:30, does not block this slot.
   await expect(getButton(page, 'Book Meera at 11:15 am')).toBeVisible();
   await getButton(page, /^Kavya Patel, Fitting, .*, Not saved$/).click();
@@ -140,7 +123,7 @@ for (const timezoneId of ['Asia/Kolkata', 'America/New_York']) {
       const start = buildInstant(shiftDate(BOOKING_DATE, -1), '23:30');
       await owner.createAppointment(await owner.createClient(), { start, durationMin: 90 });
       await signIn(page, owner);
-      await openCalendar(page);
+      await openCalendar(page, BOOKING_DATE);
 
       await expect(getButton(page, 'Ananya Rao, Trial, 11:30 pm to 1:00 am, with Meera')).toBeVisible();
       await getButton(page, 'Book Meera at 9:00 am').click();
@@ -162,9 +145,9 @@ test('booking a returning client a trial takes five taps from Home', async ({ ap
   await signIn(page, owner);
 
   await getButton(page, 'Book').tap();
-  await page.getByRole('textbox', { name: 'Search by name or phone' }).tap();
+  await getTextbox(page, 'Search by name or phone').tap();
   await page.keyboard.type('anan');
-  await getButton(page, /^Ananya Rao/).tap();
+  await getButton(page.getByRole('dialog', { name: 'Choose a client' }), /^Ananya Rao/).tap();
   await page.getByRole('radio', { name: 'Trial' }).tap();
   await getButton(page, 'Book appointment').tap();
 
@@ -199,4 +182,29 @@ test('a WhatsApp reminder opens the chat and is marked sent only by the user', a
 
   await expect(page.getByText('No reminders to send')).toBeVisible();
   await expect.poll(getReminderSentAt).not.toBeNull();
+});
+
+test('Home’s link to the calendar shows today each time, while the tab keeps its date', async ({ api, page }) => {
+  await signIn(page, await api.createBoutique());
+
+  for (const date of [BOOKING_DATE, shiftDate(BOOKING_DATE, 30)]) {
+    await openCalendar(page, date);
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await page.getByRole('tab', { name: 'Calendar' }).click();
+    await expect(getButton(page, 'Today')).toBeVisible();
+
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await getButton(page, /^Calendar/).click();
+    await expect(page.getByRole('radio', { name: /^Today,/ })).toBeChecked();
+  }
+});
+
+test('each day of the week overview is a 44-point target on a 320-point screen', async ({ api, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await signIn(page, await api.createBoutique());
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+
+  await page.getByRole('radio', { name: 'Week', exact: true }).click();
+
+  expect((await getButton(page, /^Today,/).boundingBox())?.width).toBeGreaterThanOrEqual(44);
 });
