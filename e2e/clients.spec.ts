@@ -1,5 +1,6 @@
 import { expect, signIn, test } from './support';
 import { openClient, searchFromHome } from './support/clientNavigation';
+import { getButton, getTextbox } from './support/elements';
 
 test('a client can be deleted once her order is closed, and the order stays without her name', async ({
   page,
@@ -11,16 +12,16 @@ test('a client can be deleted once her order is closed, and the order stays with
   const order = await owner.createConfirmedOrder(client);
   await signIn(page, owner);
   await openClient(page, 'Ananya Rao');
-  await page.getByRole('button', { name: 'More actions' }).click();
+  await getButton(page, 'More actions').click();
   await expect(page.getByText('Deliver or cancel 1 open order first.')).toBeVisible();
 
   await owner.post(`/orders/${order.id}/deliver`);
   await page.goto('/');
   await openClient(page, 'Ananya Rao');
-  await page.getByRole('button', { name: 'More actions' }).click();
+  await getButton(page, 'More actions').click();
   await page.getByRole('button', { name: 'Delete client' }).click();
-  await expect(page.getByText('Ananya Rao still owes ₹1,050. This erases')).toBeVisible();
-  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await expect(page.getByText('Ananya Rao still owes ₹1,050. After deleting, you can never record')).toBeVisible();
+  await getButton(page, 'Delete for good').click();
 
   await expect(page.getByRole('heading', { name: 'No clients yet' })).toBeVisible();
   expect(await owner.list('/measurement-sets')).toEqual([]);
@@ -35,7 +36,7 @@ test('one search finds a client, an order number and an invoice number', async (
   const kavya = await owner.createClient({ name: 'Kavya Patel', phone: '+919825066718' });
   const invoice = await owner.issueInvoice(await owner.createConfirmedOrder(kavya, { garmentType: 'Lehenga' }));
   await signIn(page, owner);
-  const searchField = page.getByRole('textbox', { name: 'Client, order or invoice' });
+  const searchField = getTextbox(page, 'Client, order or invoice');
 
   await searchFromHome(page, '#2');
   await expect(page.getByRole('button', { name: 'Lehenga Kavya Patel · #2' })).toBeVisible();

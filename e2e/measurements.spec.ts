@@ -4,23 +4,21 @@ import type { MeasurementSet } from '@/types';
 
 import { type Account, expect, signIn, test } from './support';
 import { openClient } from './support/clientNavigation';
+import { getButton, getTextbox } from './support/elements';
 
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-
-async function pressKeys(page: Page, ...keys: string[]) {
-  for (const key of keys) await pressButton(page, key);
+async function pressButtons(page: Page, ...names: string[]) {
+  for (const name of names) await getButton(page, name).click();
 }
 
 async function openEditForm(page: Page, account: Account) {
   await signIn(page, account);
   await openClient(page, 'Ananya Rao');
-  await pressButton(page, 'Edit Blouse measurements');
+  await getButton(page, 'Edit Blouse measurements').click();
 }
 
 async function saveValue(page: Page, name: string, text: string) {
-  await getField(page, name).fill(text);
-  await pressKeys(page, 'Done', 'Save changes');
+  await getTextbox(page, name).fill(text);
+  await pressButtons(page, 'Done', 'Save changes');
 }
 
 test('measurements are entered with the keypad, and a copy shows what changed', async ({ page, api }) => {
@@ -29,19 +27,19 @@ test('measurements are entered with the keypad, and a copy shows what changed', 
   await signIn(page, owner);
   await openClient(page, 'Ananya Rao');
 
-  await pressButton(page, 'Take measurements');
-  await getField(page, 'Length').click();
-  await pressKeys(page, '1', '4', '½', 'Next', '1', '5', 'Backspace', '3', 'Decimal point', '2', '5', 'Done');
-  await pressButton(page, 'Add a measurement');
-  await getField(page, 'Name').fill('Bicep');
-  await pressKeys(page, 'Add', '1', '1', 'Next', 'Save measurements');
+  await getButton(page, 'Take measurements').click();
+  await getTextbox(page, 'Length').click();
+  await pressButtons(page, '1', '4', '½', 'Next', '1', '5', 'Backspace', '3', 'Decimal point', '2', '5', 'Done');
+  await getButton(page, 'Add a measurement').click();
+  await getTextbox(page, 'Name').fill('Bicep');
+  await pressButtons(page, 'Add', '1', '1', 'Next', 'Save measurements');
   await expect(page.getByRole('group', { name: 'Shoulder: 13¼ in' })).toBeVisible();
 
-  await pressButton(page, 'New set from this one');
-  await getField(page, 'Length').click();
-  await pressKeys(page, '1', '5');
+  await getButton(page, 'New set from this one').click();
+  await getTextbox(page, 'Length').click();
+  await pressButtons(page, '1', '5');
   await expect(page.getByText('was 14½')).toBeVisible();
-  await pressKeys(page, 'Done', 'Save measurements');
+  await pressButtons(page, 'Done', 'Save measurements');
 
   await expect(page.getByRole('group', { name: 'Length: 15 in, +½ since last time' })).toBeVisible();
   expect((await owner.list<MeasurementSet>('/measurement-sets')).map(({ values }) => values)).toEqual([
@@ -76,14 +74,14 @@ test('the second of two phones to edit one value sees the first edit and can sav
   await openEditForm(page, owner);
   await openEditForm(otherPage, await owner.addMember('frontdesk'));
 
-  await getField(otherPage, 'Bust').fill('37');
+  await getTextbox(otherPage, 'Bust').fill('37');
   await saveValue(otherPage, 'Waist', '31');
   await expect(otherPage.getByRole('group', { name: 'Waist: 31 in' })).toBeVisible();
   await saveValue(page, 'Waist', '32');
 
   await expect(page.getByRole('alert')).toContainText('Bust is now 37 (was 36). Waist is now 31 (was 30).');
-  await expect(getField(page, 'Waist')).toHaveValue('32');
-  await pressButton(page, 'Save changes');
+  await expect(getTextbox(page, 'Waist')).toHaveValue('32');
+  await getButton(page, 'Save changes').click();
   await expect(page.getByRole('group', { name: 'Waist: 32 in' })).toBeVisible();
   expect((await owner.get<MeasurementSet>(`/measurement-sets/${id}`)).values).toEqual({ bust: 37, waist: 32 });
 });
@@ -103,9 +101,9 @@ test('an offline edit in inches is fixed after another phone switched the set to
   await context.setOffline(false);
 
   await expect(page.getByRole('group', { name: 'Bust: 94 cm' })).toBeVisible();
-  await pressKeys(page, 'Fix or discard', 'Fix');
+  await pressButtons(page, 'Fix or discard', 'Fix');
   await expect(page.getByText('The set is now in centimetres. Bust is now 94 (was 91.4).')).toBeVisible();
-  await pressButton(page, 'Save changes');
+  await getButton(page, 'Save changes').click();
 
   await expect(page.getByRole('heading', { name: 'Everything is saved' })).toBeVisible();
   expect(await owner.get(`/measurement-sets/${id}`)).toMatchObject({ unit: 'in', values: { bust: 37, waist: 32 } });

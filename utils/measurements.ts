@@ -53,7 +53,7 @@ export function formatFieldName(key: string): string {
   return key.charAt(0).toUpperCase() + key.slice(1);
 }
 
-/** Rounds to what a tape shows: a millimetre, or an eighth of an inch. */
+/** Rounds the result to 0.1 cm or 1/8 in, the resolution of a tape measure. */
 export function convertMeasurement(value: number, fromUnit: MeasurementUnit, toUnit: MeasurementUnit): number {
   if (fromUnit === toUnit) return value;
   return toUnit === 'cm' ? roundToStep(value * CENTIMETRES_PER_INCH, 10) : roundToStep(value / CENTIMETRES_PER_INCH, 8);

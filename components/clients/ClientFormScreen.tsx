@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -17,12 +17,16 @@ import { STATE_OPTIONS } from '@/constants/gst';
 import type { Client } from '@/types';
 
 import { ClientContactFields } from './ClientContactFields';
+import { buildClientPrefill } from './clientSchema';
 import { useClientForm } from './useClientForm';
 
 const CLIENT_STATE_OPTIONS = [{ value: null, label: 'Same as the boutique' }, ...STATE_OPTIONS];
 
 export function NewClientScreen(): ReactElement {
-  return <ClientForm onSaved={(clientId) => router.replace(`/clients/${clientId}`)} />;
+  const { query = '' } = useLocalSearchParams<{ query?: string }>();
+  return (
+    <ClientForm prefill={buildClientPrefill(query)} onSaved={(clientId) => router.replace(`/clients/${clientId}`)} />
+  );
 }
 
 export function ClientEditScreen(): ReactElement {
@@ -33,8 +37,14 @@ export function ClientEditScreen(): ReactElement {
   );
 }
 
-function ClientForm({ client, onSaved }: { client?: Client; onSaved(clientId: string): void }): ReactElement {
-  const { clientId, control, failedEntry, submit } = useClientForm({ client, onSaved });
+interface ClientFormProps {
+  client?: Client;
+  prefill?: Partial<Client>;
+  onSaved(clientId: string): void;
+}
+
+function ClientForm({ client, prefill, onSaved }: ClientFormProps): ReactElement {
+  const { recordId: clientId, control, failedEntry, submit } = useClientForm({ client, prefill, onSaved });
   const [stateCode, address, gstin] = useWatch({ control, name: ['stateCode', 'address', 'gstin'] });
   const [isBillingOpen, setIsBillingOpen] = useState(Boolean(stateCode || address || gstin));
 

@@ -22,6 +22,7 @@ export function ClientRow({ client, onPress }: { client: Client; onPress(): void
         client.phone && formatPhone(client.phone),
         openOrderCount > 0 && formatCount(openOrderCount, 'open order'),
       )}
+      subtitleLineCount={2}
       trailing={
         <SyncBadge recordId={client.id}>
           {dueAmount.gt(0) ? (

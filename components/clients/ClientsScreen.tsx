@@ -23,7 +23,7 @@ export function ClientsScreen(): ReactElement {
   const createAction = canCreate && {
     label: 'New client',
     icon: 'add' as const,
-    onPress: () => router.push('/clients/new'),
+    onPress: () => router.push({ pathname: '/clients/new', params: clients.length === 0 && query ? { query } : {} }),
   };
 
   return (

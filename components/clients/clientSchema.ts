@@ -29,3 +29,8 @@ export function buildClientFormInput(client: Partial<Client> = {}): ClientFormIn
     gstin: client.gstin ?? '',
   };
 }
+
+/** Turns a search that found nobody into the start of a new client. */
+export function buildClientPrefill(query: string): Partial<Client> {
+  return /\d/.test(query) ? { phone: query } : { name: query };
+}

@@ -1,16 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { fillField, press } from '@/tests/interactions';
+import { buildMeasurementSet } from '@/tests/measurementRecords';
 import { buildClient, buildMember, buildOrder } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
 import { buildErrorResponse } from '@/tests/stubApi';
 
 function fillClientForm(name: string, phone: string) {
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
-  fireEvent.changeText(screen.getByLabelText('Phone'), phone);
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  fillField('Name', name);
+  fillField('Phone', phone);
 }
 
 describe('clients list', () => {
@@ -38,10 +36,22 @@ describe('clients list', () => {
     const clients = [buildClient(), buildClient({ name: 'Kavya Patel', phone: '+919825066718' })];
     await renderApp('/clients', { records: { clients } });
 
-    fireEvent.changeText(screen.getByLabelText('Search by name or phone'), '250 667');
+    fillField('Search by name or phone', '250 667');
 
     expect(screen.getByText('Kavya Patel')).toBeVisible();
     expect(screen.queryByText('Ananya Rao')).toBeNull();
+  });
+
+  test.each([
+    ['Name', 'Lata Iyer'],
+    ['Phone', '98200 12345'],
+  ])('prefills the %s of a new client from a search without matches', async (label, query) => {
+    await renderApp('/clients', { records: { clients: [buildClient()] } });
+    fillField('Search by name or phone', query);
+
+    await press('button', 'New client');
+
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(query);
   });
 
   test('shows what a client owes', async () => {
@@ -57,8 +67,8 @@ describe('client form', () => {
     const client = buildClient();
     const { api } = await renderApp(`/clients/${client.id}/edit`, { records: { clients: [client] } });
 
-    fireEvent.changeText(screen.getByLabelText('Name'), ' Ananya  Iyer ');
-    pressButton('Save client');
+    fillField('Name', ' Ananya  Iyer ');
+    await press('button', 'Save client');
 
     await waitFor(() =>
       expect(api.listWrites()).toEqual([{ route: `PATCH /clients/${client.id}`, body: { name: 'Ananya Iyer' } }]),
@@ -70,7 +80,7 @@ describe('client form', () => {
     await renderApp('/clients/new');
 
     fillClientForm('Ananya Rao', '12345678');
-    pressButton('Save client');
+    await press('button', 'Save client');
 
     expect(await screen.findByText('That isn’t a valid phone number for this country.')).toBeVisible();
   });
@@ -81,7 +91,7 @@ describe('client form', () => {
     api.setResponse('POST /clients', buildErrorResponse(422, 'validation_failed', { fields }));
 
     fillClientForm('Ananya Rao', '98200 12345');
-    pressButton('Save client');
+    await press('button', 'Save client');
 
     expect(await screen.findByText('That isn’t a valid phone number.')).toBeVisible();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ananya Rao');
@@ -99,8 +109,62 @@ describe('client form', () => {
     await renderApp('/clients/new');
     fillClientForm('Lata Rao', '');
 
-    await act(async () => pressButton('Back'));
+    await press('button', 'Back');
 
     expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
+});
+
+describe('client profile', () => {
+  const client = buildClient();
+  const records = { clients: [client], measurementSets: [buildMeasurementSet(client)] };
+  const profileUrl = `/clients/${client.id}`;
+
+  test('dials the client', async () => {
+    const { device } = await renderApp(profileUrl, { records });
+
+    await press('button', 'Call');
+
+    expect(device.sharing.openUrl).toHaveBeenCalledWith('tel:+919845022314');
+  });
+
+  test('is read-only for an accountant', async () => {
+    await renderApp(profileUrl, { records, member: buildMember('accountant') });
+
+    expect(screen.getByLabelText('Bust: 36 in')).toBeVisible();
+    expect(screen.queryAllByRole('button', { name: /Edit|New|Book|More actions/ })).toEqual([]);
+  });
+
+  test('lists an order that is older than the cache', async () => {
+    const { api } = await renderApp(profileUrl, { records });
+    const oldOrder = buildOrder(client, { garmentType: 'Wedding sherwani', status: 'delivered' });
+    api.setResponse('GET /orders', { data: { results: [oldOrder], next: null } });
+
+    await press('radio', 'Orders');
+
+    expect(await screen.findByText('Wedding sherwani')).toBeVisible();
+  });
+
+  test('says that deletion needs a connection', async () => {
+    const { device } = await renderApp(profileUrl, { records });
+    await act(async () => device.setOnline(false));
+
+    await press('button', 'More actions');
+
+    expect(screen.getByText('Connect to delete a client.')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Delete client/ })).toBeNull();
+  });
+
+  test.each([
+    [{ status: 'delivered' }, /Ananya Rao still owes ₹1,050\. After deleting, you can never record that payment/],
+    [{ status: 'delivered', paidTotal: '1250.00', balance: '-200.00' }, /₹200 that .* never record a refund/],
+    [{ status: 'cancelled', paidTotal: '500.00', advanceDecision: 'pending' }, /₹500 that .* never record a refund/],
+  ] as const)('names the unsettled amount of an order with %j before deletion', async (fields, expectedMessage) => {
+    await renderApp(profileUrl, { records: { ...records, orders: [buildOrder(client, fields)] } });
+
+    await press('button', 'More actions');
+    await press('button', /^Delete client/);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 });

@@ -18,13 +18,13 @@ import { formatCount } from '@/utils/numbers';
 import { hasPersonalTaskList } from '@/utils/tasks';
 import { getFirstName } from '@/utils/text';
 
-/** Returns the one line that matters most to the member's role. */
+/** Returns the subtitle: the member's task count, today's appointments or the unpaid order count, by role. */
 function useDaySummary(nowMs: number): string {
   const { member } = useMembership();
   const today = useToday();
   const canReadAppointments = usePermission('appointments.read');
   const appointments = useAppSelector((state) => selectAppointmentsOn(state, today));
-  const taskCount = useAppSelector((state) => selectTaskLists(state).todo.length);
+  const taskCount = useAppSelector((state) => (hasPersonalTaskList(member) ? selectTaskLists(state).todo.length : 0));
   const unpaidCount = useAppSelector((state) => selectOrdersByFilter(state).unpaid.length);
   if (hasPersonalTaskList(member)) return taskCount > 0 ? `${formatCount(taskCount, 'task')} to do` : 'No tasks to do';
   if (canReadAppointments) return describeAppointmentDay(appointments, nowMs);

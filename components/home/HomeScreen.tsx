@@ -13,13 +13,14 @@ import { FirstSteps } from './FirstSteps';
 import { HomeFigures } from './HomeFigures';
 import { HomeHero } from './HomeHero';
 import { HomeNotices } from './HomeNotices';
-import { NextTasks, ReadyOrders, TodayAppointments, UndecidedAdvances } from './HomeSections';
+import { NextTasks, OrderPreview, TodayAppointments, UndecidedAdvances } from './HomeSections';
 import { ModuleTiles } from './ModuleTiles';
 
 export function HomeScreen(): ReactElement {
   const { member, boutique } = useMembership();
   const canReadAppointments = usePermission('appointments.read');
   const canDeliver = usePermission('orders.write');
+  const canRecordPayments = usePermission('payments.record');
   const canRefund = usePermission('payments.refund');
   return (
     <Screen
@@ -41,7 +42,8 @@ export function HomeScreen(): ReactElement {
       {canReadAppointments && <TodayAppointments />}
       <ModuleTiles />
       {canRefund && <UndecidedAdvances />}
-      {canDeliver && <ReadyOrders />}
+      {canDeliver && <OrderPreview title="Ready, not collected" filter="ready" />}
+      {canRecordPayments && !canDeliver && <OrderPreview title="Balances to collect" filter="unpaid" />}
     </Screen>
   );
 }

@@ -59,7 +59,7 @@ function MeasurementEditForm({ measurementSet }: { measurementSet: MeasurementSe
         </MeasurementFooter>
       }
     >
-      <FailedEntryNotice entry={failedEntry} />
+      {remoteChanges.length === 0 && <FailedEntryNotice entry={failedEntry} />}
       {isUsedByOrders && (
         <Notice
           tone="warning"

@@ -38,7 +38,7 @@ export function MeasurementRow({
   } = useController({ control, name: `fields.${index}.text` });
   const isActive = keypad.activeIndex === index;
 
-  // Scrolling to the row above the active one clears the keypad and keeps the last entered value in sight.
+  // Scrolling to the row above the active one keeps both rows visible above the keypad.
   const isScrollTarget = keypad.activeIndex === index + 1 || (isActive && index === 0);
   const rowRef = useRef<View>(null);
   const revealView = useRevealView();

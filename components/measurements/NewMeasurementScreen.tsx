@@ -17,27 +17,21 @@ import { useKeypad } from './useKeypad';
 import { useNewMeasurementForm } from './useNewMeasurementForm';
 
 export function NewMeasurementScreen(): ReactElement {
-  const params = useLocalSearchParams<{ clientId?: string; copyFrom?: string; garmentType?: string }>();
+  const params = useLocalSearchParams<{ clientId?: string; copyFrom?: string }>();
   const client = useRecord('clients', params.clientId);
   const source = useRecord('measurementSets', params.copyFrom);
   if (!client) return <NotFoundScreen />;
-  return <NewMeasurementForm client={client} source={source} garmentType={params.garmentType} />;
+  return <NewMeasurementForm client={client} source={source} />;
 }
 
 interface NewMeasurementFormProps {
   client: Client;
   source: MeasurementSet | undefined;
-  garmentType: string | undefined;
 }
 
-function NewMeasurementForm({ client, source, garmentType }: NewMeasurementFormProps): ReactElement {
+function NewMeasurementForm({ client, source }: NewMeasurementFormProps): ReactElement {
   const today = useToday();
-  const { form, reference, submit } = useNewMeasurementForm({
-    clientId: client.id,
-    garmentType,
-    source,
-    onSaved: goBack,
-  });
+  const { form, reference, submit } = useNewMeasurementForm({ clientId: client.id, source, onSaved: goBack });
   const keypad = useKeypad(form);
   return (
     <FormScreen

@@ -23,12 +23,12 @@ import { useSearch } from './useSearch';
 const INITIAL_ROW_COUNT = 4;
 const ROW_COUNT_STEP = 20;
 
-const OFFICE_WORDING = {
+const FULL_SEARCH_LABELS = {
   label: 'Client, order or invoice',
   title: 'Find anything',
   message: 'Type a name, a phone number, an order number like #142, or an invoice number.',
 };
-const WORKSHOP_WORDING = {
+const ORDER_SEARCH_LABELS = {
   label: 'Order number, client or garment',
   title: 'Find an order',
   message: 'Type an order number like #142, a client’s name or a garment.',
@@ -37,7 +37,7 @@ const WORKSHOP_WORDING = {
 export function SearchScreen(): ReactElement {
   const [text, setText] = useState('');
   const { results, pages } = useSearch(text);
-  const { label, ...prompt } = usePermission('clients.read') ? OFFICE_WORDING : WORKSHOP_WORDING;
+  const { label, ...prompt } = usePermission('clients.read') ? FULL_SEARCH_LABELS : ORDER_SEARCH_LABELS;
   return (
     <Screen title="Search" toolbar={<SearchField autoFocus label={label} value={text} onChangeText={setText} />}>
       {results ? (

@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { buildNetworkFailure } from '@/services/apiError';
 import { synchronize } from '@/store/sync/synchronize';
 
-const DISCONNECTED_FAILURE = buildNetworkFailure('the phone is offline');
+const DISCONNECTED_FAILURE = buildNetworkFailure('sync.isConnected is false');
 
 /** Shown while a phone without a cache downloads the working set. */
 export function FirstSyncPage(): ReactElement {

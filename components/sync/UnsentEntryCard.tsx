@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -12,20 +13,18 @@ import { formatInstant } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
 
 import { FailureDetails } from './FailureDetails';
-import { selectFixTarget } from './fixTarget';
+import { type FixTarget, selectFixTarget } from './fixTarget';
 import { useDiscardEntry } from './useDiscardEntry';
 
 interface UnsentEntryCardProps {
   entry: QueueEntry;
   /** Whether the entry waits for a failed one. */
   isHeld: boolean;
-  onFix(): unknown;
+  onFix(target: FixTarget): void;
 }
 
 export function UnsentEntryCard({ entry, isHeld, onFix }: UnsentEntryCardProps): ReactElement {
-  const dispatch = useAppDispatch();
   const discard = useDiscardEntry();
-  const isFixable = useAppSelector((state) => selectFixTarget(state, entry) !== undefined);
   const { summary, failure } = entry;
 
   return (
@@ -49,16 +48,20 @@ export function UnsentEntryCard({ entry, isHeld, onFix }: UnsentEntryCardProps):
             compact={!failure}
             label="Discard"
             variant="outline"
-            onPress={() => discard(entry)}
+            onPress={() => void discard(entry)}
           />
-          {failure &&
-            (isFixable ? (
-              <Button fill label="Fix" onPress={onFix} />
-            ) : (
-              <Button fill label="Try again" variant="tinted" onPress={() => dispatch(retryEntry(entry))} />
-            ))}
+          {failure && <RecoveryButton entry={entry} onFix={onFix} />}
         </Row>
       </Card>
     </Column>
   );
+}
+
+function RecoveryButton({ entry, onFix }: Omit<UnsentEntryCardProps, 'isHeld'>): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const target = useAppSelector((state) => selectFixTarget(state, entry), shallowEqual);
+  if (target) return <Button fill label="Fix" onPress={() => onFix(target)} />;
+  // A deletion is permanent, so a retry would get the same refusal.
+  if (entry.failure?.code === 'client_deleted') return null;
+  return <Button fill label="Try again" variant="tinted" onPress={() => dispatch(retryEntry(entry))} />;
 }

@@ -7,14 +7,12 @@ import { ListScreen } from '@/components/layout/ListScreen';
 import { PaymentSheet } from '@/components/payments/PaymentSheet';
 import { MessageState } from '@/components/ui/MessageState';
 import { useRecord } from '@/hooks/useRecord';
-import { useAppSelector, useAppStore } from '@/hooks/useStore';
-import { showToast } from '@/services/toasts';
+import { useAppSelector } from '@/hooks/useStore';
 import { findHeldEntries, type QueueEntry } from '@/store/queue/entry';
-import { discardEntry } from '@/store/queue/updates';
 import { selectUnsentEntries } from '@/store/selectors/queue';
 import { joinParts } from '@/utils/text';
 
-import { type FixSheetTarget, selectFixTarget } from './fixTarget';
+import type { FixSheetTarget, FixTarget } from './fixTarget';
 import { UnsentEntryCard } from './UnsentEntryCard';
 
 interface SheetFix {
@@ -23,7 +21,6 @@ interface SheetFix {
 }
 
 export function UnsentScreen(): ReactElement {
-  const store = useAppStore();
   const entries = useAppSelector(selectUnsentEntries);
   // The sheet belongs to the screen, because the entry's card disappears before the sheet has finished saving.
   const [sheetFix, setSheetFix] = useState<SheetFix>();
@@ -31,16 +28,9 @@ export function UnsentScreen(): ReactElement {
   const pendingEntries = entries.filter((entry) => entry.status === 'pending');
   const heldEntries = new Set(findHeldEntries(entries));
 
-  async function openFix(entry: QueueEntry): Promise<void> {
-    const target = selectFixTarget(store.getState(), entry);
-    if (!target) return;
-    if (target.kind !== 'form') return setSheetFix({ entry, target });
-    if (entry.action === 'confirm') {
-      // A confirmation has no input to keep, and it would hold back the edit that makes the order confirmable.
-      await store.dispatch(discardEntry(entry));
-      showToast('info', 'The order is still a draft. Check it and confirm again.');
-    }
-    router.push(target.href);
+  function openFix(entry: QueueEntry, target: FixTarget): void {
+    if (target.kind === 'form') router.push(target.href);
+    else setSheetFix({ entry, target });
   }
 
   return (
@@ -53,7 +43,12 @@ export function UnsentScreen(): ReactElement {
       layout="cards"
       rows={[...failedEntries, ...pendingEntries].map((entry) => ({ id: entry.idempotencyKey, entry }))}
       renderRow={({ id, entry }) => (
-        <UnsentEntryCard key={id} entry={entry} isHeld={heldEntries.has(entry)} onFix={() => openFix(entry)} />
+        <UnsentEntryCard
+          key={id}
+          entry={entry}
+          isHeld={heldEntries.has(entry)}
+          onFix={(target) => openFix(entry, target)}
+        />
       )}
       empty={
         <MessageState

@@ -12,13 +12,13 @@ export type FixSheetTarget =
 
 export type FixTarget = FixSheetTarget | { kind: 'form'; href: Href };
 
-const FORM_PATHS = {
-  clients: '/clients/[id]/edit',
-  items: '/inventory/[id]/edit',
-  measurementSets: '/measurements/[id]/edit',
-  orders: '/orders/[id]/edit',
-  purchases: '/purchases/[id]/edit',
-  vendors: '/vendors/[id]/edit',
+const ROUTE_SEGMENTS = {
+  clients: 'clients',
+  items: 'inventory',
+  measurementSets: 'measurements',
+  orders: 'orders',
+  purchases: 'purchases',
+  vendors: 'vendors',
 } as const;
 
 /** Refusals that no change to the input can resolve. */
@@ -38,11 +38,13 @@ export function selectFixTarget(state: RootState, entry: QueueEntry): FixTarget 
     return item && { kind: 'adjustment', item };
   }
   if (action !== 'create' && action !== 'update' && action !== 'confirm') return undefined;
+  // The form confirms only a draft, and a later queued write may have closed the order.
+  if (action === 'confirm' && selectRecord(state, 'orders', id)?.status !== 'draft') return undefined;
   // Keeping an advance is a patch of a cancelled order, which the order form does not open.
   if (resource === 'orders' && action === 'update' && entry.body.advanceDecision) return undefined;
   if (resource === 'appointments') {
     const appointment = selectRecord(state, 'appointments', id);
     return appointment && { kind: 'booking', appointment };
   }
-  return resource === 'tasks' ? undefined : { kind: 'form', href: { pathname: FORM_PATHS[resource], params: { id } } };
+  return resource === 'tasks' ? undefined : { kind: 'form', href: `/${ROUTE_SEGMENTS[resource]}/${id}/edit` };
 }

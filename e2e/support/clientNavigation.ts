@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { getButton, getTextbox } from './elements';
+
 /** Opens the search from Home and types `query`. */
 export async function searchFromHome(page: Page, query: string): Promise<void> {
-  await page.getByRole('button', { name: 'Search', exact: true }).click();
-  await page.getByRole('textbox', { name: 'Client, order or invoice' }).fill(query);
+  await getButton(page, 'Search').click();
+  await getTextbox(page, 'Client, order or invoice').fill(query);
 }
 
 /** Opens a client's profile from the Clients tab. */

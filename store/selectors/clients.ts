@@ -4,6 +4,7 @@ import { Big } from 'big.js';
 import type { Client } from '@/types';
 import { groupByKey, sortByKey } from '@/utils/collections';
 import { normalizeDigits, sumDecimals } from '@/utils/numbers';
+import { isAdvanceUndecided } from '@/utils/orderLabels';
 import { isOrderBillable, isOrderOpen } from '@/utils/orders';
 import { buildMatcher, normalizeSearchText } from '@/utils/search';
 
@@ -48,6 +49,8 @@ export interface ClientStanding {
   openOrderCount: number;
   /** The sum of her orders' positive balances. */
   dueAmount: Big;
+  /** What she has overpaid, plus the undecided advances of her cancelled orders. */
+  refundableAmount: Big;
 }
 
 export const selectClientStanding: (state: RootState, clientId: string) => ClientStanding = createSelector(
@@ -57,6 +60,10 @@ export const selectClientStanding: (state: RootState, clientId: string) => Clien
     return {
       openOrderCount: orders.filter(isOrderOpen).length,
       dueAmount: sumDecimals(balances.filter((balance) => balance.gt(0))),
+      refundableAmount: sumDecimals([
+        ...balances.filter((balance) => balance.lt(0)).map((balance) => balance.abs()),
+        ...orders.filter(isAdvanceUndecided).map((order) => order.paidTotal ?? 0),
+      ]),
     };
   },
 );

@@ -35,10 +35,6 @@ export function selectLateOrders(state: RootState): Order[] {
   return selectOrdersByFilter(state).late;
 }
 
-export function selectReadyOrders(state: RootState): Order[] {
-  return selectOrdersByFilter(state).ready;
-}
-
 /** The sum of the positive balances of orders that are neither draft nor cancelled. */
 export const selectUnpaidBalance: (state: RootState) => Big = createSelector([selectOrdersByFilter], ({ unpaid }) =>
   sumDecimals(unpaid.map((order) => order.balance ?? 0)),

@@ -24,9 +24,11 @@ export function selectSyncStatus(state: RootState, recordId: string): 'pending' 
   return entries.some((entry) => entry.status === 'failed') ? 'failed' : 'pending';
 }
 
-/** Returns the record's failed create or update, which its form can correct. */
+const CORRECTABLE_ACTIONS: readonly QueueEntry['action'][] = ['create', 'update', 'confirm'];
+
+/** Returns the record's failed write that saving its form replaces. */
 export function selectCorrectableEntry(state: RootState, recordId: string | undefined): QueueEntry | undefined {
   return selectUnsentEntriesByRecord(state)
     .get(recordId ?? '')
-    ?.find((entry) => entry.status === 'failed' && (entry.action === 'create' || entry.action === 'update'));
+    ?.find((entry) => entry.status === 'failed' && CORRECTABLE_ACTIONS.includes(entry.action));
 }
