@@ -1,6 +1,9 @@
 """gunicorn reads this file when it starts in this directory. Command-line options override it."""
 
+import gc
+
 from django.db import connection
+from django.urls import get_resolver
 
 bind = "127.0.0.1:8000"
 # SQLite has one writer at a time, so further processes add read capacity only.
@@ -13,6 +16,13 @@ preload_app = True
 # Paths hold customer-link tokens, and query strings hold search text.
 accesslog = None
 control_socket_disable = True
+
+
+def when_ready(server: object) -> None:
+    # Importing the views before the fork lets the workers share them. Frozen objects are skipped by the garbage
+    # collector, whose full passes over them would pause a request for about 50 ms.
+    get_resolver().check()
+    gc.freeze()
 
 
 def post_worker_init(worker: object) -> None:

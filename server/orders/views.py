@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery
 from django.http import FileResponse
 from django.shortcuts import get_object_or_404
 from rest_framework.decorators import action
@@ -19,6 +19,7 @@ from orders.models import Order
 from orders.parsers import SketchParser
 
 SKETCH_CACHE_CONTROL = "private, max-age=31536000, immutable"
+LIVE_INVOICE_IDS = Invoice.objects.filter(order=OuterRef("id"), voided_at=None).values("id")
 
 
 class OrderViewSet(ResourceViewSet):
@@ -30,8 +31,7 @@ class OrderViewSet(ResourceViewSet):
 
     @classmethod
     def get_visible_records(cls, member: Member) -> QuerySet:
-        live_invoices = Invoice.objects.filter(order=OuterRef("id"), voided_at=None)
-        orders = super().get_visible_records(member).annotate(invoice_id=Subquery(live_invoices.values("id")))
+        orders = super().get_visible_records(member).annotate(invoice_id=Subquery(LIVE_INVOICE_IDS))
         if not member.has_permission(Permission.ORDERS_READ_DRAFTS):
             # A cancelled draft has no confirmed_at either.
             orders = orders.exclude(confirmed_at=None)
@@ -40,7 +40,8 @@ class OrderViewSet(ResourceViewSet):
     def filter_records(self, records: QuerySet, filters: dict[str, Any]) -> QuerySet:
         has_invoice = filters.pop("has_invoice", None)
         if has_invoice is not None and self.member.has_permission(Permission.INVOICES_READ):
-            records = records.filter(invoice_id__isnull=not has_invoice)
+            # Unlike a filter on invoice_id, EXISTS reads only the invoices' index.
+            records = records.filter(Exists(LIVE_INVOICE_IDS) if has_invoice else ~Exists(LIVE_INVOICE_IDS))
         if statuses := filters.pop("status", None):
             records = records.filter(build_broad_filter(Q(status__in=statuses)))
         if filters.pop("newest_first", False):

@@ -83,7 +83,8 @@ def _read_changes(member: Member, log_position: int) -> SyncPage:
             continue
         visible_records = resource.get_visible_records(member)
         # Two queries, because SQLite scans all of the boutique's rows for an OR of the two conditions.
-        related_records = visible_records.filter(related_filters.get(resource.name, Q(id__in=[])))
+        related_filter = related_filters.get(resource.name)
+        related_records = visible_records.filter(related_filter) if related_filter else []
         records_by_id = {record.id: record for record in related_records}
         records_by_id |= visible_records.in_bulk(ids - records_by_id.keys())
         page.records[resource.name] = list(records_by_id.values())
