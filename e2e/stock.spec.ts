@@ -2,19 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { Item, Purchase, Vendor } from '@/types';
 
-import { type Account, buildLine, expect, getIndiaDate, signIn, test } from './support';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last();
-}
-
-function getTextbox(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true });
-}
+import { type Account, API_URL, buildLine, expect, getIndiaDate, signIn, test } from './support';
+import { getButton, getTextbox, getVisibleText } from './support/elements';
 
 async function expectFigure(page: Page, label: string) {
   await expect(page.getByLabel(label, { exact: true }).filter({ visible: true })).toBeVisible();
@@ -96,7 +85,7 @@ test('corrects an offline adjustment after another phone reserves the stock', as
   await expect(page.getByText('There isn’t enough stock for that. See #1.')).toBeVisible();
   await expectFigure(page, 'On hand: 10 m');
   await getButton(page, 'Fix or discard').click();
-  await getButton(page, /^Fix/).click();
+  await getButton(page, 'Fix').click();
   await expect(getTextbox(page, 'Reason')).toHaveValue('Water damage');
   await getTextbox(page, 'Quantity').fill('4');
   await getButton(page, 'Remove from stock').click();
@@ -154,7 +143,7 @@ test('corrects an offline purchase that the server refuses', async ({ page, cont
   await context.setOffline(false);
 
   await getButton(page, 'Fix or discard').click();
-  await getButton(page, /^Fix/).click();
+  await getButton(page, 'Fix').click();
   await expect(getTextbox(page, 'Quantity')).toHaveValue('99999');
   await getTextbox(page, 'Quantity').fill('9');
   await getButton(page, 'Save purchase · ₹1,800').click();
@@ -162,6 +151,75 @@ test('corrects an offline purchase that the server refuses', async ({ page, cont
   await expect(page.getByText('Purchase saved')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Unsent changes' })).toBeVisible();
   expect(await owner.list<Purchase>('/purchases')).toMatchObject([{ total: '1800.00' }]);
+});
+
+test('corrects an offline item edit that the server refuses', async ({ page, context, api }) => {
+  const owner = await api.createBoutique();
+  const item = await owner.createItem({ openingQty: '0' });
+  await signIn(page, owner);
+  await page.goto(`/inventory/${item.id}`);
+  await getButton(page, 'Edit item').click();
+  await context.setOffline(true);
+  await page.getByRole('radio', { name: 'Pieces' }).click();
+  await getTextbox(page, 'Selling price').fill('900');
+  await getButton(page, 'Save item').click();
+  await expect(getVisibleText(page, 'Pending sync')).toBeVisible();
+  await owner.post(`/items/${item.id}/adjust`, { qty: '3', note: 'Found' });
+  await context.setOffline(false);
+
+  await getButton(page, 'Fix or discard').click();
+  await getButton(page, 'Fix').click();
+  await page.getByRole('radio', { name: 'Metres' }).click();
+  await getButton(page, 'Save item').click();
+
+  await expect(getVisibleText(page, 'Item saved')).toBeVisible();
+  expect(await owner.get<Item>(`/items/${item.id}`)).toMatchObject({ unit: 'm', sellPrice: '900.00', onHand: '3.000' });
+});
+
+/** Saves the open form offline, then reconnects with the first POST to `path` refused, and opens its correction. */
+async function openRefusedCreate(page: Page, path: string, saveLabel: string) {
+  await page.context().setOffline(true);
+  await getButton(page, saveLabel).click();
+  await expect(getVisibleText(page, 'Pending sync')).toBeVisible();
+  // The forms apply every rule of these routes, so the request is made invalid on its way to the server.
+  await page.route(
+    `${API_URL}${path}`,
+    (route) => route.continue({ postData: { ...route.request().postDataJSON(), name: '' } }),
+    { times: 1 },
+  );
+  await page.context().setOffline(false);
+  await getButton(page, 'Fix or discard').click();
+  await getButton(page, 'Fix').click();
+}
+
+test('an accountant corrects a refused new item and its opening stock', async ({ page, api }) => {
+  const owner = await api.createBoutique();
+  await signIn(page, await owner.addMember('accountant'));
+  await page.goto('/inventory/new');
+  await getTextbox(page, 'Name').fill('Organza');
+  await getTextbox(page, 'Opening stock').fill('12');
+  await openRefusedCreate(page, '/items', 'Save item');
+
+  await expect(getTextbox(page, 'Opening stock')).toHaveValue('12');
+  await getTextbox(page, 'Opening stock').fill('14');
+  await getButton(page, 'Save item').click();
+
+  await expect.poll(() => owner.list<Item>('/items')).toMatchObject([{ name: 'Organza', onHand: '14.000' }]);
+});
+
+test('corrects a refused new vendor', async ({ page, api }) => {
+  const owner = await api.createBoutique();
+  await signIn(page, owner);
+  await page.goto('/vendors/new');
+  await getTextbox(page, 'Name').fill('Surat');
+  await getTextbox(page, 'Notes').fill('30 days’ credit');
+  await openRefusedCreate(page, '/vendors', 'Save vendor');
+
+  await getTextbox(page, 'Name').fill('Surat Textiles');
+  await getButton(page, 'Save vendor').click();
+
+  await expect(page.getByRole('heading', { name: 'Unsent changes' })).toBeVisible();
+  expect(await owner.list<Vendor>('/vendors')).toMatchObject([{ name: 'Surat Textiles', notes: '30 days’ credit' }]);
 });
 
 test('voiding a purchase reverses its stock and the vendor total', async ({ page, api }) => {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -15,7 +15,7 @@ import { AvailableQuantity } from './AvailableQuantity';
 import { StockBadge } from './StockBadge';
 import { StockBar } from './StockBar';
 
-export function ItemCard({ item }: { item: Item }): ReactElement {
+export const ItemCard = memo(function ItemCard({ item }: { item: Item }): ReactElement {
   return (
     <Card onPress={() => router.push(`/inventory/${item.id}`)} style={styles.card}>
       <Row align="flex-start">
@@ -40,6 +40,6 @@ export function ItemCard({ item }: { item: Item }): ReactElement {
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ card: { gap: spacing.sm }, quantities: { flex: 1 } });

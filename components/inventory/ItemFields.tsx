@@ -5,7 +5,6 @@ import { FormChipsField, FormSegmentedField } from '@/components/forms/ChoiceFie
 import { FormAmountField, FormQuantityField, FormTextField } from '@/components/forms/TextFields';
 import { Row } from '@/components/ui/Flex';
 import { ITEM_CATEGORIES, listOptions } from '@/constants/labels';
-import { usePermission } from '@/hooks/useMembership';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectMatchingItems } from '@/store/selectors/inventory';
 import { UNIT_NAMES } from '@/utils/inventory';
@@ -61,13 +60,12 @@ export function ItemStockFields({
 }
 
 export function ItemPriceFields({ control, hasCostPrice }: ItemFieldsProps & { hasCostPrice: boolean }): ReactElement {
-  const canReadCost = usePermission('inventory.read_cost');
   const unit = useWatch({ control, name: 'unit' });
   const sharedProps = { control, fill: true, placeholder: '0', hint: `For one ${UNIT_NAMES[unit]}` };
   return (
     <Row>
       <FormAmountField {...sharedProps} name="sellPrice" label="Selling price" />
-      {hasCostPrice && canReadCost && <FormAmountField {...sharedProps} name="costPrice" label="Cost price" />}
+      {hasCostPrice && <FormAmountField {...sharedProps} name="costPrice" label="Cost price" />}
     </Row>
   );
 }

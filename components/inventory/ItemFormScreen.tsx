@@ -34,10 +34,10 @@ export function ItemEditScreen(): ReactElement {
 function ItemForm({ item, onSaved }: { item?: Item; onSaved(itemId: string): void }): ReactElement {
   const { boutique } = useMembership();
   const canWrite = usePermission('inventory.write');
-  const { itemId, control, failedEntry, submit } = useItemForm({ item, onSaved });
+  const { recordId, control, failedEntry, isCreate, submit } = useItemForm({ item, onSaved });
   const gstRate = useWatch({ control, name: 'gstRate' });
   // inventory.add permits correcting a failed create, but not editing.
-  if (item && !canWrite && failedEntry?.action !== 'create') return <NoAccessScreen />;
+  if (!isCreate && !canWrite) return <NoAccessScreen />;
   // The server refuses a unit change once the item has stock moves.
   const isUnitLocked = item && !failedEntry && new Big(item.onHand).gt(0);
 
@@ -50,8 +50,8 @@ function ItemForm({ item, onSaved }: { item?: Item; onSaved(itemId: string): voi
     >
       <FailedEntryNotice entry={failedEntry} />
       <Card>
-        <ItemIdentityFields control={control} itemId={itemId} isUnitLocked={isUnitLocked} />
-        <ItemStockFields control={control} hasOpeningStock={!item} />
+        <ItemIdentityFields control={control} itemId={recordId} isUnitLocked={isUnitLocked} />
+        <ItemStockFields control={control} hasOpeningStock={isCreate} />
       </Card>
       <Card>
         <ItemPriceFields control={control} hasCostPrice />

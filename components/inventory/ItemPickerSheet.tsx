@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { MessageState } from '@/components/ui/MessageState';
 import { SearchSheet } from '@/components/ui/SearchSheet';
+import { runAfterSheetCloses } from '@/components/ui/SheetFrame';
 import { ITEM_CATEGORIES } from '@/constants/labels';
 import { usePermission } from '@/hooks/useMembership';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
@@ -88,11 +89,12 @@ function NewItemSheet({
   onClose,
 }: Omit<ItemPickerSheetProps, 'canCreate'> & { initialName: string }): ReactElement {
   const store = useAppStore();
-  const { itemId, control, submit } = useItemForm({
+  const { recordId, control, submit } = useItemForm({
     initialName,
     onSaved(savedId) {
       const item = selectRecord(store.getState(), 'items', savedId);
-      if (item) onSelect(item);
+      onClose();
+      if (item) runAfterSheetCloses(() => onSelect(item));
     },
   });
   return (
@@ -102,7 +104,7 @@ function NewItemSheet({
       onClose={onClose}
       footer={<FormFooter control={control} label="Save item" onPress={submit} />}
     >
-      <ItemIdentityFields control={control} itemId={itemId} />
+      <ItemIdentityFields control={control} itemId={recordId} />
       {!isForPurchase && <ItemStockFields control={control} hasOpeningStock />}
       <ItemPriceFields control={control} hasCostPrice={!isForPurchase} />
     </FormSheet>

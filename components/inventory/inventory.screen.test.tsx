@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { fillField, press } from '@/tests/interactions';
 import { buildMember } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
 import { buildItem, buildStockMove } from '@/tests/stockRecords';
@@ -8,14 +9,6 @@ import { buildErrorResponse } from '@/tests/stubApi';
 const silk = buildItem();
 const border = buildItem({ name: 'Zari border', category: 'trim', reserved: '9.000', available: '1.000' });
 const records = { items: [silk, border] };
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function enterText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
 
 describe('inventory list', () => {
   test('applies the low-stock filter from the link', async () => {
@@ -28,7 +21,7 @@ describe('inventory list', () => {
   test('filters by category', async () => {
     await renderApp('/inventory', { records });
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Fabric' }));
+    await press('radio', 'Fabric');
 
     expect(screen.getByText('Chanderi silk')).toBeVisible();
     expect(screen.queryByText('Zari border')).toBeNull();
@@ -37,7 +30,7 @@ describe('inventory list', () => {
   test('combines the search with the filter', async () => {
     await renderApp('/inventory?filter=low', { records });
 
-    enterText('Search items', 'silk');
+    fillField('Search items', 'silk');
 
     expect(screen.getByText('No matches')).toBeVisible();
   });
@@ -55,7 +48,7 @@ describe('roles', () => {
   test('an accountant can add an item', async () => {
     await renderApp('/inventory', { records, member: buildMember('accountant') });
 
-    pressButton('Add item');
+    await press('button', 'Add item');
 
     expect(await screen.findByLabelText('Opening stock')).toBeVisible();
   });
@@ -71,11 +64,11 @@ describe('item form', () => {
   test('creates an item with its opening stock', async () => {
     const { api } = await renderApp('/inventory/new');
 
-    enterText('Name', 'Latkan');
-    fireEvent.press(screen.getByRole('radio', { name: 'Pieces' }));
-    enterText('Opening stock', '24');
-    enterText('Selling price', '₹ 1,250');
-    pressButton('Save item');
+    fillField('Name', 'Latkan');
+    await press('radio', 'Pieces');
+    fillField('Opening stock', '24');
+    fillField('Selling price', '₹ 1,250');
+    await press('button', 'Save item');
 
     expect(await screen.findByText('Item saved')).toBeOnTheScreen();
     expect(api.listWrites()).toMatchObject([
@@ -89,8 +82,8 @@ describe('item form', () => {
   test('sends only the changed fields of an edit', async () => {
     const { api } = await renderApp(`/inventory/${silk.id}/edit`, { records });
 
-    enterText('Low-stock level', '3.5');
-    pressButton('Save item');
+    fillField('Low-stock level', '3.5');
+    await press('button', 'Save item');
 
     expect(await screen.findByText('Item saved')).toBeOnTheScreen();
     expect(api.listWrites()).toEqual([{ route: `PATCH /items/${silk.id}`, body: { lowStockAt: '3.500' } }]);
@@ -99,7 +92,7 @@ describe('item form', () => {
   test('warns about a duplicate name', async () => {
     await renderApp('/inventory/new', { records });
 
-    enterText('Name', ' chanderi  SILK');
+    fillField('Name', ' chanderi  SILK');
 
     expect(screen.getByText('You already have an item with this name.')).toBeVisible();
   });
@@ -109,9 +102,9 @@ describe('stock adjustment', () => {
   test('requires a reason', async () => {
     const { api } = await renderApp(`/inventory/${silk.id}`, { records });
 
-    pressButton('Adjust stock');
-    enterText('Quantity', '2');
-    pressButton('Add to stock');
+    await press('button', 'Adjust stock');
+    fillField('Quantity', '2');
+    await press('button', 'Add to stock');
 
     expect(await screen.findByText('Give a reason.')).toBeVisible();
     expect(api.listWrites()).toEqual([]);
@@ -121,11 +114,11 @@ describe('stock adjustment', () => {
     const { api } = await renderApp(`/inventory/${silk.id}`, { records });
     api.setResponse(`POST /items/${silk.id}/adjust`, buildErrorResponse(409, 'stock_shortfall', { orderNumbers: [7] }));
 
-    pressButton('Adjust stock');
-    fireEvent.press(screen.getByRole('radio', { name: 'Remove' }));
-    enterText('Quantity', '2');
-    enterText('Reason', 'Stained');
-    pressButton('Remove from stock');
+    await press('button', 'Adjust stock');
+    await press('radio', 'Remove');
+    fillField('Quantity', '2');
+    fillField('Reason', 'Stained');
+    await press('button', 'Remove from stock');
 
     expect(await screen.findByText('There isn’t enough stock for that. See #7.')).toBeVisible();
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Stained');

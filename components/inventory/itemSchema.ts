@@ -24,12 +24,12 @@ export function formatOptionalDecimal(value: string | undefined): string {
   return value && new Big(value).gt(0) ? formatDecimal(value) : '';
 }
 
-export function buildItemFormInput(item: Partial<Item>): ItemFormInput {
+export function buildItemFormInput(item: Partial<Item>, openingQty?: string): ItemFormInput {
   return {
     name: item.name ?? '',
     category: item.category ?? 'fabric',
     unit: item.unit ?? 'm',
-    openingQty: '',
+    openingQty: formatOptionalDecimal(openingQty),
     lowStockAt: formatOptionalDecimal(item.lowStockAt),
     sellPrice: formatOptionalDecimal(item.sellPrice),
     costPrice: formatOptionalDecimal(item.costPrice),

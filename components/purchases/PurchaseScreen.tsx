@@ -91,7 +91,7 @@ function PurchaseLineRow({ line }: { line: PurchaseLine }): ReactElement {
         line.gstRate > 0 && `${line.gstRate}% GST`,
       )}
       subtitleLineCount={2}
-      trailing={<Text variant="strong">{formatRupees(calculatePurchaseTotals([line]).cost)}</Text>}
+      trailing={<Text variant="strong">{formatRupees(calculatePurchaseTotals([line]).cost, { showPaise: true })}</Text>}
       onPress={item && (() => router.push(`/inventory/${item.id}`))}
     />
   );

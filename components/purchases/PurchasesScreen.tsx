@@ -5,7 +5,9 @@ import { ListScreen } from '@/components/layout/ListScreen';
 import { Button } from '@/components/ui/Button';
 import { MessageState, NoMatchesState } from '@/components/ui/MessageState';
 import { SearchField } from '@/components/ui/SearchField';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { usePermission } from '@/hooks/useMembership';
+import { useOlderMatch } from '@/hooks/useOlderMatch';
 import { useOlderRecords } from '@/hooks/usePages';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectMatchingPurchases, selectSpentThisMonth } from '@/store/selectors/purchases';
@@ -26,6 +28,21 @@ export function PurchasesScreen(): ReactElement {
     icon: 'add' as const,
     onPress: () => router.push('/purchases/new'),
   };
+  const isSearchingOlder = useOlderMatch(pages, purchases.length > 0);
+
+  function renderEmptyState(): ReactElement {
+    if (isSearchingOlder) return <Skeleton />;
+    if (!hasPurchases) {
+      const title = pages.failure ? 'No recent purchases' : 'No purchases yet';
+      const message = 'Enter a vendor’s bill, and your stock goes up by itself.';
+      return <MessageState icon="cart-outline" title={title} message={message} action={createAction} />;
+    }
+    if (pages.failure) {
+      const message = 'Older purchases couldn’t be searched.';
+      return <MessageState icon="search-outline" tone="neutral" title="Not in recent purchases" message={message} />;
+    }
+    return <NoMatchesState message="No purchase has that vendor, item or bill number." />;
+  }
 
   return (
     <ListScreen
@@ -48,18 +65,7 @@ export function PurchasesScreen(): ReactElement {
       pages={pages}
       filterKey={deferredQuery}
       renderRow={(purchase) => <PurchaseRow purchase={purchase} />}
-      empty={
-        hasPurchases ? (
-          <NoMatchesState message={pages.hasMore ? 'It may be among the older purchases.' : 'Try fewer letters.'} />
-        ) : (
-          <MessageState
-            icon="cart-outline"
-            title={pages.failure ? 'No recent purchases' : 'No purchases yet'}
-            message="Enter a vendor’s bill, and your stock goes up by itself."
-            action={createAction}
-          />
-        )
-      }
+      empty={renderEmptyState()}
       fab={hasPurchases && createAction}
     />
   );

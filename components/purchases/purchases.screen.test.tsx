@@ -1,22 +1,17 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { createPhone } from '@/tests/createPhone';
+import { fillField, press } from '@/tests/interactions';
 import { buildMember } from '@/tests/records';
-import { renderApp } from '@/tests/renderApp';
+import { renderApp, renderPhone } from '@/tests/renderApp';
 import { buildItem, buildPurchase, buildVendor } from '@/tests/stockRecords';
+import { buildErrorResponse, type StubResponse } from '@/tests/stubApi';
 import { getIndiaDate } from '@/utils/dates';
 
 const item = buildItem();
 const vendor = buildVendor();
 const records = { items: [item], vendors: [vendor] };
 const prefilledFormUrl = `/purchases/new?vendorId=${vendor.id}&itemId=${item.id}`;
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function enterText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
 
 describe('purchases list', () => {
   test('refuses a deep link from the front desk', async () => {
@@ -44,10 +39,48 @@ describe('purchases list', () => {
     ];
     await renderApp('/purchases', { records: { ...records, purchases } });
 
-    enterText('Search vendor, item or bill', '610');
+    fillField('Search vendor, item or bill', '610');
 
     expect(screen.getByText('₹500')).toBeVisible();
     expect(screen.queryByText('₹2,000')).toBeNull();
+  });
+});
+
+describe('purchase search with three pages on the server', () => {
+  const lastPage = {
+    data: { results: [buildPurchase(vendor, item, { billNumber: 'OLD-7', total: '70.00' })], next: null },
+  };
+
+  async function searchPurchases(query: string, lastPageResponse: StubResponse) {
+    const phone = createPhone({ records });
+    phone.api.setResponse('GET /purchases', ({ params }) => {
+      const pageNumber = Number(params.cursor ?? 1);
+      const next = `https://api.taanka.example/purchases?cursor=${pageNumber + 1}`;
+      return pageNumber < 3 ? { data: { results: [buildPurchase(vendor, item)], next } } : lastPageResponse;
+    });
+    await phone.signIn();
+    await renderPhone(phone, '/purchases');
+    await screen.findByLabelText('Search vendor, item or bill');
+    fillField('Search vendor, item or bill', query);
+  }
+
+  test('finds a match on the last page', async () => {
+    await searchPurchases('old-7', lastPage);
+
+    expect(screen.queryByText('No matches')).toBeNull();
+    expect(await screen.findByText('₹70')).toBeVisible();
+  });
+
+  test('reports no matches after the last page', async () => {
+    await searchPurchases('zzz', lastPage);
+
+    expect(await screen.findByText('No matches')).toBeVisible();
+  });
+
+  test('reports a partial search when a page fails', async () => {
+    await searchPurchases('old-7', buildErrorResponse(503, 'unavailable'));
+
+    expect(await screen.findByText('Not in recent purchases')).toBeVisible();
   });
 });
 
@@ -55,7 +88,7 @@ describe('purchase form', () => {
   test('requires a vendor and a line', async () => {
     await renderApp('/purchases/new', { records });
 
-    pressButton('Save purchase');
+    await press('button', 'Save purchase');
 
     expect(await screen.findByText('Choose a vendor.')).toBeVisible();
     expect(screen.getByText('Add at least one item.')).toBeVisible();
@@ -64,8 +97,8 @@ describe('purchase form', () => {
   test('prefills the vendor, the item and its cost price at 0% GST', async () => {
     const { api } = await renderApp(prefilledFormUrl, { records });
 
-    enterText('Quantity', '2.5');
-    pressButton('Save purchase · ₹1,400');
+    fillField('Quantity', '2.5');
+    await press('button', 'Save purchase · ₹1,400');
 
     expect(await screen.findByText('Purchase saved')).toBeOnTheScreen();
     const lines = [{ itemId: item.id, qty: '2.500', unitCost: '560.00', gstRate: 0 }];
@@ -75,8 +108,8 @@ describe('purchase form', () => {
   test('shows an invalid quantity under its field', async () => {
     await renderApp(prefilledFormUrl, { records });
 
-    enterText('Quantity', '2,5');
-    pressButton('Save purchase');
+    fillField('Quantity', '2,5');
+    await press('button', 'Save purchase');
 
     expect(await screen.findByText('Enter a quantity, like 2 or 2.5.')).toBeVisible();
   });
@@ -84,9 +117,9 @@ describe('purchase form', () => {
   test('refuses a total over the limit before queueing', async () => {
     const { api } = await renderApp(prefilledFormUrl, { records });
 
-    enterText('Quantity', '2');
-    enterText('Unit cost', '50,00,00,000');
-    pressButton(/^Save purchase/);
+    fillField('Quantity', '2');
+    fillField('Unit cost', '50,00,00,000');
+    await press('button', /^Save purchase/);
 
     expect(await screen.findByText('The total can’t be more than ₹99,99,99,999.99.')).toBeVisible();
     expect(api.listWrites()).toEqual([]);
@@ -96,7 +129,7 @@ describe('purchase form', () => {
     const purchases = [buildPurchase(vendor, item, { billNumber: 'L-595', date: '2020-01-05' })];
     await renderApp(prefilledFormUrl, { records: { ...records, purchases } });
 
-    enterText('Bill number', ' l-595');
+    fillField('Bill number', ' l-595');
 
     expect(screen.getByText('Already entered for 5 Jan 2020.')).toBeVisible();
   });
@@ -107,7 +140,7 @@ test('a purchase whose stock is used cannot be voided', async () => {
   const purchase = buildPurchase(vendor, usedItem);
   await renderApp(`/purchases/${purchase.id}`, { records: { ...records, items: [usedItem], purchases: [purchase] } });
 
-  pressButton('Void purchase');
+  await press('button', 'Void purchase');
 
   expect(screen.getByText('Can’t remove 10 m of Chanderi silk')).toBeVisible();
   expect(screen.queryByLabelText('Reason')).toBeNull();
@@ -120,7 +153,7 @@ describe('vendor', () => {
   ])('%s opens %s', async (label, expectedUrl) => {
     const { device } = await renderApp(`/vendors/${vendor.id}`, { records });
 
-    pressButton(label);
+    await press('button', label);
 
     await waitFor(() => expect(device.sharing.openUrl).toHaveBeenCalledWith(expectedUrl));
   });
@@ -128,8 +161,8 @@ describe('vendor', () => {
   test('clearing the phone number sends null', async () => {
     const { api } = await renderApp(`/vendors/${vendor.id}/edit`, { records });
 
-    enterText('Phone', '');
-    pressButton('Save vendor');
+    fillField('Phone', '');
+    await press('button', 'Save vendor');
 
     expect(await screen.findByText('Vendor saved')).toBeOnTheScreen();
     expect(api.listWrites()).toEqual([{ route: `PATCH /vendors/${vendor.id}`, body: { phone: null } }]);

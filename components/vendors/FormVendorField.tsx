@@ -9,6 +9,7 @@ import { Avatar } from '@/components/ui/IconTile';
 import { MessageState } from '@/components/ui/MessageState';
 import { PickerField } from '@/components/ui/PickerField';
 import { SearchSheet } from '@/components/ui/SearchSheet';
+import { runAfterSheetCloses } from '@/components/ui/SheetFrame';
 import { useRecord } from '@/hooks/useRecord';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectMatchingVendors } from '@/store/selectors/purchases';
@@ -73,7 +74,13 @@ function VendorPickerSheet({ onSelect, onClose }: VendorSheetProps): ReactElemen
 }
 
 function NewVendorSheet({ name, onSelect, onClose }: VendorSheetProps & { name: string }): ReactElement {
-  const { vendorId, control, submit } = useVendorForm({ prefill: { name }, onSaved: onSelect });
+  const { recordId, control, submit } = useVendorForm({
+    prefill: { name },
+    onSaved(vendorId) {
+      onClose();
+      runAfterSheetCloses(() => onSelect(vendorId));
+    },
+  });
   return (
     <FormSheet
       control={control}
@@ -81,7 +88,7 @@ function NewVendorSheet({ name, onSelect, onClose }: VendorSheetProps & { name: 
       onClose={onClose}
       footer={<FormFooter control={control} label="Save vendor" onPress={submit} />}
     >
-      <VendorFields control={control} vendorId={vendorId} />
+      <VendorFields control={control} vendorId={recordId} />
     </FormSheet>
   );
 }

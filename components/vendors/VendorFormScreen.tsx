@@ -26,7 +26,7 @@ export function VendorEditScreen(): ReactElement {
 }
 
 function VendorForm({ vendor, onSaved }: { vendor?: Vendor; onSaved(vendorId: string): void }): ReactElement {
-  const { vendorId, control, failedEntry, submit } = useVendorForm({ vendor, onSaved });
+  const { recordId, control, failedEntry, submit } = useVendorForm({ vendor, onSaved });
   return (
     <FormScreen
       control={control}
@@ -36,7 +36,7 @@ function VendorForm({ vendor, onSaved }: { vendor?: Vendor; onSaved(vendorId: st
     >
       <FailedEntryNotice entry={failedEntry} />
       <Card>
-        <VendorFields control={control} vendorId={vendorId} />
+        <VendorFields control={control} vendorId={recordId} />
         <FormTextField
           control={control}
           name="notes"

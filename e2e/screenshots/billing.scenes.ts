@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL, expect, getDemoLogin, signIn, test } from '../support';
-import { closeSheet, getButton, getTextbox, getVisibleText } from '../support/elements';
 import { captureScreen } from './capture';
+import { closeSheet, getButton, getTextbox, getVisibleText } from '../support/elements';
 
 async function openInvoices(page: Page): Promise<void> {
   await signIn(page, getDemoLogin('accountant'));
@@ -104,7 +104,7 @@ test('invoice states', async ({ api, page }) => {
   await page.goto(`/invoices/${crypto.randomUUID()}`);
   await expect(page.getByRole('heading', { name: 'Invoice', exact: true })).toBeVisible();
   await captureScreen(page, 'invoice-loading');
-  await page.route(`${API_URL}/invoices/*`, (route) => route.fulfill({ status: 503 }));
+  await page.route(`${API_URL}/invoices/*`, (route) => route.fulfill({ status: 503, json: { code: 'unavailable' } }));
   await page.reload();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'invoice-error');

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL, expect, getDemoLogin, signIn, test } from '../support';
-import { closeSheet, getButton, getTextbox, getVisibleText } from '../support/elements';
 import { captureScreen } from './capture';
+import { closeSheet, getButton, getTextbox, getVisibleText } from '../support/elements';
 
 async function openAsDemoOwner(page: Page, path: string, expectedText: string | RegExp): Promise<void> {
   await signIn(page, getDemoLogin('owner'));
@@ -69,6 +69,10 @@ test('purchases', async ({ page }) => {
 test('vendors', async ({ page }) => {
   await openAsDemoOwner(page, '/vendors', 'Laxmi Silk House');
   await captureScreen(page, 'vendors-list');
+  await getButton(page, 'New vendor').click();
+  await getButton(page, 'Save vendor').click();
+  await captureScreen(page, 'vendor-new');
+  await getButton(page, 'Back').click();
   await getButton(page, /Laxmi Silk House/).click();
   await captureScreen(page, 'vendor-detail');
   await captureScreen(page, 'vendor-detail-end', getButton(page, /Bill L-/).last());
@@ -92,7 +96,7 @@ test('empty, loading and error states', async ({ api, page }) => {
   await page.reload();
   await expect(getButton(page, 'Vendors')).toBeVisible();
   await captureScreen(page, 'purchases-loading');
-  await page.route(`${API_URL}/purchases*`, (route) => route.fulfill({ status: 503 }));
+  await page.route(`${API_URL}/purchases*`, (route) => route.fulfill({ status: 503, json: { code: 'unavailable' } }));
   await page.reload();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'purchases-error');
