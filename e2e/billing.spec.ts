@@ -3,14 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Client, Invoice, Payment } from '@/types';
 
 import { type Account, API_URL, expect, getIndiaDate, signIn, test, TEST_GSTIN } from './support';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
+import { getButton, getTextbox, getVisibleText } from './support/elements';
 
 async function openAs(page: Page, account: Account, path: string) {
   await signIn(page, account);
@@ -25,12 +18,12 @@ async function issueFromList(page: Page) {
 }
 
 async function savePayment(page: Page, amount: string) {
-  await page.getByRole('textbox', { name: 'Amount' }).fill(amount);
+  await getTextbox(page, 'Amount').fill(amount);
   await getButton(page, 'Save payment').click();
 }
 
 async function saveReason(page: Page, reason: string, buttonName: string) {
-  await page.getByRole('textbox', { name: 'Reason' }).fill(reason);
+  await getTextbox(page, 'Reason').fill(reason);
   await getButton(page, buttonName).click();
 }
 
@@ -83,8 +76,8 @@ test.describe('issuing', () => {
     await page.context().setOffline(true);
 
     await getButton(page, 'New client').click();
-    await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Kavya Patel');
-    await page.getByRole('textbox', { name: 'Phone', exact: true }).fill('98250 66718');
+    await getTextbox(page, 'Name').fill('Kavya Patel');
+    await getTextbox(page, 'Phone').fill('98250 66718');
     await getButton(page, 'Save client').click();
     await expect(page.getByRole('heading', { name: 'Kavya Patel' }).first()).toBeVisible();
     await getButton(page, 'Back').click();
@@ -110,7 +103,7 @@ test.describe('issuing', () => {
     await getButton(page, 'More actions').click();
     await getButton(page, /^Void invoice/).click();
     await saveReason(page, 'Wrong state', 'Void invoice');
-    await expect(getVisibleText(page, /^Voided by Meera Kapoor on .*: Wrong state/)).toBeVisible();
+    await expect(getVisibleText(page, /^Wrong state\s+Voided by Meera Kapoor on /)).toBeVisible();
     await getButton(page, 'Issue invoice').click();
     await getButton(page, 'Place of supply: Maharashtra').click();
     await getButton(page, 'Assam').click();
@@ -238,7 +231,7 @@ test.describe('payments', () => {
     await getButton(page, /^Cash · advance/).click();
     await getButton(page, 'Void this payment').click();
     await saveReason(page, 'Wrong order', 'Void payment');
-    await expect(page.getByRole('textbox', { name: 'Reason' })).toBeHidden();
+    await expect(getTextbox(page, 'Reason')).toBeHidden();
     await getButton(page, 'Close').click();
 
     await expect(getButton(page, /voided by Meera · Wrong order/)).toBeVisible();
@@ -261,7 +254,7 @@ test.describe('split payment', () => {
     const owner = await api.createBoutique();
     const { earlierOrder, laterOrder } = await openSplitSheet(page, owner);
 
-    await page.getByRole('textbox', { name: 'Amount' }).fill('1,500');
+    await getTextbox(page, 'Amount').fill('1,500');
     await expect(page.getByRole('group', { name: 'Split' })).toContainText(
       /Blouse.*₹1,050Settled.*Kurti.*₹450₹600 left/,
     );
@@ -287,7 +280,7 @@ test.describe('split payment', () => {
     await savePayment(page, '1500');
     await expect(getVisibleText(page, /^₹450 isn’t recorded yet/)).toBeVisible();
     await expect(getVisibleText(page, '₹1,050 of this payment is already recorded.')).toBeVisible();
-    await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('450');
+    await expect(getTextbox(page, 'Amount')).toHaveValue('450');
     await savePayment(page, '350');
 
     await expect(page.getByRole('dialog')).toBeHidden();

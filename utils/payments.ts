@@ -20,13 +20,19 @@ export function getMaxAmount(order: Order, kind: PaymentKind): Big {
   return amount.lt(0) ? new Big(0) : amount;
 }
 
+/** Returns the amount paid above the order's total, or null if there is none or the order is cancelled. */
+export function getRefundDue(order: Order): Big | null {
+  const balance = new Big(order.balance ?? 0);
+  return order.status !== 'cancelled' && balance.lt(0) ? balance.abs() : null;
+}
+
 /** Returns the amount field's initial text. It is empty for an advance or a goodwill refund, which have no default. */
 export function suggestAmount(order: Order, kind: PaymentKind): string {
-  const balance = new Big(order.balance ?? 0);
   if (kind === 'refund') {
-    if (order.status === 'cancelled') return formatDecimal(order.paidTotal ?? 0);
-    return balance.lt(0) ? formatDecimal(balance.abs()) : '';
+    const refundDue = order.status === 'cancelled' ? getMaxAmount(order, kind) : getRefundDue(order);
+    return refundDue ? formatDecimal(refundDue) : '';
   }
+  const balance = getMaxAmount(order, kind);
   const isDue = Boolean(order.invoiceId) || order.status === 'ready' || order.status === 'delivered';
   return isDue && balance.gt(0) ? formatDecimal(balance) : '';
 }

@@ -4,6 +4,7 @@ import { PagesFooter } from '@/components/layout/PagesFooter';
 import { MessageState } from '@/components/ui/MessageState';
 import { SearchSheet } from '@/components/ui/SearchSheet';
 import { runAfterSheetCloses } from '@/components/ui/SheetFrame';
+import { useOlderMatch } from '@/hooks/useOlderMatch';
 import type { Pages } from '@/hooks/usePages';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectInvoiceableOrders } from '@/store/selectors/invoices';
@@ -21,6 +22,7 @@ interface InvoiceOrderPickerProps {
 export function InvoiceOrderPicker({ pages, onSelect, onClose }: InvoiceOrderPickerProps): ReactElement {
   const [query, setQuery] = useState('');
   const orders = useAppSelector((state) => selectInvoiceableOrders(state, query));
+  useOlderMatch(pages, orders.length > 0);
   const selectOrder = (order: Order) => {
     onClose();
     runAfterSheetCloses(() => onSelect(order));

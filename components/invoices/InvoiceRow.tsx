@@ -1,5 +1,6 @@
+import { Big } from 'big.js';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Flex';
@@ -12,9 +13,8 @@ import { formatPastDate, getIndiaDate } from '@/utils/dates';
 import { formatRupees } from '@/utils/numbers';
 import { joinParts } from '@/utils/text';
 
-export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
+export const InvoiceRow = memo(function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
   const today = useToday();
-  const { label, tone } = INVOICE_STATUSES[invoice.status];
   const isVoid = invoice.status === 'void';
   return (
     <ListRow
@@ -27,10 +27,17 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
           <Text variant="strong" tone={isVoid ? 'neutral' : undefined}>
             {formatRupees(invoice.total)}
           </Text>
-          <Badge label={invoice.status === 'partial' ? `${formatRupees(invoice.balance)} due` : label} tone={tone} />
+          <StatusBadge invoice={invoice} />
         </Column>
       }
       onPress={() => router.push(`/invoices/${invoice.id}`)}
     />
   );
+});
+
+function StatusBadge({ invoice }: { invoice: Invoice }): ReactElement {
+  const { label, tone } = INVOICE_STATUSES[invoice.status];
+  const balance = new Big(invoice.balance);
+  if (balance.lt(0)) return <Badge label={`Refund ${formatRupees(balance.abs())}`} tone="warning" />;
+  return <Badge label={invoice.status === 'partial' ? `${formatRupees(balance)} due` : label} tone={tone} />;
 }

@@ -6,7 +6,9 @@ import { MessageState, NoMatchesState } from '@/components/ui/MessageState';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useMembership, usePermission } from '@/hooks/useMembership';
+import { useOlderMatch } from '@/hooks/useOlderMatch';
 import { useRecord } from '@/hooks/useRecord';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectInvoicedBalance } from '@/store/selectors/invoices';
@@ -31,6 +33,7 @@ export function InvoicesScreen(): ReactElement {
     filter,
     deferredQuery,
   );
+  const isSearchingOlder = useOlderMatch(pages, rows.length > 0);
   const dueAmount = useAppSelector(selectInvoicedBalance);
   const issueAction = useIssueAction('New invoice');
   const createAction = usePermission('invoices.issue') && { ...issueAction, onPress: () => setIsPickerOpen(true) };
@@ -50,9 +53,15 @@ export function InvoicesScreen(): ReactElement {
   }
 
   function renderEmptyState(): ReactElement {
+    if (isSearchingOlder) return <Skeleton />;
     if (isUnfiltered) {
       const message = 'Issue one for a confirmed order and send it on WhatsApp.';
-      return <MessageState icon="receipt-outline" title="No invoices yet" message={message} action={createAction} />;
+      const title = pages.failure ? 'No recent invoices' : 'No invoices yet';
+      return <MessageState icon="receipt-outline" title={title} message={message} action={createAction} />;
+    }
+    if (pages.failure) {
+      const message = 'Older records couldn’t be searched.';
+      return <MessageState icon="search-outline" tone="neutral" title="Not in recent records" message={message} />;
     }
     if (filter === 'uninvoiced' && !deferredQuery) {
       const message = 'No delivered order is waiting for an invoice.';

@@ -17,7 +17,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
 import { showToast } from '@/services/toasts';
 import { runCommand } from '@/store/sync/commands';
-import type { Invoice, Order } from '@/types';
+import type { Order } from '@/types';
 import { formatInvoiceAmount, hasChargedLines, previewInvoice } from '@/utils/invoices';
 import { formatOrderNumber } from '@/utils/orders';
 import { joinParts } from '@/utils/text';
@@ -28,12 +28,12 @@ import { useIssueAction } from './useIssueAction';
 
 interface IssueInvoiceSheetProps {
   order: Order;
-  /** Replaces the default, which opens the invoice. */
-  onIssued?(invoice: Invoice): void;
+  /** Closes the sheet that this one is nested in. With it, issuing returns to that sheet and opens no invoice. */
+  onCloseParent?(): void;
   onClose(): void;
 }
 
-export function IssueInvoiceSheet({ order, onIssued, onClose }: IssueInvoiceSheetProps): ReactElement {
+export function IssueInvoiceSheet({ order, onCloseParent, onClose }: IssueInvoiceSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const { boutique } = useMembership();
   const client = useRecord('clients', order.clientId);
@@ -46,6 +46,7 @@ export function IssueInvoiceSheet({ order, onIssued, onClose }: IssueInvoiceShee
 
   const closeAndNavigate = (href: Href) => {
     onClose();
+    if (onCloseParent) runAfterSheetCloses(onCloseParent);
     router.push(href);
   };
 
@@ -61,10 +62,9 @@ export function IssueInvoiceSheet({ order, onIssued, onClose }: IssueInvoiceShee
       );
       if (!result.ok) return result;
       // This cannot wait for onSaved: the order now has an invoice, so the parent may have unmounted the sheet.
-      const invoice = result.value;
       showToast('success', 'Invoice issued');
       onClose();
-      runAfterSheetCloses(() => (onIssued ? onIssued(invoice) : router.push(`/invoices/${invoice.id}`)));
+      if (!onCloseParent) runAfterSheetCloses(() => router.push(`/invoices/${result.value.id}`));
       return null;
     },
   });

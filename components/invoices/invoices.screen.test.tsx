@@ -1,26 +1,23 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildInvoice, buildPartPaidSale } from '@/tests/billingRecords';
 import { createPhone } from '@/tests/createPhone';
+import { fillField, press } from '@/tests/interactions';
 import { buildBoutique, buildClient, buildMember, buildOrder, buildOrderLine, buildPayment } from '@/tests/records';
 import { renderApp, renderPhone } from '@/tests/renderApp';
 import { buildErrorResponse } from '@/tests/stubApi';
 import type { Boutique, Order } from '@/types';
 
-async function pressButton(name: string | RegExp) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
 async function pressMenuAction(name: RegExp) {
-  await pressButton('More actions');
-  await pressButton(name);
+  await press('button', 'More actions');
+  await press('button', name);
   // iOS opens the next sheet after the menu's dismissal.
   await act(async () => jest.advanceTimersByTimeAsync(100));
 }
 
 async function savePayment(amount: string, buttonName = 'Save payment') {
-  fireEvent.changeText(screen.getByLabelText('Amount'), amount);
-  await pressButton(buttonName);
+  fillField('Amount', amount);
+  await press('button', buttonName);
 }
 
 describe('invoices list', () => {
@@ -47,18 +44,26 @@ describe('invoices list', () => {
     });
 
     test('filters by status', async () => {
-      await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Paid 1' })));
+      await press('radio', 'Paid 1');
 
       expect(screen.getByText('Kavya Patel')).toBeVisible();
       expect(screen.queryByText('Ananya Rao')).toBeNull();
     });
 
     test.each(['0087', 'ananya'])('finds an invoice by %p', async (query) => {
-      await act(async () => fireEvent.changeText(screen.getByLabelText('Search by number or client'), query));
+      await act(async () => fillField('Search by number or client', query));
 
       expect(screen.getByText('Ananya Rao')).toBeVisible();
       expect(screen.queryByText('Kavya Patel')).toBeNull();
     });
+  });
+
+  test('shows the refund due on an overpaid invoice', async () => {
+    const { invoice, records } = buildPartPaidSale();
+    const invoices = [{ ...invoice, status: 'paid' as const, balance: '-210.00' }];
+    await renderApp('/invoices', { records: { ...records, invoices } });
+
+    expect(screen.getByText('Refund ₹210')).toBeVisible();
   });
 
   test('finds an invoice from outside the cache by its client’s name', async () => {
@@ -71,7 +76,7 @@ describe('invoices list', () => {
       data: { results: params.clientId === client.id ? [olderInvoice] : [], next: null },
     }));
 
-    await act(async () => fireEvent.changeText(screen.getByLabelText('Search by number or client'), 'ananya'));
+    await act(async () => fillField('Search by number or client', 'ananya'));
 
     expect(await screen.findByText(/^SB\/23-24\/0004/)).toBeVisible();
   });
@@ -86,7 +91,7 @@ describe('invoices list', () => {
     await renderPhone(phone, '/invoices');
 
     await screen.findByText('1 order delivered without an invoice');
-    await pressButton('Show it');
+    await press('button', 'Show it');
 
     expect(screen.getByText('Blouse · #142 · Delivered')).toBeVisible();
   });
@@ -97,8 +102,8 @@ describe('issuing', () => {
     const client = buildClient();
     const records = { clients: [client], orders: [buildOrder(client, { status: 'delivered', ...orderFields })] };
     await renderApp('/invoices', { boutique: buildBoutique(boutiqueFields), records });
-    await pressButton('Show it');
-    await pressButton(/#142/);
+    await press('button', 'Show it');
+    await press('button', /#142/);
   }
 
   test('warns without blocking about tax without a GSTIN and a missing boutique address', async () => {
@@ -119,6 +124,20 @@ describe('issuing', () => {
     expect(screen.getByRole('button', { name: 'Issue invoice' })).toBeEnabled();
   });
 
+  test('closes the delivery sheet when a notice opens the settings', async () => {
+    const client = buildClient();
+    const order = buildOrder(client, { status: 'ready' });
+    await renderApp(`/orders/${order.id}`, { records: { clients: [client], orders: [order] } });
+    await press('button', 'Deliver');
+    const deliverySheet = within(screen.getByLabelText('Deliver order'));
+    await act(async () => fireEvent.press(deliverySheet.getByRole('button', { name: 'Issue invoice' })));
+
+    await press('button', 'Add boutique address');
+    await act(async () => jest.advanceTimersByTimeAsync(100));
+
+    expect(screen.queryByText('Deliver order', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('is blocked while invoicing is held', async () => {
     await openIssueSheet({ isInvoicingHeld: true });
 
@@ -132,11 +151,26 @@ describe('invoice screen', () => {
     const { invoice, records } = buildPartPaidSale();
     await renderApp(`/invoices/${invoice.id}`, { member: buildMember('frontdesk'), records });
 
-    await pressButton('More actions');
+    await press('button', 'More actions');
 
     expect(screen.getByText('Share another way')).toBeVisible();
     expect(screen.queryByText('Void invoice')).toBeNull();
     expect(screen.queryByText('Record refund')).toBeNull();
+  });
+
+  test.each([
+    ['accountant', 'delivered', ['Correct prices']],
+    ['accountant', 'ready', []],
+    ['frontdesk', 'delivered', []],
+    ['frontdesk', 'ready', ['Edit order']],
+  ] as const)('offers the %s on a void invoice of a %s order %j', async (role, status, expectedLabels) => {
+    const client = buildClient();
+    const order = buildOrder(client, { status });
+    const invoice = buildInvoice(client, order, { status: 'void', balance: '0.00' });
+    const records = { clients: [client], orders: [order], invoices: [invoice] };
+    await renderApp(`/invoices/${invoice.id}`, { member: buildMember(role), records });
+
+    expect(['Correct prices', 'Edit order'].filter((label) => screen.queryByText(label))).toEqual(expectedLabels);
   });
 
   test('says that voiding needs a connection', async () => {
@@ -144,7 +178,7 @@ describe('invoice screen', () => {
     const { device } = await renderApp(`/invoices/${invoice.id}`, { records });
 
     await act(async () => device.setOnline(false));
-    await pressButton('More actions');
+    await press('button', 'More actions');
 
     expect(screen.getByText('Connect to void this invoice')).toBeVisible();
   });
@@ -160,7 +194,7 @@ describe('invoice screen', () => {
     await screen.findByLabelText('UPI QR code for ₹550');
 
     await act(async () => phone.device.setOnline(false));
-    await pressButton('Record payment');
+    await press('button', 'Record payment');
     await savePayment('200');
 
     expect(await screen.findByText('Connect to get the QR code for ₹350.')).toBeVisible();
@@ -176,7 +210,7 @@ describe('invoice screen', () => {
       records: { ...records, payments: [buildPayment(order, voidFields)] },
     });
 
-    await pressButton(/voided by Meera · Entered twice/);
+    await press('button', /voided by Meera · Entered twice/);
 
     expect(screen.getByText('Voided by Meera Kapoor')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Void this payment' })).toBeNull();
@@ -192,16 +226,16 @@ describe('payment sheet', () => {
   test('starts with the balance', async () => {
     await renderPartPaidInvoice();
 
-    await pressButton('Record payment');
+    await press('button', 'Record payment');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('550');
   });
 
   test('sends an amount typed with a rupee sign as a decimal', async () => {
     const { api } = await renderPartPaidInvoice();
-    await pressButton('Record payment');
+    await press('button', 'Record payment');
 
-    fireEvent.press(screen.getByRole('radio', { name: 'UPI' }));
+    await press('radio', 'UPI');
     await savePayment('₹ 250.5');
 
     await waitFor(() =>
@@ -209,9 +243,22 @@ describe('payment sheet', () => {
     );
   });
 
+  test('fills only the overpaid amount for a refund in full', async () => {
+    const { invoice, order, records } = buildPartPaidSale();
+    const orders = [{ ...order, paidTotal: '1260.00', balance: '-210.00' }];
+    const invoices = [{ ...invoice, status: 'paid' as const, balance: '-210.00' }];
+    await renderApp(`/invoices/${invoice.id}`, { records: { ...records, orders, invoices } });
+    await press('button', 'Record refund');
+    fillField('Amount', '');
+
+    await press('button', 'In full');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('210');
+  });
+
   test('refuses an overpayment without a request', async () => {
     const { api } = await renderPartPaidInvoice();
-    await pressButton('Record payment');
+    await press('button', 'Record payment');
 
     await savePayment('600');
 
@@ -221,12 +268,12 @@ describe('payment sheet', () => {
 
   test('refuses a date in the future', async () => {
     await renderPartPaidInvoice();
-    await pressButton('Record payment');
+    await press('button', 'Record payment');
 
-    await pressButton(/^Date: /);
-    fireEvent.changeText(screen.getByLabelText('Date picker'), '2999-01-01');
-    await pressButton(/^done$/i);
-    await pressButton('Save payment');
+    await press('button', /^Date: /);
+    fillField('Date picker', '2999-01-01');
+    await press('button', /^done$/i);
+    await press('button', 'Save payment');
 
     expect(await screen.findByText('The date can’t be in the future.')).toBeVisible();
   });

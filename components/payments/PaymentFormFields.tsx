@@ -9,6 +9,7 @@ import { listOptions, PAYMENT_METHODS } from '@/constants/labels';
 import { useToday } from '@/hooks/useClock';
 import type { Payment } from '@/types';
 import { formatDecimal, formatRupees } from '@/utils/numbers';
+import { joinParts } from '@/utils/text';
 
 import type { PaymentFields, PaymentFormInput } from './paymentSchema';
 
@@ -18,16 +19,24 @@ interface PaymentFormFieldsProps {
   form: UseFormReturn<PaymentFormInput, unknown, PaymentFields>;
   kind: Payment['kind'];
   maxAmount: Big;
+  /** What an overpaid order owes back. "In full" then means this amount, not everything paid. */
+  refundDue?: Big | null;
   /** Shown under the amount. */
   children?: ReactNode;
 }
 
-export function PaymentFormFields({ form, kind, maxAmount, children }: PaymentFormFieldsProps): ReactElement {
+export function PaymentFormFields({
+  form,
+  kind,
+  maxAmount,
+  refundDue,
+  children,
+}: PaymentFormFieldsProps): ReactElement {
   const { control } = form;
   const today = useToday();
   const isRefund = kind === 'refund';
-  const fillMaxAmount = () =>
-    form.setValue('amount', formatDecimal(maxAmount), { shouldDirty: true, shouldValidate: true });
+  const fillFullAmount = () =>
+    form.setValue('amount', formatDecimal(refundDue ?? maxAmount), { shouldDirty: true, shouldValidate: true });
 
   return (
     <>
@@ -37,8 +46,11 @@ export function PaymentFormFields({ form, kind, maxAmount, children }: PaymentFo
         label="Amount"
         placeholder="0"
         returnKeyType="done"
-        hint={`${formatRupees(maxAmount)} ${isRefund ? 'paid so far' : 'still due'}`}
-        trailing={maxAmount.gt(0) ? <Chip label="In full" onPress={fillMaxAmount} /> : undefined}
+        hint={joinParts(
+          refundDue && `${formatRupees(refundDue)} to refund`,
+          `${formatRupees(maxAmount)} ${isRefund ? 'paid so far' : 'still due'}`,
+        )}
+        trailing={maxAmount.gt(0) ? <Chip label="In full" onPress={fillFullAmount} /> : undefined}
       />
       {children}
       <FormSegmentedField

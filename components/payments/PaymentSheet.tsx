@@ -15,7 +15,7 @@ import type { Order, Payment } from '@/types';
 import type { Write } from '@/types/writes';
 import { formatDecimal, formatRupees } from '@/utils/numbers';
 import { formatOrderNumber } from '@/utils/orders';
-import { checkAmount, getMaxAmount, suggestAmount } from '@/utils/payments';
+import { checkAmount, getMaxAmount, getRefundDue, suggestAmount } from '@/utils/payments';
 import { joinParts } from '@/utils/text';
 
 import { PaymentFormFields } from './PaymentFormFields';
@@ -34,12 +34,11 @@ interface PaymentSheetProps {
   kind?: Payment['kind'];
   /** A refused payment or refund of this order, to correct. */
   failedEntry?: QueueEntry;
-  onSaved?(): void;
   onClose(): void;
 }
 
 /** The order's balance drops before the server answers, so mounting this sheet must not depend on the balance. */
-export function PaymentSheet({ order, failedEntry, onSaved, onClose, ...props }: PaymentSheetProps): ReactElement {
+export function PaymentSheet({ order, failedEntry, onClose, ...props }: PaymentSheetProps): ReactElement {
   const { generateId } = useDevice();
   const submitWrites = useSubmitWrites();
   const clientName = useAppSelector((state) => selectClientName(state, order.clientId));
@@ -55,7 +54,9 @@ export function PaymentSheet({ order, failedEntry, onSaved, onClose, ...props }:
       : buildPaymentFormInput(props.initialAmount ?? suggestAmount(order, kind)),
   });
   const { control, formState } = form;
-  const maxAmount = getMaxAmount(useFrozenValue(order, formState.isSubmitting), kind);
+  const frozenOrder = useFrozenValue(order, formState.isSubmitting);
+  const maxAmount = getMaxAmount(frozenOrder, kind);
+  const refundDue = kind === 'refund' ? getRefundDue(frozenOrder) : null;
 
   const submit = useSubmit(form, {
     async save(fields) {
@@ -71,10 +72,7 @@ export function PaymentSheet({ order, failedEntry, onSaved, onClose, ...props }:
       return submitWrites([write], `${formatRupees(fields.amount)} ${verb}`);
     },
     fieldsByError: { overpayment: 'amount', refund_exceeds_paid: 'amount' },
-    onSaved() {
-      onClose();
-      onSaved?.();
-    },
+    onSaved: onClose,
   });
 
   return (
@@ -86,7 +84,7 @@ export function PaymentSheet({ order, failedEntry, onSaved, onClose, ...props }:
       footer={<FormFooter control={control} label={submitLabel} onPress={submit} />}
     >
       <FailedEntryNotice entry={failedEntry} />
-      <PaymentFormFields form={form} kind={kind} maxAmount={maxAmount} />
+      <PaymentFormFields form={form} kind={kind} maxAmount={maxAmount} refundDue={refundDue} />
     </FormSheet>
   );
 }
