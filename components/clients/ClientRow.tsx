@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
 
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Icon } from '@/components/ui/Icon';
@@ -12,7 +13,14 @@ import { formatCount, formatRupees } from '@/utils/numbers';
 import { formatPhone } from '@/utils/phones';
 import { joinParts } from '@/utils/text';
 
-export function ClientRow({ client, onPress }: { client: Client; onPress(): void }): ReactElement {
+/** Opens the client's profile by default. Without `onPress`, a keystroke above the list skips unchanged rows. */
+export const ClientRow = memo(function ClientRow({
+  client,
+  onPress,
+}: {
+  client: Client;
+  onPress?(): void;
+}): ReactElement {
   const { openOrderCount, dueAmount } = useAppSelector((state) => selectClientStanding(state, client.id));
   return (
     <ListRow
@@ -32,7 +40,7 @@ export function ClientRow({ client, onPress }: { client: Client; onPress(): void
           )}
         </SyncBadge>
       }
-      onPress={onPress}
+      onPress={onPress ?? (() => router.push(`/clients/${client.id}`))}
     />
   );
-}
+});

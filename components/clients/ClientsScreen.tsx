@@ -34,7 +34,7 @@ export function ClientsScreen(): ReactElement {
       layout="rows"
       rows={clients}
       filterKey={deferredQuery}
-      renderRow={(client) => <ClientRow client={client} onPress={() => router.push(`/clients/${client.id}`)} />}
+      renderRow={(client) => <ClientRow client={client} />}
       empty={
         hasClients ? (
           <NoMatchesState message="No client has that name or number." />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { OrderThumbnail } from '@/components/sketches/OrderThumbnail';
@@ -18,7 +18,7 @@ import { formatOrderNumber, isOrderLate } from '@/utils/orders';
 
 import { StageBar } from './StageBar';
 
-export function OrderCard({ order }: { order: Order }): ReactElement {
+export const OrderCard = memo(function OrderCard({ order }: { order: Order }): ReactElement {
   const today = useToday();
   const clientName = useAppSelector((state) => selectClientName(state, order.clientId));
   const dateTone = isOrderLate(order, today) ? 'danger' : 'neutral';
@@ -58,7 +58,7 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 10 },

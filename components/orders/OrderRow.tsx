@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { OrderThumbnail } from '@/components/sketches/OrderThumbnail';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -16,7 +16,13 @@ import { formatOrderNumber, isOrderLate } from '@/utils/orders';
 import { joinParts } from '@/utils/text';
 
 /** An order in a `RowsCard`. A list that is already about one client passes `hideClient`. */
-export function OrderRow({ order, hideClient }: { order: Order; hideClient?: boolean }): ReactElement {
+export const OrderRow = memo(function OrderRow({
+  order,
+  hideClient,
+}: {
+  order: Order;
+  hideClient?: boolean;
+}): ReactElement {
   const today = useToday();
   const clientName = useAppSelector((state) => selectClientName(state, order.clientId));
   const names = joinParts(!hideClient && clientName, formatOrderNumber(order));
@@ -50,4 +56,4 @@ export function OrderRow({ order, hideClient }: { order: Order; hideClient?: boo
       onPress={() => router.push(`/orders/${order.id}`)}
     />
   );
-}
+});

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppointmentRow } from '@/components/appointments/AppointmentRow';
@@ -79,7 +78,7 @@ export function ClientSection({ order }: { order: Order }): ReactElement | null 
     <>
       <SectionTitle title="Client" />
       <RowsCard>
-        <ClientRow client={client} onPress={() => router.push(`/clients/${client.id}`)} />
+        <ClientRow client={client} />
       </RowsCard>
     </>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { Fragment, type ReactElement, useState } from 'react';
 
 import { ClientRow } from '@/components/clients/ClientRow';
@@ -60,11 +59,7 @@ function Results({ results: { clients, orders, invoices }, pages, isNumberQuery 
   if (isEmpty && pages.isLoading) return <Skeleton rowCount={3} />;
 
   const clientSection = (
-    <ResultSection
-      title="Clients"
-      rows={clients}
-      renderRow={(client) => <ClientRow client={client} onPress={() => router.push(`/clients/${client.id}`)} />}
-    />
+    <ResultSection title="Clients" rows={clients} renderRow={(client) => <ClientRow client={client} />} />
   );
   return (
     <>

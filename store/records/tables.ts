@@ -1,4 +1,4 @@
-import { createEntityAdapter, type EntityState } from '@reduxjs/toolkit';
+import { createEntityAdapter, type EntityState, freeze } from '@reduxjs/toolkit';
 
 import { RESOURCE_PATHS } from '@/repositories/resourcePaths';
 import type { RecordOf, ResourceName } from '@/types';
@@ -15,7 +15,8 @@ export const tableAdapter = createEntityAdapter<AnyRecord>();
 export function buildTables(getRecords: (name: ResourceName) => AnyRecord[] = () => []): Tables {
   const tables = RESOURCE_NAMES.map((name) => {
     const entities = Object.fromEntries(getRecords(name).map((record) => [record.id, record]));
-    return [name, { ids: Object.keys(entities), entities }];
+    // Immer skips a frozen object. It would otherwise walk every record when the tables enter the state.
+    return [name, freeze({ ids: Object.keys(entities), entities })];
   });
   return Object.fromEntries(tables);
 }
