@@ -20,8 +20,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  // The first render in a test file loads and transforms the whole app.
-  testTimeout: 60_000,
+  // The first render in a test file loads the whole app, and transforms it if the cache is empty.
+  testTimeout: 180_000,
   projects: [
     createProject('android', ['<rootDir>/**/*.test.ts?(x)']),
     createProject('ios', ['<rootDir>/services/device/*.test.ts?(x)', '<rootDir>/**/*.screen.test.tsx']),

@@ -1,10 +1,10 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { showToast } from '@/services/toasts';
-import { sessionClosed } from '@/store/session/slice';
 import { signOut } from '@/store/session/lifecycle';
+import { sessionClosed } from '@/store/session/slice';
 import { synchronize } from '@/store/sync/synchronize';
 import { createPhone, createSignedInPhone } from '@/tests/createPhone';
 import { fillField, press } from '@/tests/interactions';
@@ -131,6 +131,19 @@ describe('a sheet', () => {
 
     await act(async () => router.back());
     expect(screen.getByRole('heading', { name: 'Country' })).toBeVisible();
+  });
+
+  test('outlasts the sheet above it on iOS when both close', async () => {
+    await renderApp('/orders/new');
+    await press('button', 'New client');
+    fillField('Name', 'Aditi Menon');
+    fillField('Phone', '98200 41127');
+
+    await press('button', 'Save client');
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+
+    await advanceTime(100);
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
   });
 });
 
