@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { APPOINTMENT_DATE, buildAppointment, buildStart } from '@/tests/appointmentRecords';
 import { fillField, press } from '@/tests/interactions';
@@ -40,7 +40,7 @@ function renderDetail(appointment: Appointment, otherAppointments: Appointment[]
 async function startBooking(slotName: string, clientName: string) {
   await press('button', slotName);
   await press('button', /^Client:/);
-  await press('button', new RegExp(`${clientName} \\d`));
+  await act(async () => fireEvent.press(within(screen.getByLabelText('Choose a client')).getByText(clientName)));
 }
 
 describe('calendar', () => {
