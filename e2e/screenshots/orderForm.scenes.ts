@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { buildLine, expect, getDemoLogin, signIn, test } from '../support';
+import { captureScreen } from './capture';
 import { getButton, getTextbox, getVisibleText } from '../support/elements';
 import { addService, changePrice, chooseMenuAction, getDeadlineTile, openOrder } from '../support/orderActions';
-import { captureScreen } from './capture';
 
 function scrollToHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true }).evaluate((heading) => heading.scrollIntoView());

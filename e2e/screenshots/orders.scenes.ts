@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { API_URL, expect, getDemoLogin, signIn, test } from '../support';
+import { captureScreen } from './capture';
 import { getButton, getTextbox, getVisibleText } from '../support/elements';
 import { chooseMenuAction, openOrder } from '../support/orderActions';
-import { captureScreen } from './capture';
 
 async function captureSheet(page: Page, name: string) {
   await expect(page.getByRole('dialog')).toBeVisible();
