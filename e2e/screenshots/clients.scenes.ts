@@ -1,7 +1,7 @@
 import { API_URL, expect, getDemoLogin, signIn, test } from '../support';
+import { captureScreen } from './capture';
 import { openClient } from '../support/clientNavigation';
 import { getButton, getTextbox, getVisibleText } from '../support/elements';
-import { captureScreen } from './capture';
 
 test('client list and form', async ({ page }) => {
   await signIn(page, getDemoLogin('manager'));

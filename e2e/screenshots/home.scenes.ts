@@ -1,6 +1,6 @@
 import { expect, getDemoLogin, signIn, test } from '../support';
-import { getButton, getTextbox, getVisibleText } from '../support/elements';
 import { captureScreen } from './capture';
+import { getButton, getTextbox, getVisibleText } from '../support/elements';
 
 for (const role of ['owner', 'manager', 'frontdesk', 'accountant', 'tailor'] as const) {
   test(`Home of the ${role}`, async ({ page }) => {

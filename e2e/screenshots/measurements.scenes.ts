@@ -1,7 +1,7 @@
 import { expect, getDemoLogin, signIn, test } from '../support';
+import { captureScreen } from './capture';
 import { openClient } from '../support/clientNavigation';
 import { getButton, getTextbox, getVisibleText } from '../support/elements';
-import { captureScreen } from './capture';
 
 test.describe('on the demo boutique', () => {
   test.beforeEach(async ({ page }) => {

@@ -1,7 +1,7 @@
 import { API_URL, expect, getDemoLogin, signIn, test } from '../support';
+import { captureScreen } from './capture';
 import { openClient } from '../support/clientNavigation';
 import { getButton, getTextbox, getVisibleText } from '../support/elements';
-import { captureScreen } from './capture';
 
 const SYNC_URL = `${API_URL}/sync*`;
 const BUSY_RESPONSE = { status: 503, json: { code: 'database_busy', message: 'database is locked' } };
