@@ -1,8 +1,8 @@
 import { buildUniqueEmail, expect, getDemoLogin, signIn, test } from '../support';
+import { captureScreen } from './capture';
 import { openAuthScreen, openFromMore, recordPaymentOffline } from '../support/accountSteps';
 import { getButton, getVisibleText } from '../support/elements';
 import { fillFields } from '../support/forms';
-import { captureScreen } from './capture';
 
 test('sign-in, sign-up and password reset', async ({ page }) => {
   await openAuthScreen(page, 'Create a boutique');

@@ -1,8 +1,8 @@
-import { expect, getDemoLogin, getIndiaDate, getIndiaDateTime, signIn, test } from '../support';
+import { API_URL, expect, getDemoLogin, getIndiaDate, getIndiaDateTime, signIn, test } from '../support';
+import { captureScreen } from './capture';
 import { chooseClient, openCalendar } from '../support/calendarSteps';
 import { getButton, getTextbox, getVisibleText } from '../support/elements';
 import { pickValue } from '../support/forms';
-import { captureScreen } from './capture';
 
 test('calendar and booking', async ({ page }) => {
   await signIn(page, getDemoLogin('frontdesk'));
@@ -94,4 +94,19 @@ test('empty calendar, reminders and a refused booking', async ({ api, page }) =>
   await captureScreen(page, 'reminders');
   await getButton(page, /^10:45/).click();
   await captureScreen(page, 'appointment-end', getVisibleText(page, 'Check the sleeve length.'));
+});
+
+test('an appointment that is loading, then fails to load', async ({ page }) => {
+  const path = '/appointments/00000000-0000-4000-8000-000000000000';
+  await signIn(page, getDemoLogin('owner'));
+  // A handler that never answers keeps the request pending.
+  await page.route(`${API_URL}${path}`, () => undefined);
+  await page.goto(path);
+  await expect(page.getByRole('heading', { name: 'Appointment' })).toBeVisible();
+  await captureScreen(page, 'appointment-loading');
+
+  await page.route(`${API_URL}${path}`, (route) => route.abort());
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'appointment-error');
 });
