@@ -104,7 +104,9 @@ test('invoice states', async ({ api, page }) => {
   await page.goto(`/invoices/${crypto.randomUUID()}`);
   await expect(page.getByRole('heading', { name: 'Invoice', exact: true })).toBeVisible();
   await captureScreen(page, 'invoice-loading');
-  await page.route(`${API_URL}/invoices/*`, (route) => route.fulfill({ status: 503, json: { code: 'unavailable' } }));
+  await page.route(`${API_URL}/invoices/*`, (route) =>
+    route.fulfill({ status: 503, json: { code: 'server_error', message: 'unavailable' } }),
+  );
   await page.reload();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'invoice-error');

@@ -1,6 +1,5 @@
-import path from 'node:path';
-
 import type { Locator, Page } from '@playwright/test';
+import path from 'node:path';
 
 export const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const LARGE_TEXT_SCALE = 1.3;

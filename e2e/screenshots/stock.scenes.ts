@@ -96,7 +96,9 @@ test('empty, loading and error states', async ({ api, page }) => {
   await page.reload();
   await expect(getButton(page, 'Vendors')).toBeVisible();
   await captureScreen(page, 'purchases-loading');
-  await page.route(`${API_URL}/purchases*`, (route) => route.fulfill({ status: 503, json: { code: 'unavailable' } }));
+  await page.route(`${API_URL}/purchases*`, (route) =>
+    route.fulfill({ status: 503, json: { code: 'server_error', message: 'unavailable' } }),
+  );
   await page.reload();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'purchases-error');
