@@ -1,6 +1,6 @@
 import type { GstRate, StateCode } from '@/types';
 
-export const GST_RATES: readonly GstRate[] = [0, 5, 12, 18, 28];
+const GST_RATES: readonly GstRate[] = [0, 5, 12, 18, 28];
 export const GST_RATE_OPTIONS = GST_RATES.map((value) => ({ value, label: `${value}%` }));
 
 /** The SAC and rate that a registered boutique's new service lines start with. */

@@ -5,7 +5,7 @@ import type { ErrorBody } from '@/types';
 
 import { ApiError, buildNetworkFailure } from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export type Transport = <Data>(config: AxiosRequestConfig) => Promise<Data>;
 

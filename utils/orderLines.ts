@@ -35,7 +35,7 @@ export function buildItemLine(item: Item): EditedLine {
 }
 
 /** Returns the id of the item whose stock the line takes, if it takes any. */
-export function getStockItemId(line: OrderLine): string | null {
+function getStockItemId(line: OrderLine): string | null {
   return line.clientSupplied ? null : (line.itemId ?? null);
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type FieldValues, useFormContext } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { NEXT_FIELD_PROPS } from '@/components/forms/nextField';
 import { FormEmailField, FormPasswordField, FormTextField } from '@/components/forms/TextFields';
 import type { FieldBinding } from '@/components/forms/usePickedField';
 import type { TextFieldProps } from '@/components/ui/TextField';
@@ -10,9 +11,6 @@ import type { newUserSchema } from './schemas';
 
 type ReturnKeyProps = Pick<TextFieldProps, 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'>;
 type FieldProps<Values extends FieldValues> = FieldBinding<Values, string> & ReturnKeyProps & { hint?: string };
-
-/** Makes the keyboard's return key move on to another field without closing the keyboard. */
-export const NEXT_FIELD_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
 
 export function NewPasswordField<Values extends FieldValues>(
   props: FieldProps<Values> & { label: string },
@@ -34,7 +32,7 @@ interface NewUserFieldsProps {
 
 /** Needs a `FormProvider` whose form includes `newUserSchema`. */
 export function NewUserFields({ emailHint, passwordProps }: NewUserFieldsProps): ReactElement {
-  const { control, setFocus } = useFormContext<z.input<typeof newUserSchema>>();
+  const { control } = useFormContext<z.input<typeof newUserSchema>>();
   return (
     <>
       <FormTextField
@@ -45,7 +43,6 @@ export function NewUserFields({ emailHint, passwordProps }: NewUserFieldsProps):
         icon="person-outline"
         autoCapitalize="words"
         autoComplete="name"
-        onSubmitEditing={() => setFocus('email')}
       />
       <FormEmailField
         {...NEXT_FIELD_PROPS}
@@ -54,7 +51,6 @@ export function NewUserFields({ emailHint, passwordProps }: NewUserFieldsProps):
         label="Email"
         hint={emailHint}
         autoComplete="email"
-        onSubmitEditing={() => setFocus('password')}
       />
       <NewPasswordField {...passwordProps} control={control} name="password" label="Password" />
     </>

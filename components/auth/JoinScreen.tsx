@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { FormFooter } from '@/components/forms/FormFooter';
+import { NEXT_FIELD_PROPS } from '@/components/forms/nextField';
 import { goBack } from '@/components/layout/navigation';
 import { Chip } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
@@ -11,7 +12,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
 import { authenticate } from '@/store/session/lifecycle';
 
-import { InviteCodeField, NewUserFields, NEXT_FIELD_PROPS } from './AccountFields';
+import { InviteCodeField, NewUserFields } from './AccountFields';
 import { AuthPage } from './AuthPage';
 import { inviteCodeSchema, NEW_USER_DEFAULTS, newUserSchema } from './schemas';
 
@@ -26,12 +27,7 @@ export function JoinScreen(): ReactElement {
 
   return (
     <AuthPage hasBackButton title="Join your team" message="Enter the code from your invite and set up your account.">
-      <InviteCodeField
-        {...NEXT_FIELD_PROPS}
-        control={form.control}
-        name="inviteCode"
-        onSubmitEditing={() => form.setFocus('name')}
-      />
+      <InviteCodeField {...NEXT_FIELD_PROPS} control={form.control} name="inviteCode" />
       <FormProvider {...form}>
         <NewUserFields
           emailHint="The address that the invite was sent to."

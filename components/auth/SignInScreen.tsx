@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormFooter } from '@/components/forms/FormFooter';
+import { NEXT_FIELD_PROPS } from '@/components/forms/nextField';
 import { FormEmailField, FormPasswordField } from '@/components/forms/TextFields';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
@@ -15,7 +16,6 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { authenticate } from '@/store/session/lifecycle';
 import { emailSchema } from '@/utils/fieldSchemas';
 
-import { NEXT_FIELD_PROPS } from './AccountFields';
 import { AuthPage } from './AuthPage';
 import { passwordSchema } from './schemas';
 
@@ -38,14 +38,7 @@ export function SignInScreen(): ReactElement {
       {expiredEmail !== null && (
         <Notice tone="info" message="Please sign in again. Any changes that hadn’t synced are still on this phone." />
       )}
-      <FormEmailField
-        {...NEXT_FIELD_PROPS}
-        control={control}
-        name="email"
-        label="Email"
-        autoComplete="email"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <FormEmailField {...NEXT_FIELD_PROPS} control={control} name="email" label="Email" autoComplete="email" />
       <FormPasswordField
         control={control}
         name="password"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { FormFooter } from '@/components/forms/FormFooter';
+import { NEXT_FIELD_PROPS } from '@/components/forms/nextField';
 import { Divider } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -10,7 +11,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
 import { authenticate } from '@/store/session/lifecycle';
 
-import { NewUserFields, NEXT_FIELD_PROPS } from './AccountFields';
+import { NewUserFields } from './AccountFields';
 import { AuthPage } from './AuthPage';
 import { NewBoutiqueFields } from './NewBoutiqueFields';
 import { NEW_BOUTIQUE_DEFAULTS, NEW_USER_DEFAULTS, newBoutiqueSchema, newUserSchema } from './schemas';
@@ -29,7 +30,7 @@ export function SignUpScreen(): ReactElement {
   return (
     <AuthPage hasBackButton title="Create your boutique" message="You’ll be its owner, and can invite your team next.">
       <FormProvider {...form}>
-        <NewUserFields passwordProps={{ ...NEXT_FIELD_PROPS, onSubmitEditing: () => form.setFocus('boutique.name') }} />
+        <NewUserFields passwordProps={NEXT_FIELD_PROPS} />
         <Divider />
         <SectionTitle title="Your boutique" />
         <NewBoutiqueFields />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormPhoneField } from '@/components/forms/FormPhoneField';
+import { NEXT_FIELD_PROPS } from '@/components/forms/nextField';
 import { FormEmailField, FormTextField } from '@/components/forms/TextFields';
 import { Chip } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
@@ -26,8 +27,15 @@ export function ClientContactFields({ control, clientId, onSelectExisting }: Cli
 
   return (
     <>
-      <FormTextField control={control} name="name" label="Name" icon="person-outline" autoCapitalize="words" />
-      <FormPhoneField control={control} name="phone" label="Phone" />
+      <FormTextField
+        {...NEXT_FIELD_PROPS}
+        control={control}
+        name="name"
+        label="Name"
+        icon="person-outline"
+        autoCapitalize="words"
+      />
+      <FormPhoneField {...NEXT_FIELD_PROPS} control={control} name="phone" label="Phone" />
       {samePhoneClients.length > 0 && (
         <Notice
           tone="info"

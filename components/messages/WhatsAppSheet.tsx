@@ -13,7 +13,7 @@ import { joinParts } from '@/utils/text';
 
 const PREVIEW_LINE_COUNT = 11;
 
-export interface WhatsAppMessage {
+export interface PreparedMessage {
   label: string;
   text: string;
 }
@@ -21,7 +21,7 @@ export interface WhatsAppMessage {
 interface WhatsAppSheetProps {
   client: Client;
   /** The first is selected. Labels must be unique. */
-  messages: readonly WhatsAppMessage[];
+  messages: readonly PreparedMessage[];
   /** Called after `onClose` once the chat has opened, which does not prove that the message was sent. */
   onOpened?(): void;
   onClose(): void;

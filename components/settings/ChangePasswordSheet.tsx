@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { NewPasswordField, NEXT_FIELD_PROPS } from '@/components/auth/AccountFields';
+import { NewPasswordField } from '@/components/auth/AccountFields';
 import { newPasswordSchema, passwordSchema } from '@/components/auth/schemas';
 import { FormSheet } from '@/components/forms/FormScreen';
+import { NEXT_FIELD_PROPS } from '@/components/forms/nextField';
 import { FormPasswordField } from '@/components/forms/TextFields';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -45,7 +46,6 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }): ReactElem
         name="currentPassword"
         label="Current password"
         autoComplete="current-password"
-        onSubmitEditing={() => form.setFocus('password')}
       />
       <NewPasswordField
         control={control}

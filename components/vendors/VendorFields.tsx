@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { FormGstinField } from '@/components/forms/FormGstinField';
 import { FormPhoneField } from '@/components/forms/FormPhoneField';
+import { NEXT_FIELD_PROPS } from '@/components/forms/nextField';
 import { FormTextField } from '@/components/forms/TextFields';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectAll } from '@/store/selectors/tables';
@@ -16,6 +17,7 @@ export function VendorFields({ control, vendorId }: { control: VendorFormControl
   return (
     <>
       <FormTextField
+        {...NEXT_FIELD_PROPS}
         control={control}
         name="name"
         label="Name"
@@ -23,7 +25,7 @@ export function VendorFields({ control, vendorId }: { control: VendorFormControl
         autoCapitalize="words"
         warning={duplicate && 'You already have a vendor with this name.'}
       />
-      <FormPhoneField control={control} name="phone" label="Phone" hint="Optional" />
+      <FormPhoneField {...NEXT_FIELD_PROPS} control={control} name="phone" label="Phone" hint="Optional" />
       <FormGstinField control={control} name="gstin" />
     </>
   );

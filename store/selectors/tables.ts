@@ -38,11 +38,6 @@ export function selectRecord<Name extends ResourceName>(
   return id ? selectById[resource](state)[id] : undefined;
 }
 
-/** Whether the first snapshot has arrived. */
-export function selectHasSnapshot(state: RootState): boolean {
-  return state.records.cursor !== null;
-}
-
 export function selectToday(state: RootState): string {
   return state.sync.today;
 }
