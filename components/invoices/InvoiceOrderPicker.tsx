@@ -43,6 +43,7 @@ export function InvoiceOrderPicker({ pages, onSelect, onClose }: InvoiceOrderPic
           message="An order shows here once it is confirmed and has a price."
         />
       }
+      isLoading={pages.isLoading}
       footer={pages.hasMore && <PagesFooter pages={pages} />}
       onClose={onClose}
     />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { createStylesHook, useTheme } from '@/contexts/ThemeContext';
+import { NARROW_WIDTH, useScaledWidth } from '@/hooks/useScaledWidth';
 import { radius, spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
 
@@ -19,6 +20,7 @@ export interface TileAction {
 /** The row of equal actions on an identity card. Pass `condition && action` for one that may be absent. */
 export function ActionTiles({ actions }: { actions: (TileAction | false | undefined)[] }): ReactElement {
   const styles = useStyles();
+  const labelStyle = [styles.label, useScaledWidth() < NARROW_WIDTH && styles.narrowLabel];
   const { colors } = useTheme();
   return (
     <Row gap="sm" align="stretch">
@@ -34,7 +36,7 @@ export function ActionTiles({ actions }: { actions: (TileAction | false | undefi
               style={[styles.tile, isPrimary && styles.primary]}
             >
               <Icon name={icon} color={color} />
-              <Text variant="caption" color={color} align="center" maxFontSizeMultiplier={1.1} style={styles.label}>
+              <Text variant="caption" color={color} align="center" maxFontSizeMultiplier={1.1} style={labelStyle}>
                 {label}
               </Text>
             </Touchable>
@@ -57,4 +59,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   primary: { backgroundColor: colors.brand },
   label: { fontWeight: '700' },
+  narrowLabel: { fontSize: 11 },
 }));

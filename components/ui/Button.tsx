@@ -3,6 +3,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { useDelayedFlag } from '@/hooks/useDelayedFlag';
+import { NARROW_WIDTH, useScaledWidth } from '@/hooks/useScaledWidth';
 import { type Colors, heroColors, radius, sizes, spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
 
@@ -56,6 +57,7 @@ export function Button({
   const { colors } = useTheme();
   const [isPressPending, setIsPressPending] = useState(false);
   const isWaiting = Boolean(isBusy) || isPressPending;
+  const hasRoomForIcon = useScaledWidth() >= NARROW_WIDTH || !fill;
   const showSpinner = useDelayedFlag(isWaiting);
   const palette = getPalette(colors, disabled ? 'disabled' : variant);
   const borderColor = variant === 'outline' && !disabled ? colors.border : 'transparent';
@@ -85,7 +87,7 @@ export function Button({
       {showSpinner ? (
         <ActivityIndicator color={palette.text} />
       ) : (
-        icon && <Icon name={icon} size={compact ? 17 : 19} color={palette.text} />
+        icon && hasRoomForIcon && <Icon name={icon} size={compact ? 17 : 19} color={palette.text} />
       )}
       <Text variant={compact ? 'label' : 'strong'} color={palette.text} align="center" style={styles.label}>
         {label}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { NARROW_WIDTH, useScaledWidth } from '@/hooks/useScaledWidth';
 import { spacing, type Tone } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
 
@@ -18,18 +19,16 @@ interface FigureTileProps {
 }
 
 const MAX_HALF_WIDTH_VALUE_LENGTH = 9;
-/** Window widths, at normal text size, below which the icon shrinks and then gives way to the figure. */
+/** The scaled width below which the icon shrinks. */
 const MIN_WIDTH_FOR_FULL_ICON = 375;
-const MIN_WIDTH_FOR_ICON = 350;
 
 /** A figure with its caption. In a wrapping `Row`, two share a line unless a long figure needs all of it. */
 export function FigureTile({ icon, tone, value, label, onPress }: FigureTileProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const scaledWidth = width / fontScale;
+  const scaledWidth = useScaledWidth();
   const flexBasis = value.length > MAX_HALF_WIDTH_VALUE_LENGTH ? '100%' : '47%';
   return (
     <Card onPress={onPress} accessibilityLabel={`${label}: ${value}`} style={[styles.tile, { flexBasis }]}>
-      {scaledWidth >= MIN_WIDTH_FOR_ICON && (
+      {scaledWidth >= NARROW_WIDTH && (
         <IconTile icon={icon} tone={tone} size={scaledWidth >= MIN_WIDTH_FOR_FULL_ICON ? 38 : 30} />
       )}
       <Column gap="none" style={styles.text}>

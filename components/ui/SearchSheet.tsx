@@ -8,6 +8,7 @@ import { Divider } from './Card';
 import { NoMatchesState } from './MessageState';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
+import { Spinner } from './Skeleton';
 
 interface SearchSheetProps<Row> {
   title: string;
@@ -20,6 +21,8 @@ interface SearchSheetProps<Row> {
   renderRow(row: Row): ReactElement;
   /** Shown instead of "No matches" when there are no rows and no query. */
   empty?: ReactElement;
+  /** More rows are on their way, so an empty list is not yet a result. */
+  isLoading?: boolean;
   footer?: ReactNode;
   /** Sheets that open over this one. */
   children?: ReactNode;
@@ -36,6 +39,7 @@ export function SearchSheet<Row>({
   getKey,
   renderRow,
   empty,
+  isLoading,
   footer,
   children,
   onClose,
@@ -50,7 +54,13 @@ export function SearchSheet<Row>({
         keyExtractor={getKey}
         renderItem={({ item }) => renderRow(item)}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={(!query && empty) || <NoMatchesState message="Check the spelling, or try fewer letters." />}
+        ListEmptyComponent={
+          isLoading ? (
+            <Spinner />
+          ) : (
+            (!query && empty) || <NoMatchesState message="Check the spelling, or try fewer letters." />
+          )
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.padded}
