@@ -1,6 +1,5 @@
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
+import path from 'node:path';
 
 import baseConfig from '../../playwright.config';
 

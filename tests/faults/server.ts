@@ -8,7 +8,6 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
-
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
