@@ -54,17 +54,13 @@ export function CancelOrderSheet({ order: currentOrder, onClose }: OrderSheetPro
   const isRefunded = useWatch({ control, name: 'decision' }) === 'refunded';
 
   const submit = useSubmit(form, {
-    save: async ({ decision, method }) => {
+    save: ({ decision, method }) => {
       const body = decision === 'kept' ? { advanceDecision: decision } : {};
-      const result = await submitWrites(
-        [{ resource: 'orders', action: 'cancel', recordId: order.id, body }],
-        'Order cancelled',
-      );
-      // The queue would send the refund even after a refused cancellation, so it is submitted separately.
-      if (decision !== 'refunded' || result.status === 'refused') return result;
+      const cancellation = { resource: 'orders', action: 'cancel', recordId: order.id, body } as const;
+      if (decision !== 'refunded') return submitWrites([cancellation], 'Order cancelled');
       const refund = { orderId: order.id, kind: 'refund', amount: advance.toFixed(2), method, at: today } as const;
       return submitWrites(
-        [{ resource: 'payments', action: 'create', recordId: refundId, body: refund }],
+        [cancellation, { resource: 'payments', action: 'create', recordId: refundId, body: refund }],
         `Order cancelled and ${formatRupees(advance)} refunded`,
       );
     },
