@@ -6,7 +6,9 @@ import { useDevice } from '@/contexts/ServicesContext';
 import { useDeviceAction } from '@/hooks/useDeviceAction';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
 import { selectOrderSketches } from '@/store/selectors/orderForm';
+import { selectRecord } from '@/store/selectors/tables';
 import { sendRequest } from '@/store/sync/requests';
+import { synchronize } from '@/store/sync/synchronize';
 import type { Order } from '@/types';
 import { isUploadedSketch, type Sketch } from '@/utils/sketches';
 
@@ -99,7 +101,7 @@ export function useOrderSketches(form: OrderForm, orderId: string): OrderSketche
         setDeniedSource(result.status === 'denied' ? source : null);
         if (result.status === 'picked') addFiles(result.uris);
       }),
-    copySketches: ({ sketchUrls }) =>
+    copySketches: (source) =>
       runTask(async ({ sketchFiles }) => {
         const previousUris = latestCopy.current.uris;
         const copy = (latestCopy.current = { uris: [] as string[] });
@@ -108,6 +110,9 @@ export function useOrderSketches(form: OrderForm, orderId: string): OrderSketche
           addedSketches.filter(({ url }) => !previousUris.includes(url)),
         );
 
+        // A copy is downloaded from the server, so the source's queued sketches have to get there first.
+        if (!source.sketchUrls.every(isUploadedSketch)) await store.dispatch(synchronize());
+        const { sketchUrls } = selectRecord(store.getState(), 'orders', source.id) ?? source;
         const downloads = await Promise.all(
           sketchUrls
             .filter(isUploadedSketch)
