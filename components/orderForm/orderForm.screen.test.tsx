@@ -1,6 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createPhone } from '@/tests/createPhone';
+import { enqueueWrites } from '@/store/queue/submit';
+import { synchronize } from '@/store/sync/synchronize';
+import { createPhone, createSignedInPhone } from '@/tests/createPhone';
 import { fillField, press } from '@/tests/interactions';
 import { buildOptions, client, listRoutes, NEW_ORDER_URL } from '@/tests/orderFormSetup';
 import { buildIdentifiers, buildOrder, buildOrderLine, CREATED_AT } from '@/tests/records';
@@ -112,6 +114,28 @@ describe('sketches', () => {
     await phone.signIn();
 
     await renderPhone(phone, NEW_ORDER_URL);
+
+    expect(await screen.findByRole('button', { name: 'Sketch 1 of 1' })).toBeVisible();
+  });
+
+  test('copies a sketch that is still queued on the repeated order', async () => {
+    const order = buildOrder(client);
+    const sketchUrl = `/orders/${order.id}/sketches/sketch-1`;
+    const phone = await createSignedInPhone(buildOptions(order));
+    const { api, store } = phone;
+    const body = { id: 'sketch-1', uri: 'file:///queued.jpg' };
+    api.setResponse('GET /sync', buildErrorResponse(503, 'database_busy'));
+    await store.dispatch(enqueueWrites([{ resource: 'orders', action: 'add-sketch', recordId: order.id, body }]));
+    await store.dispatch(synchronize());
+    // The pull that replaces the queued file with its URL completes only after the form has opened.
+    let completePull = () => {};
+    const pull = new Promise<void>((resolve) => (completePull = resolve));
+    api.setResponse('GET /sync', (request) => pull.then(() => api.answerByDefault(request)));
+    api.setResponse(`GET ${sketchUrl}`, { data: new ArrayBuffer(1), contentType: 'image/jpeg' });
+    api.addChange({ orders: [{ ...order, sketchUrls: [sketchUrl] }] });
+
+    await renderPhone(phone, `/orders/new?repeatOf=${order.id}`);
+    await act(async () => completePull());
 
     expect(await screen.findByRole('button', { name: 'Sketch 1 of 1' })).toBeVisible();
   });
