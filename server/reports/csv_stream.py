@@ -20,10 +20,13 @@ _FORMULA_PATTERN = re.compile(r"\s*[=+\-@]")
 _MONTH = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}"
 # Text that a spreadsheet would convert to a number, date, time or boolean: 0402, 1e5, 3/4, 12 Mar, 5 pm, TRUE.
 _CONVERTIBLE_PATTERN = re.compile(rf"true|false|(?=\D*\d)(?:[\W\det]|am|pm|{_MONTH})++", re.IGNORECASE)
+# A prefix such as MAYA or PM matches _CONVERTIBLE_PATTERN, but the whole number has too many parts for a date.
+_INVOICE_NUMBER_PATTERN = re.compile(r"[A-Z0-9]{1,4}/\d\d-\d\d/\d{4,}")
 
 
 def _escape_text(text: str) -> str:
-    return f"'{text}" if _FORMULA_PATTERN.match(text) or _CONVERTIBLE_PATTERN.fullmatch(text) else text
+    is_convertible = _CONVERTIBLE_PATTERN.fullmatch(text) and not _INVOICE_NUMBER_PATTERN.fullmatch(text)
+    return f"'{text}" if is_convertible or _FORMULA_PATTERN.match(text) else text
 
 
 def _format_cell(value: object) -> object:
