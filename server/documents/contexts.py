@@ -1,6 +1,8 @@
 """Template contexts of the printed documents."""
 
+import logging
 from base64 import b64encode
+from collections.abc import Iterator
 from typing import Any
 
 import segno
@@ -11,8 +13,10 @@ from billing.upi import build_invoice_upi_request
 from core.gst import UTGST_STATE_CODES
 from core.money import ZERO
 from core.totals import calculate_line_value
-from orders.models import Order, OrderStatus, Sketch
+from orders.models import Order, OrderStatus
 from orders.stages import sort_by_stage
+
+logger = logging.getLogger(__name__)
 
 
 def build_invoice_context(invoice: Invoice) -> dict[str, Any]:
@@ -35,7 +39,7 @@ def build_invoice_context(invoice: Invoice) -> dict[str, Any]:
 def build_slip_context(order: Order) -> dict[str, Any]:
     line_values = [(line, calculate_line_value(line)) for line in order.lines.all()]
     subtotal = sum((value for _, value in line_values), ZERO)
-    has_added_gst = not order.prices_include_gst and any(line.gst_rate for line, value in line_values if value)
+    has_gst = any(line.gst_rate for line, value in line_values if value)
     return {
         "order": order,
         "seller": order.boutique,
@@ -44,7 +48,8 @@ def build_slip_context(order: Order) -> dict[str, Any]:
         "line_values": line_values,
         "subtotal": subtotal,
         "adjustment": order.total - (subtotal - order.discount),
-        "adjustment_label": "GST and round off" if has_added_gst else "Round off",
+        "adjustment_label": "GST and round off" if has_gst and not order.prices_include_gst else "Round off",
+        "has_included_gst": has_gst and order.prices_include_gst,
         "payments": _filter_live_payments(order.payments.all()),
         "paid_total": order.paid_total,
         "balance": order.balance,
@@ -64,7 +69,7 @@ def build_job_card_context(order: Order) -> dict[str, Any]:
         # A template would resolve values.items to a measurement that is named "items".
         "measurements": list(measurement_set.values.items()) if measurement_set else [],
         "tasks": sort_by_stage(order.tasks.select_related("assignee")),
-        "sketch_data_uris": [_read_data_uri(sketch) for sketch in order.sketches.all()],
+        "sketch_data_uris": list(_generate_sketch_data_uris(order)),
     }
 
 
@@ -72,6 +77,13 @@ def _filter_live_payments(payments: QuerySet) -> QuerySet:
     return payments.filter(voided_at=None).order_by("at", "created_at")
 
 
-def _read_data_uri(sketch: Sketch) -> str:
-    with sketch.file.open("rb") as file:
-        return f"data:image/jpeg;base64,{b64encode(file.read()).decode()}"
+def _generate_sketch_data_uris(order: Order) -> Iterator[str]:
+    for sketch in order.sketches.all():
+        try:
+            with sketch.file.open("rb") as file:
+                content = file.read()
+        except FileNotFoundError:
+            # A concurrent request can delete the file after the sketch's row was read.
+            logger.warning("sketch file %s is missing and was left out of the job card", sketch.file.name)
+        else:
+            yield f"data:image/jpeg;base64,{b64encode(content).decode()}"

@@ -30,6 +30,13 @@ def test_slip_of_draft_is_titled_estimate(owner):
     assert "Estimate #1" in get_page_text(owner, f"/orders/{create_order(owner)['id']}/slip")
 
 
+@pytest.mark.parametrize(("gst_rate", "is_note_expected"), [(5, True), (0, False)])
+def test_slip_states_that_rates_include_gst_only_when_gst_is_charged(owner, gst_rate, is_note_expected):
+    order = create_order(owner, lines=[build_line(gstRate=gst_rate)], pricesIncludeGst=True)
+
+    assert ("Rates include GST." in get_page_text(owner, f"/orders/{order['id']}/slip")) is is_note_expected
+
+
 def test_slip_shows_refund_due_when_total_drops_below_advance(owner):
     order = create_confirmed_order(owner)
     record_payment(owner, order, 1050)
@@ -83,6 +90,18 @@ def test_job_card_embeds_sketch(owner):
     html = owner.get(f"/orders/{order['id']}/job-card").text
 
     assert b64decode(re.search(r'src="data:image/jpeg;base64,(.+?)"', html)[1]) == owner.get(sketch_url).getvalue()
+
+
+def test_job_card_omits_and_logs_sketch_whose_file_is_missing(owner, media_root, caplog):
+    order = create_confirmed_order(owner)
+    upload_sketch(owner, order)
+    next(media_root.rglob("*.jpg")).unlink()
+    upload_sketch(owner, order)
+
+    html = owner.get(f"/orders/{order['id']}/job-card").text
+
+    assert html.count("data:image/jpeg") == 1
+    assert "was left out of the job card" in caplog.text
 
 
 def test_job_card_holds_no_price_or_contact_detail_even_for_owner(owner):

@@ -32,7 +32,7 @@
       {% endfor %}
     </tbody>
   </table>
-  {% if order.prices_include_gst %}<p class="footnote">Rates include GST.</p>{% endif %}
+  {% if has_included_gst %}<p class="footnote">Rates include GST.</p>{% endif %}
 </section>
 {% endif %}
 
