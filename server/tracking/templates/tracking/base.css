@@ -37,7 +37,7 @@ h2 { font-size: 1.0625rem; font-weight: 700; }
 ol, ul { list-style: none; }
 .muted { color: var(--muted); }
 .caption { color: var(--muted); font-size: 0.8125rem; font-weight: 500; }
-.figure { font-size: 2rem; font-weight: 800; line-height: 1.2; }
+.figure { font-size: clamp(1.625rem, 8vw, 2rem); font-weight: 800; line-height: 1.2; }
 .success { color: var(--success); }
 .row { display: flex; gap: 12px; align-items: baseline; justify-content: space-between; }
 .row > :last-child { flex: none; }
