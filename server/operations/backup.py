@@ -42,7 +42,7 @@ def create_backup(archive_path: Path) -> list[str]:
         staged_archive_path.chmod(0o600)
         staged_archive_path.rename(archive_path)
 
-    # A sketch that a user deleted after the snapshot is no loss.
+    # Omitted ids whose rows were deleted after the snapshot are not reported as missing.
     return [sketch.file.name for sketch in Sketch.objects.only("file").in_bulk(omitted_ids).values()]
 
 

@@ -38,10 +38,10 @@ def restore_backup(archive_path: Path) -> list[Path]:
 
         database_files = [Path(f"{database_path}{suffix}") for suffix in ("", "-wal", "-shm", "-journal")]
         sketch_directory = media_root / SKETCH_DIRECTORY_NAME
-        kept_directories = [_move_aside(database_files), _move_aside([sketch_directory])]
+        replaced_directories = [_preserve_paths(database_files), _preserve_paths([sketch_directory])]
         Path(media_staging, SKETCH_DIRECTORY_NAME).rename(sketch_directory)
         staged_database_path.rename(database_path)
-    return [directory for directory in kept_directories if directory]
+    return [directory for directory in replaced_directories if directory]
 
 
 def _stage_archive(archive_path: Path, database_staging: Path, media_staging: Path) -> Path:
@@ -84,7 +84,7 @@ def _invalidate_phone_state() -> None:
     Boutique.objects.update(sync_generation=uuid4(), is_invoicing_held=True)
 
 
-def _move_aside(paths: list[Path]) -> Path | None:
+def _preserve_paths(paths: list[Path]) -> Path | None:
     """Move those of the sibling paths that exist into a new directory beside them, and return it."""
     existing_paths = [path for path in paths if path.exists()]
     if not existing_paths:

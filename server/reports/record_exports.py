@@ -16,15 +16,8 @@ PAYMENTS_HEADER = (
     *("Amount", "Void reason"),
 )
 PURCHASES_HEADER = (
-    "Date",
-    "Status",
-    "Vendor",
-    "Vendor GSTIN",
-    "Bill number",
-    "Cost before GST",
-    "GST",
-    "Total",
-    "Void reason",
+    *("Date", "Status", "Vendor", "Vendor GSTIN", "Bill number"),
+    *("Cost before GST", "GST", "Total", "Void reason"),
 )
 
 

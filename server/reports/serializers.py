@@ -14,9 +14,9 @@ class DateRangeQuerySerializer(ApiSerializer):
     from_ = BoundedDateField(required=False, help_text="Inclusive. Defaults to the first day of the month of `to`.")
     to = BoundedDateField(required=False, help_text="Inclusive. Defaults to today in India.")
 
-    def validate(self, data: dict[str, Any]) -> dict[str, Any]:
-        to = data.get("to", timezone.localdate())
-        from_ = data.get("from_", to.replace(day=1))
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        to = attrs.get("to", timezone.localdate())
+        from_ = attrs.get("from_", to.replace(day=1))
         if from_ > to:
             raise FieldError("to", "range_reversed", f"to={to} is before from={from_}")
         return {"from_": from_, "to": to}

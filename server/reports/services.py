@@ -139,8 +139,8 @@ def calculate_production_report(member: Member, date_range: DateRange) -> Record
         "id", "number", "garment_type", "deadline", "current_stage", client_name=F("client__name")
     )
     finished_orders = orders.filter(date_range.build_datetime_filter("ready_at")).values_list("ready_at", "deadline")
-    zone = timezone.get_current_timezone()
-    on_time_count = sum(ready_at.astimezone(zone).date() <= deadline for ready_at, deadline in finished_orders)
+    time_zone = timezone.get_current_timezone()
+    on_time_count = sum(ready_at.astimezone(time_zone).date() <= deadline for ready_at, deadline in finished_orders)
     return {
         "stages": [{"stage": stage, "order_count": stage_counts[stage]} for stage in Stage.values],
         "ready_count": orders.filter(status=OrderStatus.READY).count(),

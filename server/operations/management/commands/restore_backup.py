@@ -16,10 +16,10 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, archive: Path, **options: Any) -> None:
         try:
-            kept_directories = restore_backup(archive)
+            replaced_directories = restore_backup(archive)
         except (BackupError, OSError) as error:
             raise CommandError(f"the restore failed: {error}") from error
         self.stdout.write(f"Restored {archive}.")
-        for directory in kept_directories:
+        for directory in replaced_directories:
             self.stdout.write(f"Kept the replaced data in {directory}.")
         self.stdout.write("All sessions have ended. Invoicing is held until each owner confirms the next number.")
