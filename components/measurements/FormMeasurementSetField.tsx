@@ -111,6 +111,7 @@ function NewMeasurementSheet({
       title="New measurements"
       subtitle={client?.name}
       onClose={onClose}
+      onBack={keypad.onBack}
       footer={
         <MeasurementFooter form={form} keypad={keypad}>
           <FormFooter control={form.control} label="Save measurements" onPress={submit} />

@@ -7,6 +7,7 @@ import { RecordGate } from '@/components/layout/RecordGate';
 import { FailedEntryNotice } from '@/components/sync/SyncBadge';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useToday } from '@/hooks/useClock';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectClientName } from '@/store/selectors/clients';
@@ -41,6 +42,7 @@ function MeasurementEditForm({ measurementSet }: { measurementSet: MeasurementSe
   const { control } = form;
   const { isSubmitting } = useFormState({ control });
   const keypad = useKeypad(form);
+  useAndroidBack(keypad.onBack);
   const isUsedByOrders = openOrders.length > 0 && failedEntry?.action !== 'create';
   const orderNames = openOrders.map(formatGarmentWithNumber).join('\n');
 

@@ -5,6 +5,7 @@ import { FormFooter } from '@/components/forms/FormFooter';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { goBack } from '@/components/layout/navigation';
 import { NotFoundScreen } from '@/components/layout/UnavailableScreen';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useToday } from '@/hooks/useClock';
 import { useRecord } from '@/hooks/useRecord';
 import type { Client, MeasurementSet } from '@/types';
@@ -33,6 +34,7 @@ function NewMeasurementForm({ client, source }: NewMeasurementFormProps): ReactE
   const today = useToday();
   const { form, reference, submit } = useNewMeasurementForm({ clientId: client.id, source, onSaved: goBack });
   const keypad = useKeypad(form);
+  useAndroidBack(keypad.onBack);
   return (
     <FormScreen
       control={form.control}

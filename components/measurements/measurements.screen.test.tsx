@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { fillField, press } from '@/tests/interactions';
 import { buildMeasurementSet } from '@/tests/measurementRecords';
@@ -80,6 +81,29 @@ describe('new measurement set', () => {
     await press('button', 'Back');
 
     expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
+});
+
+describe('Android back with the keypad open', () => {
+  if (Platform.OS === 'android') {
+    test('closes the keypad and stays on the screen', async () => {
+      await renderApp(NEW_SET_URL, { records });
+      fireEvent(screen.getByLabelText('Length'), 'focus');
+
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(screen.getByRole('button', { name: 'Save measurements' })).toBeVisible();
+    });
+  }
+
+  test('closes the keypad and keeps the order form’s sheet open', async () => {
+    await renderApp(`/orders/new?clientId=${client.id}`, { records: { clients: [client] } });
+    await press('button', /^Measurements/);
+    fireEvent(screen.getByLabelText('Length'), 'focus');
+
+    fireEvent(screen.getByLabelText('New measurements'), 'requestClose');
+
+    expect(screen.getByRole('button', { name: 'Save measurements' })).toBeVisible();
   });
 });
 

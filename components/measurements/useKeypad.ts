@@ -15,6 +15,8 @@ export interface Keypad {
   /** Hides the keypad and leaves the focus alone, for when another input has taken it. */
   deactivate(): void;
   close(): void;
+  /** What Android's back button does while the keypad is open, as it would for the system keyboard. */
+  onBack?(): void;
 }
 
 /** Connects the fraction keypad to the form's measurement fields. */
@@ -36,6 +38,7 @@ export function useKeypad(form: MeasurementForm): Keypad {
     activeIndex,
     activateField,
     close,
+    onBack: activeIndex === null ? undefined : close,
     deactivate: () => setActiveIndex(null),
     pressKey(key) {
       if (activeIndex === null) return;

@@ -19,6 +19,8 @@ export interface SheetFrameProps {
   title: string;
   subtitle?: string;
   onClose(): void;
+  /** Handles Android's back button. It defaults to `onClose`. */
+  onBack?(): void;
   children: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
@@ -33,6 +35,7 @@ export function SheetFrame({
   title,
   subtitle,
   onClose,
+  onBack = onClose,
   children,
   footer,
   isTall,
@@ -46,7 +49,7 @@ export function SheetFrame({
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   return (
-    <ScreenModal aria-label={title} transparent onRequestClose={onClose}>
+    <ScreenModal aria-label={title} transparent onRequestClose={onBack}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
