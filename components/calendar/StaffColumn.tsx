@@ -9,6 +9,7 @@ import { createStylesHook } from '@/contexts/ThemeContext';
 import { useRecord } from '@/hooks/useRecord';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectBlockingAppointments, selectStaffName } from '@/store/selectors/appointments';
+import { selectRefusedRecordIds } from '@/store/selectors/queue';
 import { spacing } from '@/theme/tokens';
 import { formatClockTime, isAppointmentActive } from '@/utils/appointments';
 import { listFreeSlots, type TimeScale } from '@/utils/calendarLayout';
@@ -21,7 +22,10 @@ export function StaffHeading({ column, isComplete }: { column: StaffColumnLayout
   const styles = useStyles();
   const member = useRecord('members', column.staffId);
   const staffName = useAppSelector((state) => selectStaffName(state, column.staffId));
-  const bookedCount = column.blocks.filter(({ appointment }) => isAppointmentActive(appointment)).length;
+  const refusedIds = useAppSelector(selectRefusedRecordIds);
+  const bookedCount = column.blocks.filter(
+    ({ appointment }) => isAppointmentActive(appointment) && !refusedIds.has(appointment.id),
+  ).length;
   const emptyText = isComplete ? 'Free' : 'Not loaded';
   const loadText = bookedCount > 0 ? `${bookedCount} booked` : emptyText;
   const hasLeft = !member?.active;

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { enqueueWrites } from '@/store/queue/submit';
 import { APPOINTMENT_DATE, buildAppointment, buildStart } from '@/tests/appointmentRecords';
 import { fillField, press } from '@/tests/interactions';
 import { buildClient, buildMember, buildOrder } from '@/tests/records';
@@ -62,6 +63,20 @@ describe('calendar', () => {
     await renderCalendar([buildTrial('11:00'), buildTrial('12:00', { staffId: owner.id })]);
 
     expect(screen.getAllByText(/^(Meera|Farida)$/)[0]).toHaveTextContent('Meera');
+  });
+
+  test('does not count a booking that the server refused', async () => {
+    const { api, store } = await renderCalendar([buildTrial('11:00')]);
+    api.setResponse('POST /appointments', buildErrorResponse(409, 'appointment_conflict'));
+    const { id, clientId, staffId, type, start, durationMin } = buildTrial('12:00');
+    const body = { clientId, staffId, type, start, durationMin };
+
+    await act(() =>
+      store.dispatch(enqueueWrites([{ resource: 'appointments', action: 'create', recordId: id, body }])),
+    );
+    await waitFor(() => expect(store.getState().queue.entries[0]?.status).toBe('failed'));
+
+    expect(screen.getByText('1 booked')).toBeVisible();
   });
 
   test('prompts to book on an empty day', async () => {

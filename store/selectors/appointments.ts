@@ -8,7 +8,7 @@ import { getFirstName } from '@/utils/text';
 
 import type { RootState } from '../types';
 import { selectActiveMembers } from './membership';
-import { selectFailedEntries } from './queue';
+import { selectRefusedRecordIds } from './queue';
 import { selectAll } from './tables';
 
 const NO_APPOINTMENTS: Appointment[] = [];
@@ -42,13 +42,8 @@ export function selectClientAppointments(state: RootState, clientId: string): Ap
 
 /** The appointments that block a slot: the scheduled ones, except those that the server refused to create. */
 export const selectBlockingAppointments = createSelector(
-  [selectSortedAppointments, selectFailedEntries],
-  (appointments, failedEntries) => {
-    const refusedIds = new Set(
-      failedEntries.filter(({ action }) => action === 'create').map((entry) => entry.recordId),
-    );
-    return appointments.filter(({ id, status }) => status === 'scheduled' && !refusedIds.has(id));
-  },
+  [selectSortedAppointments, selectRefusedRecordIds],
+  (appointments, refusedIds) => appointments.filter(({ id, status }) => status === 'scheduled' && !refusedIds.has(id)),
 );
 
 /** The members who can be booked: those who can see the calendar. */

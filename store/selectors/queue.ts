@@ -32,3 +32,9 @@ export function selectCorrectableEntry(state: RootState, recordId: string | unde
     .get(recordId ?? '')
     ?.find((entry) => entry.status === 'failed' && CORRECTABLE_ACTIONS.includes(entry.action));
 }
+
+/** The ids of the records that the server refused to create. */
+export const selectRefusedRecordIds = createSelector(
+  [selectFailedEntries],
+  (entries) => new Set(entries.filter(({ action }) => action === 'create').map((entry) => entry.recordId)),
+);
