@@ -2,7 +2,7 @@ import { type ReactElement, useDeferredValue, useState } from 'react';
 
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Chip, ChipGroup } from '@/components/ui/Chips';
-import { MessageState, NoMatchesState } from '@/components/ui/MessageState';
+import { MessageState, NoMatchesState, NoRecentMatchesState } from '@/components/ui/MessageState';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -59,10 +59,7 @@ export function InvoicesScreen(): ReactElement {
       const title = pages.failure ? 'No recent invoices' : 'No invoices yet';
       return <MessageState icon="receipt-outline" title={title} message={message} action={createAction} />;
     }
-    if (pages.failure) {
-      const message = 'Older records couldn’t be searched.';
-      return <MessageState icon="search-outline" tone="neutral" title="Not in recent records" message={message} />;
-    }
+    if (pages.failure) return <NoRecentMatchesState recordName="records" />;
     if (filter === 'uninvoiced' && !deferredQuery) {
       const message = 'No delivered order is waiting for an invoice.';
       return <MessageState icon="checkmark-done-outline" tone="success" title="All invoiced" message={message} />;

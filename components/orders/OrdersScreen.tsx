@@ -4,7 +4,7 @@ import { type ReactElement, useDeferredValue, useState } from 'react';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { ChipGroup } from '@/components/ui/Chips';
 import { IconButton } from '@/components/ui/IconButton';
-import { MessageState, NoMatchesState } from '@/components/ui/MessageState';
+import { MessageState, NoMatchesState, NoRecentMatchesState } from '@/components/ui/MessageState';
 import { SearchField } from '@/components/ui/SearchField';
 import { useMembership, usePermission } from '@/hooks/useMembership';
 import { useOlderRecords } from '@/hooks/usePages';
@@ -88,6 +88,7 @@ export function OrdersScreen(): ReactElement {
   };
 
   function renderEmptyState(): ReactElement {
+    if (searchText && (pages.hasMore || pages.failure)) return <NoRecentMatchesState recordName="orders" />;
     if (searchText) return <NoMatchesState message="No order has that client, garment or number." />;
     const { title, message } = isFirstUse
       ? { title: 'No orders yet', message: 'Take an order to follow it from fabric to hand-over.' }

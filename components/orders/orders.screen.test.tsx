@@ -54,6 +54,16 @@ describe('orders list', () => {
     expect(screen.queryByText('Kurti')).toBeNull();
   });
 
+  test('reports a partial search while older orders remain', async () => {
+    const { api } = await renderApp('/orders', { records });
+    api.setResponse('GET /orders', { data: { results: [], next: 'https://api.taanka.example/orders?cursor=2' } });
+
+    await press('button', 'Search orders');
+    fillField('Client, garment or number', 'sherwani');
+
+    expect(await screen.findByText('Not in recent orders')).toBeVisible();
+  });
+
   test('gives a tailor no unpaid filter, even by link', async () => {
     await renderApp('/orders?filter=unpaid', { member: buildMember('tailor') });
 

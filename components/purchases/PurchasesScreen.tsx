@@ -3,7 +3,7 @@ import { type ReactElement, useDeferredValue, useState } from 'react';
 
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Button } from '@/components/ui/Button';
-import { MessageState, NoMatchesState } from '@/components/ui/MessageState';
+import { MessageState, NoMatchesState, NoRecentMatchesState } from '@/components/ui/MessageState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { usePermission } from '@/hooks/useMembership';
@@ -37,10 +37,7 @@ export function PurchasesScreen(): ReactElement {
       const message = 'Enter a vendor’s bill, and your stock goes up by itself.';
       return <MessageState icon="cart-outline" title={title} message={message} action={createAction} />;
     }
-    if (pages.failure) {
-      const message = 'Older purchases couldn’t be searched.';
-      return <MessageState icon="search-outline" tone="neutral" title="Not in recent purchases" message={message} />;
-    }
+    if (pages.failure) return <NoRecentMatchesState recordName="purchases" />;
     return <NoMatchesState message="No purchase has that vendor, item or bill number." />;
   }
 

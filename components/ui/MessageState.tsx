@@ -42,6 +42,12 @@ export function NoMatchesState({ message = 'Try another search or filter.' }: { 
   return <MessageState icon="search-outline" tone="neutral" title="No matches" message={message} />;
 }
 
+/** For a search that has not covered every older record. `recordName` is plural. */
+export function NoRecentMatchesState({ recordName }: { recordName: string }): ReactElement {
+  const message = `Older ${recordName} haven’t been searched.`;
+  return <MessageState icon="search-outline" tone="neutral" title={`Not in recent ${recordName}`} message={message} />;
+}
+
 export function FailureState({ failure, onRetry }: { failure: Failure; onRetry(): unknown }): ReactElement {
   const isOffline = failure.status === 0;
   return (
