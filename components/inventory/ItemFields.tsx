@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormChipsField, FormSegmentedField } from '@/components/forms/ChoiceFields';
+import { FormGstRateField } from '@/components/forms/FormGstRateField';
 import { FormAmountField, FormQuantityField, FormTextField } from '@/components/forms/TextFields';
 import { Row } from '@/components/ui/Flex';
 import { ITEM_CATEGORIES, listOptions } from '@/constants/labels';
@@ -67,5 +68,20 @@ export function ItemPriceFields({ control, hasCostPrice }: ItemFieldsProps & { h
       <FormAmountField {...sharedProps} name="sellPrice" label="Selling price" />
       {hasCostPrice && <FormAmountField {...sharedProps} name="costPrice" label="Cost price" />}
     </Row>
+  );
+}
+
+export function ItemTaxFields({ control }: ItemFieldsProps): ReactElement {
+  return (
+    <>
+      <FormGstRateField control={control} name="gstRate" />
+      <FormTextField
+        control={control}
+        name="hsnSac"
+        label="HSN code"
+        inputMode="numeric"
+        hint="Optional. Orders start with this code and rate."
+      />
+    </>
   );
 }

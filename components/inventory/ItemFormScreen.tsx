@@ -1,22 +1,18 @@
 import { Big } from 'big.js';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 
-import { FormChipsField } from '@/components/forms/ChoiceFields';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { FormTextField } from '@/components/forms/TextFields';
 import { goBack } from '@/components/layout/navigation';
 import { RecordGate } from '@/components/layout/RecordGate';
 import { NoAccessScreen } from '@/components/layout/UnavailableScreen';
 import { FailedEntryNotice } from '@/components/sync/SyncBadge';
 import { Card } from '@/components/ui/Card';
-import { GST_RATE_OPTIONS, UNREGISTERED_GST_MESSAGE } from '@/constants/gst';
-import { useMembership, usePermission } from '@/hooks/useMembership';
+import { usePermission } from '@/hooks/useMembership';
 import type { Item } from '@/types';
 
-import { ItemIdentityFields, ItemPriceFields, ItemStockFields } from './ItemFields';
+import { ItemIdentityFields, ItemPriceFields, ItemStockFields, ItemTaxFields } from './ItemFields';
 import { useItemForm } from './useItemForm';
 
 export function NewItemScreen(): ReactElement {
@@ -32,10 +28,8 @@ export function ItemEditScreen(): ReactElement {
 }
 
 function ItemForm({ item, onSaved }: { item?: Item; onSaved(itemId: string): void }): ReactElement {
-  const { boutique } = useMembership();
   const canWrite = usePermission('inventory.write');
   const { recordId, control, failedEntry, isCreate, submit } = useItemForm({ item, onSaved });
-  const gstRate = useWatch({ control, name: 'gstRate' });
   // inventory.add permits correcting a failed create, but not editing.
   if (!isCreate && !canWrite) return <NoAccessScreen />;
   // The server refuses a unit change once the item has stock moves.
@@ -55,20 +49,7 @@ function ItemForm({ item, onSaved }: { item?: Item; onSaved(itemId: string): voi
       </Card>
       <Card>
         <ItemPriceFields control={control} hasCostPrice />
-        <FormChipsField
-          control={control}
-          name="gstRate"
-          label="GST rate"
-          options={GST_RATE_OPTIONS}
-          warning={gstRate > 0 && !boutique.gstin ? UNREGISTERED_GST_MESSAGE : undefined}
-        />
-        <FormTextField
-          control={control}
-          name="hsnSac"
-          label="HSN code"
-          inputMode="numeric"
-          hint="Optional. Orders start with this code and rate."
-        />
+        <ItemTaxFields control={control} />
       </Card>
     </FormScreen>
   );

@@ -17,7 +17,7 @@ import type { Item } from '@/types';
 import { describeItem } from '@/utils/inventory';
 
 import { AvailableQuantity } from './AvailableQuantity';
-import { ItemIdentityFields, ItemPriceFields, ItemStockFields } from './ItemFields';
+import { ItemIdentityFields, ItemPriceFields, ItemStockFields, ItemTaxFields } from './ItemFields';
 import { useItemForm } from './useItemForm';
 
 interface ItemPickerSheetProps {
@@ -107,6 +107,7 @@ function NewItemSheet({
       <ItemIdentityFields control={control} itemId={recordId} />
       {!isForPurchase && <ItemStockFields control={control} hasOpeningStock />}
       <ItemPriceFields control={control} hasCostPrice={!isForPurchase} />
+      <ItemTaxFields control={control} />
     </FormSheet>
   );
 }

@@ -4,14 +4,13 @@ import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormChipsField, FormSwitchField } from '@/components/forms/ChoiceFields';
+import { FormSwitchField } from '@/components/forms/ChoiceFields';
+import { FormGstRateField } from '@/components/forms/FormGstRateField';
 import { FormSheet } from '@/components/forms/FormScreen';
 import { FormAmountField, FormQuantityField, FormTextField } from '@/components/forms/TextFields';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { TextButton } from '@/components/ui/TextButton';
-import { GST_RATE_OPTIONS, UNREGISTERED_GST_MESSAGE } from '@/constants/gst';
-import { useMembership } from '@/hooks/useMembership';
 import type { GstRate } from '@/types';
 import { buildAmountSchema, buildNameSchema, buildQuantitySchema, hsnSacSchema } from '@/utils/fieldSchemas';
 import { UNIT_NAMES } from '@/utils/inventory';
@@ -71,12 +70,11 @@ export function LineSheet({
   onRemove,
   onClose,
 }: LineSheetProps): ReactElement {
-  const { boutique } = useMembership();
   const form = useForm({ resolver: zodResolver(lineSchema), defaultValues: buildLineInput(line) });
   const { control } = form;
-  const [description, qty, gstRate, hsnSac, clientSupplied] = useWatch({
+  const [description, qty, hsnSac, clientSupplied] = useWatch({
     control,
-    name: ['description', 'qty', 'gstRate', 'hsnSac', 'clientSupplied'],
+    name: ['description', 'qty', 'hsnSac', 'clientSupplied'],
   });
   const [isCodeOpen, setIsCodeOpen] = useState(isPriceCorrection);
   const { errors } = form.formState;
@@ -138,13 +136,7 @@ export function LineSheet({
       </Row>
       {showsPricing && (
         <>
-          <FormChipsField
-            control={control}
-            name="gstRate"
-            label="GST"
-            options={GST_RATE_OPTIONS}
-            warning={gstRate > 0 && !boutique.gstin ? UNREGISTERED_GST_MESSAGE : undefined}
-          />
+          <FormGstRateField control={control} name="gstRate" />
           {isCodeOpen ? (
             <FormTextField control={control} name="hsnSac" label={`${codeName} code`} inputMode="numeric" />
           ) : (

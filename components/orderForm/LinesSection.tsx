@@ -115,16 +115,14 @@ export function LinesSection({ control, findStock, isPriceCorrection }: LinesSec
                   fill
                   variant="tinted"
                   icon="add"
-                  label="Service"
-                  accessibilityLabel="Add service"
+                  label="Add service"
                   onPress={() => editLine(buildServiceLine(boutique))}
                 />
                 <Button
                   fill
                   variant="tinted"
                   icon="add"
-                  label="Stock item"
-                  accessibilityLabel="Add stock item"
+                  label="Add stock item"
                   onPress={() => setIsPickingItem(true)}
                 />
               </Row>

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { FormChipsField } from '@/components/forms/ChoiceFields';
+import { FormGstRateField } from '@/components/forms/FormGstRateField';
 import { FormAmountField, FormQuantityField } from '@/components/forms/TextFields';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { GST_RATE_OPTIONS } from '@/constants/gst';
 import { useRecord } from '@/hooks/useRecord';
 import { UNIT_NAMES } from '@/utils/inventory';
 import { formatQuantity, formatRupees } from '@/utils/numbers';
@@ -51,7 +50,7 @@ export function PurchaseLineCard({ control, index, onRemove }: PurchaseLineCardP
           hint={`A ${UNIT_NAMES[item?.unit ?? 'pc']}, before GST`}
         />
       </Row>
-      <FormChipsField control={control} name={`${path}.gstRate`} label="GST" options={GST_RATE_OPTIONS} />
+      <FormGstRateField isForPurchase control={control} name={`${path}.gstRate`} />
     </Card>
   );
 }

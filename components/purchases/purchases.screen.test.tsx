@@ -105,6 +105,18 @@ describe('purchase form', () => {
     expect(api.listWrites()).toMatchObject([{ route: 'POST /purchases', body: { vendorId: vendor.id, lines } }]);
   });
 
+  test('lets an accountant, who cannot edit items, give a new item its HSN code', async () => {
+    const { api } = await renderApp('/purchases/new', { member: buildMember('accountant'), records });
+    await press('button', 'Add item');
+    await press('button', 'New item');
+
+    fillField('Name', 'Organza');
+    fillField('HSN code', '5407');
+    await press('button', 'Save item');
+
+    await waitFor(() => expect(api.listWrites()).toMatchObject([{ route: 'POST /items', body: { hsnSac: '5407' } }]));
+  });
+
   test('shows an invalid quantity under its field', async () => {
     await renderApp(prefilledFormUrl, { records });
 

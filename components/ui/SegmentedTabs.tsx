@@ -9,7 +9,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** One choice among two to five short options that share the width. */
-export function SegmentedTabs<Value extends string>({
+export function SegmentedTabs<Value extends string | number>({
   label,
   options,
   value,
