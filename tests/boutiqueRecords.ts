@@ -43,7 +43,7 @@ const order = buildOrder(client, {
   measurementSetId: measurementSet.id,
   designNotes: 'Boat neck',
   sketchUrls: [`/orders/${orderId}/sketches/${randomUUID()}`],
-  lines: [buildOrderLine(), buildOrderLine({ kind: 'material', description: 'Her silk', clientSupplied: true })],
+  lines: [buildOrderLine(), buildOrderLine({ kind: 'item', description: 'Her silk', clientSupplied: true })],
   paidTotal: '500.00',
   balance: '550.00',
   createdBy: owner.id,

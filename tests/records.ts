@@ -5,7 +5,7 @@ import type { Boutique, Client, Member, Order, OrderLine, Payment, Permission, R
 
 export const CREATED_AT = '2026-01-05T10:00:00+05:30';
 
-const OFFICE: Permission[] = [
+const OFFICE_PERMISSIONS: Permission[] = [
   'clients.read_names',
   'clients.read',
   'orders.read',
@@ -18,8 +18,8 @@ const OFFICE: Permission[] = [
   'payments.read',
   'payments.record',
 ];
-const COUNTER: Permission[] = ['appointments.read', 'appointments.write', 'clients.write', 'orders.write'];
-const FINANCE: Permission[] = [
+const COUNTER_PERMISSIONS: Permission[] = ['appointments.read', 'appointments.write', 'clients.write', 'orders.write'];
+const FINANCE_PERMISSIONS: Permission[] = [
   'inventory.read_cost',
   'inventory.add',
   'purchases.read',
@@ -29,21 +29,22 @@ const FINANCE: Permission[] = [
   'payments.refund',
   'reports.read',
 ];
-const MANAGER: Permission[] = [
-  ...OFFICE,
-  ...COUNTER,
-  ...FINANCE,
+const MANAGER_PERMISSIONS: Permission[] = [
+  ...OFFICE_PERMISSIONS,
+  ...COUNTER_PERMISSIONS,
+  ...FINANCE_PERMISSIONS,
   'clients.delete',
   'tasks.move',
   'tasks.assign',
   'inventory.write',
 ];
 
-const PERMISSIONS: Record<Role, Permission[]> = {
-  owner: [...MANAGER, 'team.manage', 'boutique.manage'],
-  manager: MANAGER,
-  frontdesk: [...OFFICE, ...COUNTER],
-  accountant: [...OFFICE, ...FINANCE],
+/** A copy of the table in server/core/roles.py. */
+const PERMISSIONS_BY_ROLE: Record<Role, Permission[]> = {
+  owner: [...MANAGER_PERMISSIONS, 'team.manage', 'boutique.manage'],
+  manager: MANAGER_PERMISSIONS,
+  frontdesk: [...OFFICE_PERMISSIONS, ...COUNTER_PERMISSIONS],
+  accountant: [...OFFICE_PERMISSIONS, ...FINANCE_PERMISSIONS],
   tailor: ['appointments.read', 'clients.read_names', 'orders.read', 'tasks.read', 'tasks.move'],
 };
 
@@ -79,7 +80,7 @@ export function buildMember(role: Role, fields: Partial<Member> = {}): Member {
     email: `${role}@example.com`,
     role,
     active: true,
-    permissions: PERMISSIONS[role],
+    permissions: PERMISSIONS_BY_ROLE[role],
     ...fields,
   };
 }

@@ -1,4 +1,4 @@
-/** Canned answers for Jest tests. It applies no rules: tests of those run against the real server. */
+/** A stub of the API for Jest tests. It applies no rules: tests of those run against the real server. */
 import type { AxiosAdapter } from 'axios';
 
 import type { Member, Schemas } from '@/types';

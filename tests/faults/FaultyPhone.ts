@@ -18,7 +18,7 @@ export class FaultyPhone {
   readonly injectedFaults: Fault[] = [];
   faultRate = 0;
   store: AppStore;
-  private killed = createSignal();
+  private killSignal = createSignal();
 
   constructor(
     private readonly apiUrl: string,
@@ -28,20 +28,20 @@ export class FaultyPhone {
   }
 
   /** Runs `task`. If the app is killed before it ends, restarts the app from the device's storage instead. */
-  async run(task: (store: AppStore) => Promise<unknown>): Promise<void> {
-    await Promise.race([task(this.store), this.killed.promise]);
-    if (this.killed.isSet) await this.restart();
+  async runTask(task: (store: AppStore) => Promise<unknown>): Promise<void> {
+    await Promise.race([task(this.store), this.killSignal.promise]);
+    if (this.killSignal.isSet) await this.restart();
   }
 
   async restart(): Promise<void> {
-    this.killed.set();
-    this.killed = createSignal();
+    this.killSignal.set();
+    this.killSignal = createSignal();
     this.store = this.createStore();
     await this.store.dispatch(restoreSession());
   }
 
   private createStore(): AppStore {
-    const { killed } = this;
+    const { killSignal } = this;
     const adapter: AxiosAdapter = async (config) => {
       const fault = this.random.nextFraction() < this.faultRate ? this.random.pick(FAULTS) : undefined;
       if (fault) this.injectedFaults.push(fault);
@@ -51,11 +51,11 @@ export class FaultyPhone {
       }
       if (fault === 'expiredToken') config.headers.Authorization = 'Bearer expired';
 
-      const response = killed.isSet ? undefined : await sendOverHttp(config);
+      const response = killSignal.isSet ? undefined : await sendOverHttp(config);
       if (fault === 'lostResponse') throw new AxiosError('response lost');
-      if (fault === 'restart') killed.set();
+      if (fault === 'restart') killSignal.set();
       // A killed app never sees the response.
-      return response && !killed.isSet ? response : new Promise(() => {});
+      return response && !killSignal.isSet ? response : new Promise(() => {});
     };
     const transport = createTransport(this.apiUrl, adapter);
     return wireStore({ transport, device: this.device, onPermissionDenied: jest.fn() }).store;

@@ -16,7 +16,7 @@ import type { Write } from '@/types/writes';
 import { createFakeDevice } from '../fakeDevice';
 import { FAULTS, FaultyPhone } from './FaultyPhone';
 import { createRandom, type Random } from './random';
-import { buildRandomWrite, type ServerState, type TrackedWrite } from './randomWrites';
+import { buildRandomWrite, type ServerState, type TrackedWrite, WRITE_KINDS } from './randomWrites';
 import { sendOverHttp, startServer } from './server';
 
 const WRITE_COUNT = Number(process.env.FAULT_WRITE_COUNT ?? 120);
@@ -39,9 +39,9 @@ const identifyWrite = ({ recordId, action, body }: Write) => JSON.stringify([rec
 const listEntities = (tables: Tables) =>
   Object.fromEntries(RESOURCE_NAMES.map((name) => [name, tables[name].entities]));
 
-/** One step of a user: maybe the connection changes, maybe she deals with a failed write, and then she writes. */
+/** Discards a failed write and toggles connectivity, each at random, then submits one write and synchronizes. */
 function performStep(phone: FaultyPhone, random: Random): Promise<void> {
-  return phone.run(async ({ dispatch, getState }) => {
+  return phone.runTask(async ({ dispatch, getState }) => {
     const trackedWrite = buildRandomWrite(selectTables(getState()), selectMemberId(getState()), random);
     const failedEntry = selectFailedEntries(getState())[0];
     if (failedEntry && random.nextFraction() < 0.5) {
@@ -57,7 +57,8 @@ function performStep(phone: FaultyPhone, random: Random): Promise<void> {
   });
 }
 
-async function settlePhone(phone: FaultyPhone): Promise<void> {
+/** Disables faults and retries each failed write once. The writes that stay queued count as rejected. */
+async function drainQueue(phone: FaultyPhone): Promise<void> {
   phone.faultRate = 0;
   await phone.restart();
   for (const entry of selectFailedEntries(phone.store.getState())) await phone.store.dispatch(retryEntry(entry));
@@ -101,7 +102,7 @@ beforeAll(async () => {
     }),
   );
 
-  for (const phone of phones) await settlePhone(phone);
+  for (const phone of phones) await drainQueue(phone);
   for (const phone of phones) await phone.store.dispatch(synchronize());
   serverState = await readServerState();
 }, 600_000);
@@ -110,6 +111,12 @@ afterAll(() => server.stop());
 
 test('the run injects every kind of fault', () => {
   expect(new Set(phones.flatMap((phone) => phone.injectedFaults))).toEqual(new Set(FAULTS));
+});
+
+test('the server applies every kind of write at least once', () => {
+  const appliedWrites = trackedWrites.filter(({ countEffects }) => countEffects(serverState) > 0);
+
+  expect(new Set(appliedWrites.map(({ write }) => `${write.resource}/${write.action}`))).toEqual(new Set(WRITE_KINDS));
 });
 
 test('every write is applied exactly once, or not at all and shown as not saved', () => {

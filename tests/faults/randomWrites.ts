@@ -19,11 +19,22 @@ export interface TrackedWrite {
   countEffects(server: ServerState): number;
 }
 
+export const WRITE_KINDS = [
+  'appointments/create',
+  'clients/create',
+  'items/adjust',
+  'items/create',
+  'measurementSets/create',
+  'measurementSets/update',
+  'orders/create',
+  'payments/create',
+];
+
 function trackCreate(write: Write): TrackedWrite {
   return { write, countEffects: ({ tables }) => Number(write.recordId in tables[write.resource].entities) };
 }
 
-/** Returns a write over the records that the phone shows. Many clash, overpay or overdraw, so the server refuses them. */
+/** Returns a write over `tables`. The server refuses those that overlap a booking or exceed a balance or the stock. */
 export function buildRandomWrite(tables: Tables, memberId: string, random: Random): TrackedWrite {
   const recordId = randomUUID();
   const clientId = random.pick(tables.clients.ids);
