@@ -1,10 +1,15 @@
 """Fixtures named after a role are API clients signed in to the boutique fixture in that role."""
 
+import sqlite3
+from contextlib import closing
+
 import pytest
 from django.conf import settings as django_settings
+from django.db import connection
 
 from tests.api_client import ApiClient
 from tests.factories import create_boutique, create_member
+from tests.smtp_sink import SmtpSink
 
 
 @pytest.fixture(scope="session")
@@ -57,3 +62,25 @@ def other_owner(db):
 @pytest.fixture
 def anonymous(db):
     return ApiClient()
+
+
+@pytest.fixture
+def smtp_sink(settings):
+    sink = SmtpSink()
+    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
+    settings.EMAIL_HOST, settings.EMAIL_PORT = "127.0.0.1", sink.port
+    settings.EMAIL_HOST_USER, settings.EMAIL_USE_TLS, settings.EMAIL_USE_SSL = "", False, False
+    settings.DEFAULT_FROM_EMAIL = "Taanka <reminders@example.com>"
+    sink.start()
+    yield sink
+    sink.stop()
+
+
+@pytest.fixture
+def other_connection(transactional_db):
+    """A second connection. While it holds the write lock, the default connection's writes fail without waiting."""
+    connection.cursor().execute("PRAGMA busy_timeout=0")
+    with closing(sqlite3.connect(connection.settings_dict["NAME"], check_same_thread=False)) as second_connection:
+        yield second_connection
+    # The next default connection has the configured busy_timeout.
+    connection.close()

@@ -4,6 +4,7 @@ import re
 from functools import cache
 from pathlib import Path
 from urllib.parse import urlsplit
+from uuid import uuid4
 
 import yaml
 from jsonschema import Draft202012Validator
@@ -31,6 +32,14 @@ def build_validator(path_template, method, status_code):
     return Draft202012Validator({**schema, "components": OPENAPI["components"]})
 
 
+def create_authorization_header(member):
+    return {"Authorization": f"Bearer {create_session(member.user).access_token}"}
+
+
+def build_idempotency_header():
+    return {"Idempotency-Key": str(uuid4())}
+
+
 class ApiClient(APIClient):
     """Sends JSON by default, as member if one is given."""
 
@@ -40,7 +49,7 @@ class ApiClient(APIClient):
         super().__init__()
         self.member = member
         if member:
-            self.credentials(HTTP_AUTHORIZATION=f"Bearer {create_session(member.user).access_token}")
+            self.credentials(HTTP_AUTHORIZATION=create_authorization_header(member)["Authorization"])
 
     def request(self, **environ):
         response = super().request(**environ)
@@ -56,8 +65,25 @@ class ApiClient(APIClient):
         assert response.status_code in (200, 201), response.content
         return response.json()
 
+    def patch_ok(self, path, body):
+        """PATCH a request that must succeed, and return the response's JSON."""
+        response = self.patch(path, body)
+        assert response.status_code == 200, response.content
+        return response.json()
+
+    def delete_ok(self, path):
+        response = self.delete(path)
+        assert response.status_code == 204, response.content
+
+    def list_ids(self, path, query=None):
+        return [record["id"] for record in self.get(path, query).json()["results"]]
+
 
 def get_error_codes(response):
     """Return a 422 response's first error code by field path."""
     assert response.status_code == 422, response.content
     return {path: errors[0]["code"] for path, errors in response.json()["fields"].items()}
+
+
+def get_status_and_code(response):
+    return response.status_code, response.json()["code"]

@@ -3,7 +3,8 @@ import shutil
 import pytest
 from django.test import override_settings
 
-from tests.populated_boutique import PopulatedBoutique, roll_back_changes
+from tests.database import roll_back_changes
+from tests.populated_boutique import PopulatedBoutique
 
 
 @pytest.fixture(scope="module")

@@ -1,10 +1,8 @@
-"""A boutique with a record of every kind, for the tests that cover every route."""
+"""Boutiques with a record of every kind, for the tests that cover every route or every table."""
 
 from collections import defaultdict
-from contextlib import contextmanager
 from datetime import timedelta
 
-from django.db import transaction
 from django.utils import timezone
 
 from accounts.tests.factories import create_invite
@@ -23,7 +21,7 @@ from orders.tests.factories import (
     upload_sketch,
 )
 from purchases.tests.factories import build_purchase_line, create_purchase, create_vendor
-from tests.api_client import ApiClient
+from tests.api_client import ApiClient, build_idempotency_header
 from tests.factories import create_boutique, create_member
 
 # Amounts have five rupee digits, which no id, date or quantity in a response has.
@@ -36,13 +34,6 @@ CLIENT_PHONE = "9867453120"
 VENDOR_PHONE = "9753186420"
 CLIENT_EMAIL = "private.client@example.com"
 CLIENT_ADDRESS = "Gulmohar Cross Road"
-
-
-@contextmanager
-def roll_back_changes():
-    with transaction.atomic():
-        yield
-        transaction.set_rollback(True)
 
 
 class PopulatedBoutique:
@@ -109,4 +100,18 @@ class PopulatedBoutique:
         orders["cancelled"] = owner.post_ok(f"/orders/{orders['cancelled']['id']}/cancel")
         orders["default"] = upload_sketch(owner, orders["default"]).json()
         for label, assignee in (("default", self.tailor), ("invoiced", owner)):
-            owner.patch(f"/tasks/{self.get_record('tasks', label)['id']}", {"assigneeId": str(assignee.member.id)})
+            owner.patch_ok(f"/tasks/{self.get_record('tasks', label)['id']}", {"assigneeId": str(assignee.member.id)})
+
+
+def create_record_of_each_model(api):
+    """Fill api's boutique with the fewest records that leave no table empty. Return the order and the invite."""
+    client = create_client(api)
+    lines = [build_item_line(create_item(api, openingQty="5"), "2")]
+    order = create_confirmed_order(api, client, lines=lines, measurementSetId=create_measurement_set(api, client)["id"])
+    upload_sketch(api, order, headers=build_idempotency_header())
+    issue_invoice(api, order)
+    record_payment(api, order, 500)
+    create_appointment(api, client, orderId=order["id"])
+    create_purchase(api)
+    create_notification(api, api, data={"orderId": order["id"]})
+    return {"order": order, "invite": create_invite(api)}

@@ -13,8 +13,8 @@ from notifications.tests.factories import build_notification
 from orders.tests.factories import build_item_line, build_order_body, upload_sketch
 from purchases.tests.factories import build_purchase, build_purchase_line
 from tests.api_client import OPENAPI
+from tests.database import roll_back_changes
 from tests.factories import PASSWORD
-from tests.populated_boutique import roll_back_changes
 
 SKETCH_UPLOAD = "POST /orders/{id}/sketches"
 # The routes that the default record of their resource does not suit.

@@ -9,7 +9,6 @@ import pytest
 from django.db import connection
 from django.db.models import Count
 
-from accounts.sessions import create_session
 from billing.models import Invoice, Payment
 from billing.tests.factories import build_payment
 from clients.tests.factories import create_client
@@ -18,6 +17,7 @@ from inventory.models import Item
 from inventory.tests.factories import create_item
 from orders.models import Order
 from orders.tests.factories import build_item_line, build_line, build_order_body
+from tests.api_client import create_authorization_header
 from tests.processes import post_json, start_gunicorn, wait_until
 
 pytestmark = [pytest.mark.stress, pytest.mark.django_db(transaction=True)]
@@ -91,7 +91,7 @@ def assert_no_partial_write(boutique):
 
 
 def test_acknowledged_writes_survive_sigkill_whole(owner, boutique):
-    authorization = {"Authorization": f"Bearer {create_session(owner.member.user).access_token}"}
+    authorization = create_authorization_header(owner.member)
     lines = [build_line(), build_item_line(create_item(owner, openingQty="99999"), "1")]
     order_body = build_order_body(create_client(owner), lines=lines)
     generator = random.Random(1)

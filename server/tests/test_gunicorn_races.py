@@ -2,16 +2,15 @@
 
 from collections import Counter
 from functools import partial
-from uuid import uuid4
 
 import pytest
 
-from accounts.sessions import create_session
 from appointments.tests.factories import build_appointment
 from billing.tests.factories import build_payment
 from clients.tests.factories import create_client
 from inventory.tests.factories import create_item, get_stock
 from orders.tests.factories import build_item_line, create_confirmed_order, create_order
+from tests.api_client import build_idempotency_header, create_authorization_header
 from tests.concurrency import run_concurrently
 from tests.processes import post_json, start_gunicorn
 
@@ -23,7 +22,7 @@ CLIENT_COUNT = 32
 @pytest.fixture
 def post_concurrently(owner):
     """Return a function that sends (path, body) requests at once, and counts their statuses."""
-    authorization = {"Authorization": f"Bearer {create_session(owner.member.user).access_token}"}
+    authorization = create_authorization_header(owner.member)
     with start_gunicorn(worker_count=4) as (_, port):
 
         def post_all(requests, headers=None):
@@ -59,9 +58,7 @@ def test_payments_never_exceed_the_total(owner, post_concurrently):
 def test_retries_with_one_key_record_one_payment(owner, post_concurrently):
     order = create_confirmed_order(owner)
 
-    statuses = post_concurrently(
-        [("/payments", build_payment(order, 10))] * CLIENT_COUNT, {"Idempotency-Key": str(uuid4())}
-    )
+    statuses = post_concurrently([("/payments", build_payment(order, 10))] * CLIENT_COUNT, build_idempotency_header())
 
     assert (statuses, owner.get(f"/orders/{order['id']}").json()["paidTotal"]) == ({201: 32}, "10.00")
 

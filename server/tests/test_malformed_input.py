@@ -8,8 +8,8 @@ from urllib.parse import quote
 import pytest
 
 from core.limits import MAX_JSON_BYTES
-from tests.api_client import OPENAPI, ApiClient
-from tests.populated_boutique import roll_back_changes
+from tests.api_client import OPENAPI, ApiClient, get_status_and_code
+from tests.database import roll_back_changes
 from tests.routes import ROUTES, SKETCH_UPLOAD, build_bodies, build_path, get_buffered
 
 BODY_ROUTES = [route for route in ROUTES if route.body_schema]
@@ -134,7 +134,7 @@ def test_malformed_query_parameter_causes_no_server_error(populated, api, route)
 def test_malformed_body_returns_its_error_code(populated, api, route, contents, expected_error):
     responses = [send_body(api, route, build_path(populated, route), content) for content in contents]
 
-    assert {(response.status_code, response.json()["code"]) for response in responses} == {expected_error}
+    assert {get_status_and_code(response) for response in responses} == {expected_error}
 
 
 @pytest.mark.parametrize(

@@ -1,39 +1,18 @@
 from unittest.mock import patch
-from uuid import uuid4
 
 import pytest
 from django.apps import apps
 
 from accounts.models import PasswordResetCode, Session, User
-from accounts.tests.factories import create_invite
-from appointments.tests.factories import create_appointment
-from billing.tests.factories import issue_invoice, record_payment
-from clients.tests.factories import create_client, create_measurement_set
-from inventory.tests.factories import create_item
-from notifications.tests.factories import create_notification
 from orders.models import Order
-from orders.tests.factories import build_item_line, create_confirmed_order, upload_sketch
-from purchases.tests.factories import create_purchase
 from tests.api_client import get_error_codes
 from tests.database import dump_tables
+from tests.populated_boutique import create_record_of_each_model
 
 # Files are deleted on commit.
 pytestmark = pytest.mark.django_db(transaction=True)
 
 USER_MODELS = {User, Session, PasswordResetCode}
-
-
-def create_record_of_each_model(api):
-    client = create_client(api)
-    lines = [build_item_line(create_item(api, openingQty="5"), "2")]
-    order = create_confirmed_order(api, client, lines=lines, measurementSetId=create_measurement_set(api, client)["id"])
-    upload_sketch(api, order, headers={"Idempotency-Key": str(uuid4())})
-    issue_invoice(api, order)
-    record_payment(api, order, 500)
-    create_appointment(api, client, orderId=order["id"])
-    create_purchase(api)
-    create_notification(api, api, data={"orderId": order["id"]})
-    create_invite(api)
 
 
 def dump_boutique_tables():

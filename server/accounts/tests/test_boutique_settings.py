@@ -15,7 +15,7 @@ def test_patch_saves_normalized_settings_and_syncs_them(owner, manager):
 
 
 def test_blank_value_clears_optional_setting(owner):
-    owner.patch("/boutique", {"upiId": "saanjh@okhdfc", "gstin": "27AAPFU0939F1ZV"})
+    owner.patch_ok("/boutique", {"upiId": "saanjh@okhdfc", "gstin": "27AAPFU0939F1ZV"})
 
     boutique = owner.patch("/boutique", {"upiId": "", "gstin": " "}).json()
 
@@ -50,7 +50,7 @@ def test_invoice_number_is_limited_to_16_characters(owner, sequence, expected_st
 
 
 def test_longer_prefix_is_refused_when_number_would_exceed_16_characters(owner):
-    owner.patch("/boutique", {"nextInvoiceNo": 100_000})
+    owner.patch_ok("/boutique", {"nextInvoiceNo": 100_000})
 
     response = owner.patch("/boutique", {"invoicePrefix": "RANI"})
 
@@ -61,6 +61,6 @@ def test_longer_prefix_is_refused_when_number_would_exceed_16_characters(owner):
 def test_only_next_invoice_number_clears_invoicing_hold(owner, changes, expected_held):
     Boutique.objects.update(is_invoicing_held=True)
 
-    owner.patch("/boutique", changes)
+    owner.patch_ok("/boutique", changes)
 
     assert owner.get("/boutique").json()["isInvoicingHeld"] is expected_held

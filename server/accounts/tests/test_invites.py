@@ -1,13 +1,12 @@
 from datetime import timedelta
 from smtplib import SMTPRecipientsRefused
 from unittest.mock import patch
-from uuid import uuid4
 
 import pytest
 
 from accounts.models import User
 from accounts.tests.factories import create_invite, post_signup
-from tests.api_client import get_error_codes
+from tests.api_client import build_idempotency_header, get_error_codes, get_status_and_code
 
 # Emails are sent on commit.
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -44,11 +43,11 @@ def test_invite_expires_after_7_days(owner, time_machine, age_hours, expected_er
 
 
 def test_removed_member_rejoins_once_per_invite(owner, tailor):
-    owner.delete(f"/members/{tailor.member.id}")
+    owner.delete_ok(f"/members/{tailor.member.id}")
     body = {"inviteCode": create_invite(owner, email=tailor.member.email, role="manager")["code"]}
 
     member = tailor.post_ok("/me/membership", body)["member"]
-    owner.delete(f"/members/{member['id']}")
+    owner.delete_ok(f"/members/{member['id']}")
 
     assert member["role"] == "manager"
     assert get_error_codes(tailor.post("/me/membership", body)) == {"inviteCode": "invalid_invite"}
@@ -59,7 +58,7 @@ def test_member_of_another_boutique_cannot_use_invite(owner, other_owner):
 
     response = other_owner.post("/me/membership", {"inviteCode": invite["code"]})
 
-    assert (response.status_code, response.json()["code"]) == (409, "already_member")
+    assert get_status_and_code(response) == (409, "already_member")
     assert owner.get(f"/invites/{invite['id']}").status_code == 200
 
 
@@ -87,7 +86,7 @@ def test_invite_to_active_member_returns_field_error(owner, tailor):
 
 
 def test_invite_email_has_code_and_escapes_boutique_name_only_in_html(owner, mailoutbox):
-    owner.patch("/boutique", {"name": "सिलाई & <Co>"})
+    owner.patch_ok("/boutique", {"name": "सिलाई & <Co>"})
 
     code = create_invite(owner)["code"]
 
@@ -101,7 +100,7 @@ def test_invite_email_has_code_and_escapes_boutique_name_only_in_html(owner, mai
 
 
 def test_replayed_invite_sends_one_email(owner, mailoutbox):
-    body, headers = {"email": "meera@example.com", "role": "tailor"}, {"Idempotency-Key": str(uuid4())}
+    body, headers = {"email": "meera@example.com", "role": "tailor"}, build_idempotency_header()
 
     assert owner.post_ok("/invites", body, headers=headers) == owner.post_ok("/invites", body, headers=headers)
     assert len(mailoutbox) == 1

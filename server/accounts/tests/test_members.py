@@ -5,7 +5,7 @@ from accounts.tests.factories import post_login
 from clients.tests.factories import create_client
 from notifications.tests.factories import create_notification
 from orders.tests.factories import create_confirmed_order, get_tasks
-from tests.api_client import ApiClient, get_error_codes
+from tests.api_client import ApiClient, get_error_codes, get_status_and_code
 from tests.concurrency import run_concurrently
 from tests.database import find_tables_containing
 from tests.factories import PASSWORD, create_member
@@ -34,7 +34,7 @@ def test_removal_applies_to_next_request(owner, manager):
     assert delete_member(owner, manager).status_code == 204
 
     response = manager.get("/clients")
-    assert (response.status_code, response.json()["code"]) == (403, "no_membership")
+    assert get_status_and_code(response) == (403, "no_membership")
 
 
 def test_repeated_removal_succeeds(owner, manager):
@@ -53,7 +53,7 @@ def test_removal_unassigns_open_tasks_in_sync_and_keeps_done_tasks(owner, tailor
     order = create_confirmed_order(owner)
     tasks = get_tasks(owner, order)
     for stage in ("cutting", "stitching"):
-        owner.patch(f"/tasks/{tasks[stage]['id']}", {"assigneeId": str(tailor.member.id)})
+        owner.patch_ok(f"/tasks/{tasks[stage]['id']}", {"assigneeId": str(tailor.member.id)})
     tailor.post_ok(f"/tasks/{tasks['cutting']['id']}/complete")
     cursor = owner.get("/sync").json()["cursor"]
 
@@ -75,7 +75,7 @@ def test_last_active_owner_cannot_leave(boutique, owner, other_owner, send_reque
 
     response = send_request(owner)
 
-    assert (response.status_code, response.json()["code"]) == (409, "last_owner")
+    assert get_status_and_code(response) == (409, "last_owner")
 
 
 def test_owner_can_leave_after_promoting_colleague(owner, manager):

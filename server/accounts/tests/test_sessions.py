@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from accounts.tests.factories import build_api_client, post_login
-from tests.api_client import ApiClient
+from tests.api_client import ApiClient, get_status_and_code
 from tests.concurrency import run_concurrently
 
 
@@ -30,7 +30,7 @@ def test_login_gives_same_401_for_wrong_password_and_unknown_email(owner):
     wrong_password = post_login(owner.member.email, "wrong-password")
     unknown_email = post_login("nobody@example.com")
 
-    assert (wrong_password.status_code, wrong_password.json()["code"]) == (401, "invalid_credentials")
+    assert get_status_and_code(wrong_password) == (401, "invalid_credentials")
     assert (unknown_email.status_code, unknown_email.json()) == (401, wrong_password.json())
 
 
@@ -39,7 +39,7 @@ def test_login_ignores_stale_authorization_header(owner):
 
 
 def test_login_without_membership_returns_null_member_and_boutique(owner, tailor):
-    owner.delete(f"/members/{tailor.member.id}")
+    owner.delete_ok(f"/members/{tailor.member.id}")
 
     result = post_login(tailor.member.email).json()
 
@@ -74,7 +74,7 @@ def test_refresh_refuses_token_whose_successor_was_used(tokens):
 
     response = post_refresh(tokens)
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_refresh_token")
+    assert get_status_and_code(response) == (401, "invalid_refresh_token")
     assert post_refresh(latest).status_code == 200
 
 

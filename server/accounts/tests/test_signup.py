@@ -2,7 +2,7 @@ import pytest
 
 from accounts.models import Boutique, User
 from accounts.tests.factories import BOUTIQUE_FIELDS, build_api_client, post_login, post_signup
-from tests.api_client import get_error_codes
+from tests.api_client import get_error_codes, get_status_and_code
 from tests.concurrency import run_concurrently
 from tests.factories import PASSWORD
 
@@ -77,7 +77,7 @@ def test_password_is_not_trimmed():
 
 
 def test_user_without_membership_creates_boutique(owner, tailor):
-    owner.delete(f"/members/{tailor.member.id}")
+    owner.delete_ok(f"/members/{tailor.member.id}")
 
     account = tailor.post_ok("/me/membership", {"boutique": BOUTIQUE_FIELDS})
 
@@ -88,5 +88,5 @@ def test_user_without_membership_creates_boutique(owner, tailor):
 def test_member_cannot_create_second_membership(owner):
     response = owner.post("/me/membership", {"boutique": BOUTIQUE_FIELDS})
 
-    assert (response.status_code, response.json()["code"]) == (409, "already_member")
+    assert get_status_and_code(response) == (409, "already_member")
     assert Boutique.objects.count() == 1

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from accounts.tests.factories import create_invite, post_login, post_signup
+from tests.api_client import get_status_and_code
 from tests.concurrency import run_concurrently
 from tests.database import find_tables_containing
 
@@ -18,7 +19,7 @@ def test_correct_password_is_throttled_after_10_failures(owner, time_machine):
 
     response = post_login(owner.member.email)
 
-    assert (response.status_code, response.json()["code"], response["Retry-After"]) == (429, "throttled", "600")
+    assert (*get_status_and_code(response), response["Retry-After"]) == (429, "throttled", "600")
 
 
 def test_throttle_ends_after_15_minutes(owner, time_machine):

@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import pytest
 import time_machine
 
@@ -8,7 +6,7 @@ from appointments.models import Appointment
 from appointments.tests.factories import build_appointment, create_appointment
 from clients.tests.factories import create_client
 from orders.tests.factories import create_order
-from tests.api_client import get_error_codes
+from tests.api_client import build_idempotency_header, get_error_codes
 from tests.concurrency import run_concurrently
 
 
@@ -22,10 +20,6 @@ def post_appointment(api, clock_time, **fields):
 
 def patch_appointment(api, appointment, **changes):
     return api.patch(f"/appointments/{appointment['id']}", changes)
-
-
-def list_ids(api, **query):
-    return [record["id"] for record in api.get("/appointments", query).json()["results"]]
 
 
 def deactivate_member(member):
@@ -65,7 +59,7 @@ class TestBooking:
         assert get_error_codes(response) == {"orderId": "client_mismatch"}
 
     def test_replayed_create_returns_the_appointment_instead_of_a_conflict(self, frontdesk):
-        body, headers = build_appointment(frontdesk), {"Idempotency-Key": str(uuid4())}
+        body, headers = build_appointment(frontdesk), build_idempotency_header()
         appointment = frontdesk.post_ok("/appointments", body, headers=headers)
 
         assert frontdesk.post_ok("/appointments", body, headers=headers) == appointment
@@ -187,18 +181,23 @@ class TestFilters:
         last = create_appointment(frontdesk, start=format_start("23:59"))
         create_appointment(manager, start=format_start("00:00", day=15))
 
-        assert list_ids(frontdesk, **{"from": "2027-01-14", "to": "2027-01-14"}) == [crossing["id"], last["id"]]
+        assert frontdesk.list_ids("/appointments", {"from": "2027-01-14", "to": "2027-01-14"}) == [
+            crossing["id"],
+            last["id"],
+        ]
 
     def test_datetime_range_selects_overlapping_appointments(self, frontdesk):
         _, second, _ = (create_appointment(frontdesk, start=format_start(time)) for time in ("10:00", "10:30", "11:00"))
 
-        assert list_ids(frontdesk, **{"from": "2027-01-14T05:00:00Z", "to": format_start("11:00")}) == [second["id"]]
+        assert frontdesk.list_ids("/appointments", {"from": "2027-01-14T05:00:00Z", "to": format_start("11:00")}) == [
+            second["id"]
+        ]
 
     def test_client_filter_returns_only_that_client(self, frontdesk):
         appointment = create_appointment(frontdesk, start=format_start("10:00"))
         create_appointment(frontdesk, start=format_start("11:00"))
 
-        assert list_ids(frontdesk, clientId=appointment["clientId"]) == [appointment["id"]]
+        assert frontdesk.list_ids("/appointments", {"clientId": appointment["clientId"]}) == [appointment["id"]]
 
     @pytest.mark.parametrize(
         ("query", "expected_codes"),

@@ -1,13 +1,10 @@
 import signal
-import sqlite3
-from contextlib import closing
 from datetime import timedelta
 from threading import Event
 
 import pytest
 import time_machine
 from django.core.management import call_command
-from django.db import connection
 from django.utils import timezone
 
 from accounts.models import Boutique
@@ -78,7 +75,7 @@ class TestSelection:
 
     @pytest.mark.parametrize("status", ["cancelled", "completed", "no_show"])
     def test_only_scheduled_appointments_get_a_reminder(self, frontdesk, smtp_sink, status):
-        frontdesk.patch(f"/appointments/{create_due_appointment(frontdesk)['id']}", {"status": status})
+        frontdesk.patch_ok(f"/appointments/{create_due_appointment(frontdesk)['id']}", {"status": status})
 
         run_pass()
 
@@ -110,7 +107,7 @@ class TestSelection:
     def test_rescheduled_appointment_gets_no_second_email(self, frontdesk, smtp_sink):
         appointment = create_due_appointment(frontdesk)
         run_pass()
-        frontdesk.patch(f"/appointments/{appointment['id']}", {"start": timezone.now() + timedelta(hours=5)})
+        frontdesk.patch_ok(f"/appointments/{appointment['id']}", {"start": timezone.now() + timedelta(hours=5)})
 
         with time_machine.travel(timezone.now() + timedelta(hours=1)):
             run_pass()
@@ -163,7 +160,7 @@ class TestSmtpFailures:
         smtp_sink.replies_by_recipient["gone@example.com"] = "550 No such user"
         appointment = create_due_appointment(frontdesk, "gone@example.com")
         run_pass()
-        frontdesk.patch(f"/clients/{appointment['clientId']}", {"email": "ananya@example.com"})
+        frontdesk.patch_ok(f"/clients/{appointment['clientId']}", {"email": "ananya@example.com"})
 
         run_pass()
 
@@ -175,7 +172,7 @@ class TestConcurrency:
     def test_two_concurrent_jobs_send_one_email(self, frontdesk, smtp_sink):
         create_due_appointment(frontdesk)
         cancelled = create_due_appointment(frontdesk, "meera@example.com", hours_ahead=3)
-        frontdesk.patch(f"/appointments/{cancelled['id']}", {"status": "cancelled"})
+        frontdesk.patch_ok(f"/appointments/{cancelled['id']}", {"status": "cancelled"})
         resume_event = pause_sink(smtp_sink)
 
         def run_pass_then_resume_sink():
@@ -219,14 +216,6 @@ class TestConcurrency:
 
 @pytest.mark.django_db(transaction=True)
 class TestBusyDatabase:
-    @pytest.fixture
-    def other_connection(self):
-        """A second connection. While it holds the write lock, the job's writes fail without waiting."""
-        connection.cursor().execute("PRAGMA busy_timeout=0")
-        with closing(sqlite3.connect(connection.settings_dict["NAME"], check_same_thread=False)) as other_connection:
-            yield other_connection
-        connection.close()
-
     def test_reminder_waits_for_the_next_pass(self, frontdesk, smtp_sink, other_connection):
         create_due_appointment(frontdesk)
         other_connection.execute("BEGIN IMMEDIATE")

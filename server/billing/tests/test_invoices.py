@@ -1,15 +1,13 @@
-from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
-import time_machine
 
 from accounts.models import Boutique
 from billing.tests.factories import issue_invoice, record_payment
-from billing.tests.responses import get_failure
 from clients.tests.factories import create_client
 from orders.tests.factories import build_line, create_confirmed_order, create_order
-from tests.api_client import ApiClient, get_error_codes
+from tests.api_client import get_error_codes, get_status_and_code
+from tests.clock import freeze_clock
 from tests.concurrency import run_concurrently
 
 
@@ -19,10 +17,6 @@ def get_figures(invoice):
 
 def post_invoice(api, order, **fields):
     return api.post("/invoices", {"orderId": order["id"], **fields})
-
-
-def list_ids(api, query):
-    return [invoice["id"] for invoice in api.get(f"/invoices?{query}").json()["results"]]
 
 
 @pytest.mark.parametrize(
@@ -72,8 +66,8 @@ def test_invoice_omits_client_supplied_lines_and_spreads_discount(owner):
 def test_invoice_keeps_parties_after_they_are_edited(owner):
     invoice = issue_invoice(owner, create_confirmed_order(owner))
 
-    assert owner.patch(f"/clients/{invoice['clientId']}", {"name": "Ananya Iyer"}).status_code == 200
-    assert owner.patch("/boutique", {"name": "Saanjh Couture"}).status_code == 200
+    owner.patch_ok(f"/clients/{invoice['clientId']}", {"name": "Ananya Iyer"})
+    owner.patch_ok("/boutique", {"name": "Saanjh Couture"})
 
     stored = owner.get(f"/invoices/{invoice['id']}").json()
     assert (stored["seller"]["name"], stored["buyer"]["name"]) == ("Saanjh Boutique", "Ananya Rao")
@@ -89,24 +83,31 @@ def test_issue_invoice_links_earlier_advance(owner):
     assert owner.get(f"/payments/{advance['id']}").json()["invoiceId"] == invoice["id"]
 
 
-def test_sequence_continues_when_financial_year_changes_in_india_time(boutique, owner):
-    Boutique.objects.filter(id=boutique.id).update(next_invoice_no=213)
-    with time_machine.travel(datetime(2027, 3, 31, 18, 29, 59, tzinfo=UTC), tick=False) as clock:
-        api = ApiClient(owner.member)
-        march_invoice = issue_invoice(api, create_confirmed_order(api))
-        clock.shift(1)
-        april_invoice = issue_invoice(api, create_confirmed_order(api))
+class TestFinancialYearChange:
+    @pytest.fixture
+    def invoices(self, owner):
+        """Issued one second before 1 April 2027 in India time, and at its start."""
+        Boutique.objects.update(next_invoice_no=213)
+        with freeze_clock(owner, "2027-03-31 23:59:59") as api:
+            march_invoice = issue_invoice(api, create_confirmed_order(api))
+        with freeze_clock(owner, "2027-04-01 00:00:00") as api:
+            return march_invoice, issue_invoice(api, create_confirmed_order(api))
 
-        assert (march_invoice["number"], april_invoice["number"]) == ("SB/26-27/0213", "SB/27-28/0214")
-        assert list_ids(api, "from=2027-03-01&to=2027-03-31") == [march_invoice["id"]]
-        assert list_ids(api, "from=2027-04-01") == [april_invoice["id"]]
+    def test_sequence_continues(self, invoices):
+        assert [invoice["number"] for invoice in invoices] == ["SB/26-27/0213", "SB/27-28/0214"]
+
+    def test_date_filter_uses_india_time(self, owner, invoices):
+        march_invoice, april_invoice = invoices
+
+        assert owner.list_ids("/invoices", {"from": "2027-03-01", "to": "2027-03-31"}) == [march_invoice["id"]]
+        assert owner.list_ids("/invoices", {"from": "2027-04-01"}) == [april_invoice["id"]]
 
 
-def test_longest_prefix_fits_five_digit_sequence_and_refuses_six(boutique, owner):
-    Boutique.objects.filter(id=boutique.id).update(invoice_prefix="RANI", next_invoice_no=99999)
+def test_longest_prefix_fits_five_digit_sequence_and_refuses_six(owner):
+    Boutique.objects.update(invoice_prefix="RANI", next_invoice_no=99999)
 
     assert len(issue_invoice(owner, create_confirmed_order(owner))["number"]) == 16
-    assert get_failure(post_invoice(owner, create_confirmed_order(owner))) == (409, "invoice_number_too_long")
+    assert get_status_and_code(post_invoice(owner, create_confirmed_order(owner))) == (409, "invoice_number_too_long")
 
 
 @pytest.mark.django_db(transaction=True)
@@ -135,34 +136,34 @@ def test_issue_invoice_uses_supplied_id(owner):
 
 
 def test_issue_invoice_refuses_draft(owner):
-    assert get_failure(post_invoice(owner, create_order(owner))) == (409, "invalid_status")
+    assert get_status_and_code(post_invoice(owner, create_order(owner))) == (409, "invalid_status")
 
 
 def test_issue_invoice_refuses_cancelled_order(owner):
     order = create_confirmed_order(owner)
     owner.post_ok(f"/orders/{order['id']}/cancel")
 
-    assert get_failure(post_invoice(owner, order)) == (409, "invalid_status")
+    assert get_status_and_code(post_invoice(owner, order)) == (409, "invalid_status")
 
 
 def test_issue_invoice_refuses_order_without_charged_line(owner):
     order = create_confirmed_order(owner, lines=[build_line(clientSupplied=True)])
 
-    assert get_failure(post_invoice(owner, order)) == (409, "no_charged_lines")
+    assert get_status_and_code(post_invoice(owner, order)) == (409, "no_charged_lines")
 
 
-def test_issue_invoice_is_refused_while_invoicing_is_held(boutique, owner):
-    Boutique.objects.filter(id=boutique.id).update(is_invoicing_held=True)
+def test_issue_invoice_is_refused_while_invoicing_is_held(owner):
+    Boutique.objects.update(is_invoicing_held=True)
 
-    assert get_failure(post_invoice(owner, create_confirmed_order(owner))) == (409, "invoicing_held")
+    assert get_status_and_code(post_invoice(owner, create_confirmed_order(owner))) == (409, "invoicing_held")
 
 
 def test_issue_invoice_refuses_order_of_deleted_client(owner):
     order = create_confirmed_order(owner)
     owner.post_ok(f"/orders/{order['id']}/deliver")
-    owner.delete(f"/clients/{order['clientId']}")
+    owner.delete_ok(f"/clients/{order['clientId']}")
 
-    assert get_failure(post_invoice(owner, order)) == (409, "client_deleted")
+    assert get_status_and_code(post_invoice(owner, order)) == (409, "client_deleted")
 
 
 def test_issue_invoice_refuses_order_of_other_boutique(owner, other_owner):
@@ -219,18 +220,31 @@ def test_repeated_void_leaves_reason_and_next_invoice_unchanged(owner):
     assert owner.get(f"/payments/{payment['id']}").json()["invoiceId"] == second["id"]
 
 
-def test_list_invoices_filters(owner):
-    unpaid = issue_invoice(owner, create_confirmed_order(owner))
-    paid_order = create_confirmed_order(owner)
-    record_payment(owner, paid_order, 1050)
-    paid = issue_invoice(owner, paid_order)
+class TestList:
+    @pytest.fixture
+    def invoices(self, owner):
+        """SB/26-27/0001 is unpaid and SB/26-27/0002 is paid."""
+        with freeze_clock(owner, "2026-06-10 12:00") as api:
+            unpaid = issue_invoice(api, create_confirmed_order(api))
+            paid_order = create_confirmed_order(api)
+            record_payment(api, paid_order, 1050)
+            return {"unpaid": unpaid, "paid": issue_invoice(api, paid_order)}
 
-    assert list_ids(owner, "") == [paid["id"], unpaid["id"]]
-    assert list_ids(owner, "status=unpaid,partial") == [unpaid["id"]]
-    assert list_ids(owner, f"orderId={paid['orderId']}") == [paid["id"]]
-    assert list_ids(owner, f"clientId={unpaid['clientId']}") == [unpaid["id"]]
-    assert list_ids(owner, "search=0002") == [paid["id"]]
-    assert list_ids(owner, f"search={unpaid['number'].lower()}") == [unpaid["id"]]
+    @pytest.mark.parametrize(
+        ("query", "expected_names"),
+        [
+            ({}, ["paid", "unpaid"]),
+            ({"status": "unpaid,partial"}, ["unpaid"]),
+            ({"search": "0002"}, ["paid"]),
+            ({"search": "sb/26-27/0001"}, ["unpaid"]),
+        ],
+    )
+    def test_list_filters_and_sorts(self, owner, invoices, query, expected_names):
+        assert owner.list_ids("/invoices", query) == [invoices[name]["id"] for name in expected_names]
+
+    @pytest.mark.parametrize("key", ["orderId", "clientId"])
+    def test_list_filters_by_reference(self, owner, invoices, key):
+        assert owner.list_ids("/invoices", {key: invoices["paid"][key]}) == [invoices["paid"]["id"]]
 
 
 def test_list_invoices_refuses_unknown_status(owner):

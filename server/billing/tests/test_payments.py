@@ -1,13 +1,9 @@
-from datetime import UTC, datetime
-from uuid import uuid4
-
 import pytest
-import time_machine
 
 from billing.tests.factories import build_payment, issue_invoice, record_payment
-from billing.tests.responses import get_failure
 from orders.tests.factories import build_line, create_confirmed_order, create_order
-from tests.api_client import ApiClient, get_error_codes
+from tests.api_client import build_idempotency_header, get_error_codes, get_status_and_code
+from tests.clock import freeze_clock
 from tests.concurrency import run_concurrently
 
 
@@ -41,10 +37,6 @@ def get_invoice_state(api, invoice):
     return stored["status"], stored["balance"]
 
 
-def list_ids(api, query):
-    return [payment["id"] for payment in api.get(f"/payments?{query}").json()["results"]]
-
-
 def test_payment_on_draft_is_advance(frontdesk):
     draft = create_order(frontdesk)
 
@@ -60,7 +52,7 @@ def test_payment_above_balance_is_refused(owner, order):
 
     response = post_payment(owner, order, 600)
 
-    assert (*get_failure(response), response.json()["balance"]) == (409, "overpayment", "550.00")
+    assert (*get_status_and_code(response), response.json()["balance"]) == (409, "overpayment", "550.00")
     assert get_invoice_state(owner, invoice) == ("partial", "550.00")
 
 
@@ -79,7 +71,7 @@ def test_advance_of_rounded_total_pays_invoice_on_issue(owner):
     record_payment(owner, order, 1061)
 
     assert issue_invoice(owner, order)["status"] == "paid"
-    assert get_failure(post_payment(owner, order, 1)) == (409, "overpayment")
+    assert get_status_and_code(post_payment(owner, order, 1)) == (409, "overpayment")
 
 
 def test_fractional_payments_sum_exactly(owner, order):
@@ -92,7 +84,7 @@ def test_fractional_payments_sum_exactly(owner, order):
 
 
 def test_retry_with_same_key_records_one_payment(owner, order):
-    body, headers = build_payment(order, 500), {"Idempotency-Key": str(uuid4())}
+    body, headers = build_payment(order, 500), build_idempotency_header()
 
     assert owner.post_ok("/payments", body, headers=headers) == owner.post_ok("/payments", body, headers=headers)
     assert get_order(owner, order)["paidTotal"] == "500.00"
@@ -100,7 +92,7 @@ def test_retry_with_same_key_records_one_payment(owner, order):
 
 def test_equal_payment_with_new_key_is_recorded(owner, order):
     for _ in range(2):
-        owner.post_ok("/payments", build_payment(order, 500), headers={"Idempotency-Key": str(uuid4())})
+        owner.post_ok("/payments", build_payment(order, 500), headers=build_idempotency_header())
 
     assert get_order(owner, order)["paidTotal"] == "1000.00"
 
@@ -120,12 +112,10 @@ def test_invalid_amount_is_refused(owner, order, amount, expected_code):
     assert get_error_codes(post_payment(owner, order, amount)) == {"amount": expected_code}
 
 
-@time_machine.travel(datetime(2027, 1, 14, 19, 0, tzinfo=UTC))
 def test_latest_payment_date_is_today_in_india_time(owner, order):
-    api = ApiClient(owner.member)
-
-    assert post_payment(api, order, 100, at="2027-01-15").status_code == 201
-    assert get_error_codes(post_payment(api, order, 100, at="2027-01-16")) == {"at": "future_date"}
+    with freeze_clock(owner, "2027-01-15 00:30") as api:
+        assert post_payment(api, order, 100, at="2027-01-15").status_code == 201
+        assert get_error_codes(post_payment(api, order, 100, at="2027-01-16")) == {"at": "future_date"}
 
 
 def test_refund_reopens_invoice_balance(owner, accountant, order):
@@ -143,13 +133,13 @@ def test_refund_above_net_paid_is_refused(owner, order):
 
     response = post_payment(owner, order, 301, kind="refund")
 
-    assert (*get_failure(response), response.json()["balance"]) == (409, "overpayment", "300.00")
+    assert (*get_status_and_code(response), response.json()["balance"]) == (409, "overpayment", "300.00")
 
 
 def test_frontdesk_cannot_refund(frontdesk, order):
     record_payment(frontdesk, order, 500)
 
-    assert get_failure(post_payment(frontdesk, order, 100, kind="refund")) == (403, "permission_denied")
+    assert get_status_and_code(post_payment(frontdesk, order, 100, kind="refund")) == (403, "permission_denied")
 
 
 def test_overpayment_reports_zero_balance_when_refund_is_due(owner, order):
@@ -160,7 +150,7 @@ def test_overpayment_reports_zero_balance_when_refund_is_due(owner, order):
 
 
 def test_cancelled_order_refuses_payment(owner, cancelled_order):
-    assert get_failure(post_payment(owner, cancelled_order, 100)) == (409, "invalid_status")
+    assert get_status_and_code(post_payment(owner, cancelled_order, 100)) == (409, "invalid_status")
 
 
 @pytest.mark.parametrize(("amount", "expected_decision"), [(500, "refunded"), (200, "pending")])
@@ -171,7 +161,7 @@ def test_refund_on_cancelled_order_derives_advance_decision(owner, cancelled_ord
 
 
 def test_partial_refund_leaves_kept_advance_kept(owner, cancelled_order):
-    owner.patch(f"/orders/{cancelled_order['id']}", {"advanceDecision": "kept"})
+    owner.patch_ok(f"/orders/{cancelled_order['id']}", {"advanceDecision": "kept"})
 
     record_payment(owner, cancelled_order, 200, kind="refund")
 
@@ -210,7 +200,7 @@ def test_void_of_refunded_payment_is_refused(owner, order):
     payment = record_payment(owner, order, 500)
     record_payment(owner, order, 200, kind="refund")
 
-    assert get_failure(post_void(owner, payment)) == (409, "payment_refunded")
+    assert get_status_and_code(post_void(owner, payment)) == (409, "payment_refunded")
 
 
 def test_void_of_refund_is_refused_when_it_would_overpay(owner, order):
@@ -218,24 +208,35 @@ def test_void_of_refund_is_refused_when_it_would_overpay(owner, order):
     refund = record_payment(owner, order, 200, kind="refund")
     record_payment(owner, order, 200)
 
-    assert get_failure(post_void(owner, refund)) == (409, "overpayment")
+    assert get_status_and_code(post_void(owner, refund)) == (409, "overpayment")
 
 
 def test_payments_of_deleted_client_are_read_only(owner, order):
     payment = record_payment(owner, order, 500)
     owner.post_ok(f"/orders/{order['id']}/deliver")
-    owner.delete(f"/clients/{order['clientId']}")
+    owner.delete_ok(f"/clients/{order['clientId']}")
 
-    assert get_failure(post_payment(owner, order, 100)) == (409, "client_deleted")
-    assert get_failure(post_void(owner, payment)) == (409, "client_deleted")
+    assert get_status_and_code(post_payment(owner, order, 100)) == (409, "client_deleted")
+    assert get_status_and_code(post_void(owner, payment)) == (409, "client_deleted")
 
 
-def test_list_payments_filters(owner, order):
-    older = record_payment(owner, order, 100, at="2025-03-31")
-    newer = record_payment(owner, create_order(owner), 100, at="2025-04-01")
+class TestList:
+    @pytest.fixture
+    def payments(self, owner, order):
+        return {
+            "older": record_payment(owner, order, 100, at="2025-03-31"),
+            "newer": record_payment(owner, create_order(owner), 100, at="2025-04-01"),
+        }
 
-    assert list_ids(owner, "") == [newer["id"], older["id"]]
-    assert list_ids(owner, f"orderId={order['id']}") == [older["id"]]
-    assert list_ids(owner, f"clientId={order['clientId']}") == [older["id"]]
-    assert list_ids(owner, "to=2025-03-31") == [older["id"]]
-    assert list_ids(owner, "from=2025-04-01") == [newer["id"]]
+    @pytest.mark.parametrize(
+        ("query", "expected_names"),
+        [({}, ["newer", "older"]), ({"to": "2025-03-31"}, ["older"]), ({"from": "2025-04-01"}, ["newer"])],
+    )
+    def test_list_filters_and_sorts_by_date(self, owner, payments, query, expected_names):
+        assert owner.list_ids("/payments", query) == [payments[name]["id"] for name in expected_names]
+
+    def test_list_filters_by_order(self, owner, order, payments):
+        assert owner.list_ids("/payments", {"orderId": order["id"]}) == [payments["older"]["id"]]
+
+    def test_list_filters_by_client(self, owner, order, payments):
+        assert owner.list_ids("/payments", {"clientId": order["clientId"]}) == [payments["older"]["id"]]

@@ -55,7 +55,7 @@ def test_update_client_changes_only_sent_fields(owner):
 
 def test_search_finds_client_by_updated_name(owner):
     client = create_client(owner)
-    owner.patch(f"/clients/{client['id']}", {"name": "Ananya Iyer"})
+    owner.patch_ok(f"/clients/{client['id']}", {"name": "Ananya Iyer"})
 
     assert search_names(owner, "iyer") == ["Ananya Iyer"]
 

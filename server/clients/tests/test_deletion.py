@@ -4,7 +4,13 @@ from appointments.tests.factories import create_appointment
 from billing.tests.factories import issue_invoice, record_payment
 from clients.tests.factories import create_client, create_measurement_set
 from notifications.tests.factories import build_notification, create_notification
-from orders.tests.factories import build_order_body, create_confirmed_order, create_order, get_tasks, upload_sketch
+from orders.tests.factories import (
+    build_order_body,
+    create_confirmed_order,
+    create_order,
+    move_task,
+    upload_sketch,
+)
 from tests.api_client import get_error_codes
 from tests.database import find_tables_containing
 
@@ -26,9 +32,8 @@ def create_client_history(api, client):
     measurement_set = create_measurement_set(api, client, notes=PRIVATE_NOTE)
     order = create_confirmed_order(api, client, measurementSetId=measurement_set["id"], designNotes=PRIVATE_NOTE)
     upload_sketch(api, order)
-    task_path = f"/tasks/{get_tasks(api, order)['cutting']['id']}"
-    api.post_ok(f"{task_path}/complete")
-    api.post_ok(f"{task_path}/reopen", {"note": PRIVATE_NOTE})
+    move_task(api, order, "cutting", "complete")
+    move_task(api, order, "cutting", "reopen", note=PRIVATE_NOTE)
     return {
         "measurementSets": measurement_set,
         "appointments": create_appointment(api, client, orderId=order["id"], notes=PRIVATE_NOTE),
@@ -40,7 +45,7 @@ def create_client_history(api, client):
 
 
 def delete_client(api, client):
-    assert api.delete(f"/clients/{client['id']}").status_code == 204
+    api.delete_ok(f"/clients/{client['id']}")
 
 
 @pytest.fixture

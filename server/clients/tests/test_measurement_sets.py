@@ -1,7 +1,7 @@
 import pytest
 
 from clients.tests.factories import create_client, create_measurement_set
-from tests.api_client import get_error_codes
+from tests.api_client import get_error_codes, get_status_and_code
 
 BASE = {"unit": "in", "values": {"bust": 36.5, "waist": 30}, "notes": ""}
 
@@ -43,7 +43,7 @@ def test_patch_merges_values_by_key_and_removes_null(owner, set_path):
 
 
 def test_concurrent_edits_to_different_keys_merge(owner, set_path):
-    owner.patch(set_path, {"values": {"bust": 37}, "base": BASE})
+    owner.patch_ok(set_path, {"values": {"bust": 37}, "base": BASE})
 
     response = owner.patch(set_path, {"values": {"waist": 31}, "base": BASE})
 
@@ -61,11 +61,11 @@ def test_concurrent_edits_to_different_keys_merge(owner, set_path):
     ],
 )
 def test_patch_returns_409_when_it_would_overwrite_a_concurrent_edit(owner, set_path, first_patch, second_patch):
-    owner.patch(set_path, {**first_patch, "base": BASE})
+    owner.patch_ok(set_path, {**first_patch, "base": BASE})
 
     response = owner.patch(set_path, {**second_patch, "base": BASE})
 
-    assert (response.status_code, response.json()["code"]) == (409, "stale_version")
+    assert get_status_and_code(response) == (409, "stale_version")
 
 
 def test_tailor_cannot_read_set_without_visible_order(tailor, set_path):

@@ -1,29 +1,24 @@
-from datetime import UTC, datetime
-
 import pytest
-import time_machine
 
 from accounts.models import Boutique
 from billing.tests.factories import issue_invoice, record_payment
 from clients.tests.factories import create_client
 from documents.tests.pages import get_page_text
 from orders.tests.factories import build_line, create_confirmed_order
-from tests.api_client import ApiClient
+from tests.clock import freeze_clock
 
 
 def get_invoice_text(api, order):
     return get_page_text(api, f"/invoices/{issue_invoice(api, order)['id']}/document")
 
 
-@time_machine.travel(datetime(2027, 1, 14, 19, 0, tzinfo=UTC))
-def test_tax_invoice_shows_required_particulars(boutique, owner):
-    api = ApiClient(owner.member)
-    Boutique.objects.filter(id=boutique.id).update(gstin="27AAPFU0939F1ZV", address="14 Linking Road")
-    client = create_client(api, address="B-402 Sea Breeze", gstin="27AABCT3518Q1ZW")
-    order = create_confirmed_order(api, client, lines=[build_line(hsnSac="998822", qty="2", unitPrice="50.50")])
-    record_payment(api, order, 50, method="upi")
-
-    text = get_invoice_text(api, order)
+def test_tax_invoice_shows_required_particulars(owner):
+    Boutique.objects.update(gstin="27AAPFU0939F1ZV", address="14 Linking Road")
+    client = create_client(owner, address="B-402 Sea Breeze", gstin="27AABCT3518Q1ZW")
+    with freeze_clock(owner, "2027-01-15 00:30") as api:
+        order = create_confirmed_order(api, client, lines=[build_line(hsnSac="998822", qty="2", unitPrice="50.50")])
+        record_payment(api, order, 50, method="upi")
+        text = get_invoice_text(api, order)
 
     expected_passages = [
         "Saanjh Boutique 14 Linking Road Maharashtra (27) GSTIN 27AAPFU0939F1ZV",
@@ -51,8 +46,8 @@ def test_invoice_without_gstin_is_not_titled_tax_invoice(owner):
     ("boutique_state", "client_state", "expected_taxes"),
     [("27", "29", "IGST ₹50.00"), ("04", "04", "CGST ₹25.00 UTGST ₹25.00")],
 )
-def test_tax_labels_follow_place_of_supply(boutique, owner, boutique_state, client_state, expected_taxes):
-    Boutique.objects.filter(id=boutique.id).update(state_code=boutique_state)
+def test_tax_labels_follow_place_of_supply(owner, boutique_state, client_state, expected_taxes):
+    Boutique.objects.update(state_code=boutique_state)
 
     text = get_invoice_text(owner, create_confirmed_order(owner, create_client(owner, stateCode=client_state)))
 
@@ -89,14 +84,14 @@ def test_void_payment_is_omitted_and_refund_is_negative(owner):
     assert "Cash · refund −₹100.00" in text
 
 
-def test_unpaid_invoice_requests_balance_by_upi(boutique, owner):
-    Boutique.objects.filter(id=boutique.id).update(upi_id="saanjh@okhdfc")
+def test_unpaid_invoice_requests_balance_by_upi(owner):
+    Boutique.objects.update(upi_id="saanjh@okhdfc")
 
     assert "pay ₹1,050.00 UPI ID saanjh@okhdfc" in get_invoice_text(owner, create_confirmed_order(owner))
 
 
-def test_void_invoice_is_marked_and_requests_no_payment(boutique, owner):
-    Boutique.objects.filter(id=boutique.id).update(upi_id="saanjh@okhdfc")
+def test_void_invoice_is_marked_and_requests_no_payment(owner):
+    Boutique.objects.update(upi_id="saanjh@okhdfc")
     invoice = issue_invoice(owner, create_confirmed_order(owner))
     owner.post_ok(f"/invoices/{invoice['id']}/void", {"reason": "Wrong rate"})
 

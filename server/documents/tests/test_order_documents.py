@@ -1,25 +1,22 @@
 import re
 from base64 import b64decode
-from datetime import UTC, datetime
 
 import pytest
-import time_machine
 
 from billing.tests.factories import record_payment
 from clients.tests.factories import create_client, create_measurement_set
 from documents.tests.pages import get_page_text
-from orders.tests.factories import build_line, create_confirmed_order, create_order, get_tasks, upload_sketch
-from tests.api_client import ApiClient
+from orders.tests.factories import build_line, create_confirmed_order, create_order, move_task, upload_sketch
+from tests.clock import freeze_clock
 
 
-@time_machine.travel(datetime(2027, 1, 10, 6, 0, tzinfo=UTC))
 def test_slip_shows_garment_deadline_advance_and_balance(owner):
-    api = ApiClient(owner.member)
     lines = [build_line(), build_line(description="Her own silk", clientSupplied=True)]
-    order = create_confirmed_order(api, deadline="2027-01-23", lines=lines, discount="200")
-    record_payment(api, order, 500)
+    with freeze_clock(owner, "2027-01-10 11:30") as api:
+        order = create_confirmed_order(api, deadline="2027-01-23", lines=lines, discount="200")
+        record_payment(api, order, 500)
 
-    text = get_page_text(api, f"/orders/{order['id']}/slip")
+    text = get_page_text(owner, f"/orders/{order['id']}/slip")
 
     assert "Garment Blouse Ready by Sat, 23 Jan 2027" in text
     assert "Her own silk 1 pc Supplied by you" in text
@@ -40,7 +37,7 @@ def test_slip_states_that_rates_include_gst_only_when_gst_is_charged(owner, gst_
 def test_slip_shows_refund_due_when_total_drops_below_advance(owner):
     order = create_confirmed_order(owner)
     record_payment(owner, order, 1050)
-    owner.patch(f"/orders/{order['id']}", {"discount": "200"})
+    owner.patch_ok(f"/orders/{order['id']}", {"discount": "200"})
 
     assert "Refund due ₹210.00" in get_page_text(owner, f"/orders/{order['id']}/slip")
 
@@ -72,9 +69,8 @@ def test_job_card_formats_measurements(owner, tailor, unit, values, expected_tex
 
 def test_job_card_shows_notes_and_stages(owner):
     order = create_confirmed_order(owner, designNotes="Boat neck")
-    task_path = f"/tasks/{get_tasks(owner, order)['stitching']['id']}"
-    owner.post_ok(f"{task_path}/complete")
-    owner.post_ok(f"{task_path}/reopen", {"note": "The sleeve is tight"})
+    move_task(owner, order, "stitching", "complete")
+    move_task(owner, order, "stitching", "reopen", note="The sleeve is tight")
 
     text = get_page_text(owner, f"/orders/{order['id']}/job-card")
 

@@ -1,9 +1,7 @@
-from uuid import uuid4
-
 import pytest
 
 from inventory.tests.factories import create_item, get_moves, get_stock
-from tests.api_client import get_error_codes
+from tests.api_client import build_idempotency_header, get_error_codes, get_status_and_code
 
 
 def adjust_stock(api, item, qty, note="Stock count", **options):
@@ -98,7 +96,7 @@ def test_adjustment_below_zero_returns_the_shortfall(owner):
 
     response = adjust_stock(owner, item, "-2.001")
 
-    assert (response.status_code, response.json()["code"]) == (409, "stock_shortfall")
+    assert get_status_and_code(response) == (409, "stock_shortfall")
     assert response.json()["shortfalls"] == [{"itemId": item["id"], "requiredQty": "2.001", "availableQty": "2.000"}]
     assert get_stock(owner, item) == ("2.000", "0.000", "2.000")
 
@@ -119,7 +117,7 @@ def test_adjustment_refuses_invalid_input(owner, qty, note, expected_codes):
 
 def test_retried_adjustment_applies_once(owner):
     item = create_item(owner, openingQty="5")
-    headers = {"Idempotency-Key": str(uuid4())}
+    headers = build_idempotency_header()
 
     responses = [adjust_stock(owner, item, "-2", headers=headers) for _ in range(2)]
 

@@ -63,7 +63,7 @@ def test_order_appends_one_move_per_edit_and_consumes_once(owner):
     item = create_item(owner, openingQty="5")
     order = reserve_stock(owner, item, "3")
     for qty in ("2", "2"):
-        owner.patch(f"/orders/{order['id']}", {"lines": [build_item_line(item, qty)]})
+        owner.patch_ok(f"/orders/{order['id']}", {"lines": [build_item_line(item, qty)]})
     for _ in range(2):
         owner.post(f"/orders/{order['id']}/deliver", {})
 

@@ -1,10 +1,8 @@
-from uuid import uuid4
-
 import pytest
 
 from notifications.tests.factories import build_notification, create_notification
 from orders.tests.factories import create_order
-from tests.api_client import get_error_codes
+from tests.api_client import build_idempotency_header, get_error_codes
 
 
 def test_notification_syncs_to_recipient_only(manager, tailor):
@@ -17,7 +15,7 @@ def test_notification_syncs_to_recipient_only(manager, tailor):
 
 
 def test_replay_returns_201_with_same_notification(manager, tailor):
-    headers = {"Idempotency-Key": str(uuid4())}
+    headers = build_idempotency_header()
     notification = manager.post_ok("/notifications", build_notification(tailor), headers=headers)
 
     replay = manager.post("/notifications", build_notification(tailor), headers=headers)
@@ -33,7 +31,7 @@ def test_recipient_of_another_boutique_is_refused(manager, other_owner):
 
 
 def test_removed_recipient_is_refused(owner, tailor):
-    owner.delete(f"/members/{tailor.member.id}")
+    owner.delete_ok(f"/members/{tailor.member.id}")
 
     assert get_error_codes(owner.post("/notifications", build_notification(tailor))) == {"userId": "does_not_exist"}
 

@@ -69,7 +69,7 @@ def test_sketch_deleted_after_the_snapshot_is_left_out_without_an_error(owner, s
     use_database_file = backup.use_database_file
 
     def delete_sketch_then_use_database_file(path):
-        assert owner.delete(sketched_order["sketchUrls"][0]).status_code == 204
+        owner.delete_ok(sketched_order["sketchUrls"][0])
         return use_database_file(path)
 
     monkeypatch.setattr(backup, "use_database_file", delete_sketch_then_use_database_file)

@@ -4,14 +4,13 @@ import smtplib
 import pytest
 
 from appointments.tests.factories import create_due_appointment
-from appointments.tests.smtp_sink import SmtpSink
 from clients.views import ClientViewSet
 from operations.log_formatter import RedactingFormatter
 from tests.processes import request_status, run_process, start_gunicorn
 
 
 @pytest.fixture
-def log(caplog):
+def redacted_log(caplog):
     caplog.handler.setFormatter(RedactingFormatter())
     return caplog
 
@@ -43,7 +42,7 @@ def test_refused_request_is_logged_without_its_path_or_headers(tmp_path, headers
     assert "private" not in output
 
 
-def test_exception_messages_and_search_text_are_left_out(owner, log, monkeypatch):
+def test_exception_messages_and_search_text_are_left_out(owner, redacted_log, monkeypatch):
     def raise_chained_error(self, records, filters):
         raise ValueError(filters["search"]) from KeyError(filters["search"])
 
@@ -53,8 +52,8 @@ def test_exception_messages_and_search_text_are_left_out(owner, log, monkeypatch
     owner.get("/clients", {"search": "Ananya"})
 
     for expected in ("GET /clients returned 500", "in raise_chained_error", "\nValueError", "\nKeyError"):
-        assert expected in log.text
-    assert "Ananya" not in log.text
+        assert expected in redacted_log.text
+    assert "Ananya" not in redacted_log.text
 
 
 @pytest.mark.parametrize(
@@ -64,22 +63,18 @@ def test_exception_messages_and_search_text_are_left_out(owner, log, monkeypatch
         (FileNotFoundError(2, "No such file", "ananya.jpg"), "FileNotFoundError: No such file"),
     ],
 )
-def test_error_code_is_logged_without_the_detail(log, error, expected_line):
+def test_error_code_is_logged_without_the_detail(redacted_log, error, expected_line):
     logging.getLogger(__name__).error("failed", exc_info=error)
 
-    assert log.text.splitlines()[-1] == expected_line
+    assert redacted_log.text.splitlines()[-1] == expected_line
 
 
 @pytest.mark.django_db(transaction=True)
-def test_rejected_reminder_is_logged_without_the_address(frontdesk):
+def test_rejected_reminder_is_logged_without_the_address(frontdesk, smtp_sink):
     appointment = create_due_appointment(frontdesk)
-    smtp_sink = SmtpSink()
     smtp_sink.replies_by_recipient["ananya@example.com"] = "550 <ananya@example.com> is unknown"
-    smtp_sink.start()
-    try:
-        _, output = run_process("manage.py", "send_reminders", "--once", EMAIL_URL=smtp_sink.url)
-    finally:
-        smtp_sink.stop()
+
+    _, output = run_process("manage.py", "send_reminders", "--once", EMAIL_URL=smtp_sink.url)
 
     assert f"appointment_id={appointment['id']} failed" in output
     assert "SMTPRecipientsRefused: SMTP 550" in output

@@ -8,24 +8,21 @@ from django.core.management import CommandError, call_command
 from django.db import connection
 from django.db.migrations.executor import MigrationExecutor
 
+from accounts.tests.factories import build_api_client, post_login
 from billing.tests.factories import issue_invoice
 from clients.models import Client
 from clients.tests.factories import create_client
 from operations.database import get_database_path, use_database_file
 from orders.models import Sketch
 from orders.tests.factories import upload_sketch
-from tests.api_client import ApiClient
-from tests.factories import PASSWORD
+from tests.api_client import get_status_and_code
 from tests.processes import start_gunicorn, start_process, wait_until
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
 def sign_in(member):
-    tokens = ApiClient().post_ok("/auth/login", {"email": member.email, "password": PASSWORD})
-    api = ApiClient()
-    api.credentials(HTTP_AUTHORIZATION=f"Bearer {tokens['accessToken']}")
-    return api
+    return build_api_client(post_login(member.email).json())
 
 
 def repack_archive(archive_path, edit_directory):
@@ -94,9 +91,9 @@ class TestPhoneAheadOfTheBackup:
     def test_invoicing_is_held_until_the_next_number_is_confirmed(self, owner, sketched_order):
         api = sign_in(owner.member)
         response = api.post("/invoices", {"orderId": sketched_order["id"]})
-        assert (response.status_code, response.json()["code"]) == (409, "invoicing_held")
+        assert get_status_and_code(response) == (409, "invoicing_held")
 
-        api.patch("/boutique", {"nextInvoiceNo": 2})
+        api.patch_ok("/boutique", {"nextInvoiceNo": 2})
 
         assert issue_invoice(api, sketched_order)["number"].endswith("/0002")
 

@@ -35,6 +35,10 @@ def get_tasks(api, order):
     return {task["stage"]: task for task in api.get(f"/tasks?orderId={order['id']}").json()["results"]}
 
 
+def move_task(api, order, stage, action, **body):
+    return api.post_ok(f"/tasks/{get_tasks(api, order)[stage]['id']}/{action}", body)
+
+
 def encode_image(image, image_format="PNG", **options):
     output = BytesIO()
     image.save(output, image_format, **options)

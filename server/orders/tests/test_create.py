@@ -1,10 +1,10 @@
 import pytest
-import time_machine
 
 from clients.tests.factories import create_client, create_measurement_set
 from inventory.tests.factories import create_item
 from orders.tests.factories import build_item_line, build_line, build_order_body, create_order
-from tests.api_client import ApiClient, get_error_codes
+from tests.api_client import get_error_codes
+from tests.clock import freeze_clock
 from tests.concurrency import run_concurrently
 
 
@@ -129,5 +129,5 @@ def test_create_returns_422_for_measurement_set_of_other_client(owner):
     ],
 )
 def test_create_checks_deadline_against_entry_date_in_india_time(owner, fields, expected_status):
-    with time_machine.travel("2027-03-10T18:30:00Z"):
-        assert post_order(ApiClient(owner.member), **fields).status_code == expected_status
+    with freeze_clock(owner, "2027-03-11 00:00") as api:
+        assert post_order(api, **fields).status_code == expected_status

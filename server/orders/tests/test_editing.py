@@ -7,17 +7,19 @@ from billing.tests.factories import issue_invoice, record_payment
 from clients.tests.factories import create_client, create_measurement_set
 from inventory.tests.factories import create_item, get_moves, get_stock
 from orders.models import Order
-from orders.tests.factories import build_item_line, build_line, create_confirmed_order, create_order, get_tasks
-from tests.api_client import get_error_codes
+from orders.tests.factories import (
+    build_item_line,
+    build_line,
+    create_confirmed_order,
+    create_order,
+    get_tasks,
+    move_task,
+)
+from tests.api_client import get_error_codes, get_status_and_code
 
 
 def patch_order(api, order, **changes):
     return api.patch(f"/orders/{order['id']}", changes)
-
-
-def get_conflict_code(response):
-    assert response.status_code == 409, response.content
-    return response.json()["code"]
 
 
 @pytest.fixture
@@ -43,7 +45,7 @@ def test_patch_increments_version_once_for_pricing_fields(owner, changes, expect
 def test_pricing_patch_returns_409_for_stale_version(owner):
     order = patch_order(owner, create_order(owner), discount="100").json()
 
-    assert get_conflict_code(patch_order(owner, order, lines=[], baseVersion=1)) == "stale_version"
+    assert get_status_and_code(patch_order(owner, order, lines=[], baseVersion=1)) == (409, "stale_version")
 
 
 def test_notes_patch_ignores_stale_version(owner):
@@ -72,7 +74,7 @@ def test_live_invoice_locks_only_pricing_fields(owner):
     order = create_confirmed_order(owner)
     issue_invoice(owner, order)
 
-    assert get_conflict_code(patch_order(owner, order, discount="1")) == "invoice_exists"
+    assert get_status_and_code(patch_order(owner, order, discount="1")) == (409, "invoice_exists")
     assert patch_order(owner, order, designNotes="Boat neck").status_code == 200
 
 
@@ -86,7 +88,7 @@ def test_late_order_is_editable_until_deadline_changes(owner):
 
 def test_earlier_deadline_moves_due_dates_of_unfinished_tasks(owner):
     order = create_confirmed_order(owner)
-    done_task = owner.post_ok(f"/tasks/{get_tasks(owner, order)['sourcing']['id']}/complete")
+    done_task = move_task(owner, order, "sourcing", "complete")
 
     patch_order(owner, order, deadline="2020-01-02", enteredOn="2020-01-01")
 
@@ -115,7 +117,10 @@ def test_shortfall_leaves_edited_order_unchanged(owner):
     item = create_item(owner, openingQty="5")
     order = create_confirmed_order(owner, lines=[build_item_line(item, "3")])
 
-    assert get_conflict_code(patch_order(owner, order, lines=[build_item_line(item, "6")])) == "stock_shortfall"
+    assert get_status_and_code(patch_order(owner, order, lines=[build_item_line(item, "6")])) == (
+        409,
+        "stock_shortfall",
+    )
     assert owner.get(f"/orders/{order['id']}").json() == order
 
 
@@ -174,11 +179,11 @@ def test_price_correction_moves_no_stock(owner):
     [{"designNotes": "Boat neck"}, {"lines": []}, {"lines": [build_line(qty="2")]}, {"lines": [build_line()] * 2}],
 )
 def test_delivered_order_refuses_other_changes(owner, delivered_order, changes):
-    assert get_conflict_code(patch_order(owner, delivered_order, **changes)) == "invalid_status"
+    assert get_status_and_code(patch_order(owner, delivered_order, **changes)) == (409, "invalid_status")
 
 
 def test_frontdesk_cannot_correct_delivered_order(frontdesk, delivered_order):
-    assert get_conflict_code(patch_order(frontdesk, delivered_order, discount="1")) == "invalid_status"
+    assert get_status_and_code(patch_order(frontdesk, delivered_order, discount="1")) == (409, "invalid_status")
 
 
 def test_accountant_cannot_edit_open_order(owner, accountant):
@@ -188,4 +193,4 @@ def test_accountant_cannot_edit_open_order(owner, accountant):
 def test_cancelled_order_is_read_only(owner):
     order = owner.post_ok(f"/orders/{create_order(owner)['id']}/cancel")
 
-    assert get_conflict_code(patch_order(owner, order, discount="1")) == "invalid_status"
+    assert get_status_and_code(patch_order(owner, order, discount="1")) == (409, "invalid_status")

@@ -5,7 +5,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from orders.tests.factories import create_confirmed_order, create_order, encode_image, upload_sketch
-from tests.api_client import get_error_codes
+from tests.api_client import build_idempotency_header, get_error_codes
 
 TEN_MEGABYTES = 10 * 1024 * 1024
 
@@ -87,7 +87,7 @@ def test_thirteenth_upload_is_refused_and_leaves_no_file(owner, order, media_roo
     assert count_files(media_root) == 12
 
 
-@pytest.mark.parametrize("options", [{"id": uuid4()}, {"headers": {"Idempotency-Key": str(uuid4())}}])
+@pytest.mark.parametrize("options", [{"id": uuid4()}, {"headers": build_idempotency_header()}])
 def test_repeated_upload_stores_one_sketch(owner, order, media_root, options):
     first, second = (upload_sketch(owner, order, **options).json() for _ in range(2))
 

@@ -1,13 +1,13 @@
 import json
 from datetime import date
-from pathlib import Path
 
 import pytest
+from django.conf import settings
 
 from orders.models import Task
 from orders.stages import calculate_due_dates, find_current_stage
 
-CASES = json.loads((Path(__file__).parents[3] / "cases" / "current-stage.json").read_text())
+CASES = json.loads((settings.BASE_DIR.parent / "cases" / "current-stage.json").read_text())
 
 
 @pytest.mark.parametrize("case", CASES, ids=lambda case: case["name"])

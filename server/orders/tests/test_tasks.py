@@ -1,7 +1,7 @@
 import pytest
 
 from orders.tests.factories import create_confirmed_order, get_tasks
-from tests.api_client import get_error_codes
+from tests.api_client import get_error_codes, get_status_and_code
 
 
 @pytest.fixture
@@ -68,11 +68,11 @@ def test_manager_does_not_become_assignee(manager, task_paths):
 
 @pytest.mark.parametrize("action", ["start", "complete", "reopen"])
 def test_tailor_cannot_move_task_of_other_member(manager, tailor, task_paths, action):
-    manager.patch(task_paths["cutting"], {"assigneeId": manager.member.id})
+    manager.patch_ok(task_paths["cutting"], {"assigneeId": manager.member.id})
 
     response = tailor.post(f"{task_paths['cutting']}/{action}")
 
-    assert (response.status_code, response.json()["code"]) == (403, "task_assigned_to_other")
+    assert get_status_and_code(response) == (403, "task_assigned_to_other")
 
 
 @pytest.mark.parametrize("action", ["start", "complete", "skip"])
@@ -85,7 +85,7 @@ def test_delayed_action_leaves_done_task_unchanged(manager, task_paths, action):
 def test_skip_returns_409_for_finishing(manager, task_paths):
     response = manager.post(f"{task_paths['finishing']}/skip")
 
-    assert (response.status_code, response.json()["code"]) == (409, "finishing_not_skippable")
+    assert get_status_and_code(response) == (409, "finishing_not_skippable")
 
 
 def test_reopen_undoes_skip(manager, task_paths):
@@ -120,4 +120,4 @@ def test_tasks_of_closed_order_are_read_only(manager, order, task_paths, closing
     responses = [manager.post(f"{task_paths['cutting']}/{name}") for name in ("start", "complete", "skip", "reopen")]
     responses.append(manager.patch(task_paths["cutting"], {"dueDate": None}))
 
-    assert {(response.status_code, response.json()["code"]) for response in responses} == {(409, "invalid_status")}
+    assert {get_status_and_code(response) for response in responses} == {(409, "invalid_status")}

@@ -1,11 +1,11 @@
 import pytest
-import time_machine
 
 from billing.tests.factories import issue_invoice, record_payment
 from clients.models import Client
 from inventory.tests.factories import create_item, get_moves, get_stock
 from orders.tests.factories import build_item_line, create_confirmed_order, create_order, get_tasks
-from tests.api_client import ApiClient, get_error_codes
+from tests.api_client import get_error_codes, get_status_and_code
+from tests.clock import freeze_clock
 from tests.concurrency import run_concurrently
 
 
@@ -26,8 +26,7 @@ def paid_order(owner):
 
 
 def test_confirm_creates_five_tasks_due_up_to_deadline(owner):
-    with time_machine.travel("2027-03-10T06:00:00Z"):
-        api = ApiClient(owner.member)
+    with freeze_clock(owner, "2027-03-10 11:30") as api:
         order = create_confirmed_order(api, deadline="2027-03-20")
         tasks = get_tasks(api, order)
 
@@ -113,7 +112,7 @@ def test_transition_returns_409_from_wrong_status(owner, previous_actions, actio
 
     response = post_action(owner, order, action)
 
-    assert (response.status_code, response.json()["code"]) == (409, "invalid_status")
+    assert get_status_and_code(response) == (409, "invalid_status")
 
 
 def test_cancel_returns_409_with_live_invoice(owner, paid_order):
@@ -121,7 +120,7 @@ def test_cancel_returns_409_with_live_invoice(owner, paid_order):
 
     response = post_action(owner, paid_order, "cancel")
 
-    assert (response.status_code, response.json()["code"]) == (409, "invoice_exists")
+    assert get_status_and_code(response) == (409, "invoice_exists")
 
 
 def test_cancel_without_payments_has_no_advance_decision(owner):
@@ -169,4 +168,4 @@ def test_replace_link_returns_409_for_deleted_client(owner):
 
     response = post_action(owner, order, "replace-link")
 
-    assert (response.status_code, response.json()["code"]) == (409, "client_deleted")
+    assert get_status_and_code(response) == (409, "client_deleted")

@@ -4,7 +4,7 @@ import pytest
 
 from inventory.tests.factories import create_item, get_moves, get_stock
 from purchases.tests.factories import build_purchase, build_purchase_line, create_purchase, create_vendor
-from tests.api_client import get_error_codes
+from tests.api_client import build_idempotency_header, get_error_codes
 
 
 @pytest.fixture
@@ -58,7 +58,7 @@ def test_backdated_purchase_keeps_the_newer_cost_price(owner, item):
 
 def test_retried_purchase_adds_stock_once(owner, item):
     body = build_purchase(owner, id=str(uuid4()), lines=[build_purchase_line(item)])
-    headers = {"Idempotency-Key": str(uuid4())}
+    headers = build_idempotency_header()
 
     for _ in range(2):
         owner.post_ok("/purchases", body, headers=headers)

@@ -5,13 +5,14 @@ from clients.tests.factories import create_client
 from inventory.tests.factories import create_item
 from orders.tests.factories import create_order
 from purchases.tests.factories import build_purchase_line, create_purchase, create_vendor
-from reports.tests.helpers import create_priced_order, travel_as
+from reports.tests.helpers import create_priced_order
+from tests.clock import freeze_clock
 
 
 @pytest.fixture
 def ledger(owner):
     """Record three months of business, and return the orders and clients by name."""
-    with travel_as(owner, "2026-05-20 12:00") as api:
+    with freeze_clock(owner, "2026-05-20 12:00") as api:
         ananya = create_client(api, name="Ananya Rao")
         meera = create_client(api, name="Meera Shah", stateCode="29", gstin="29AAPFU0939F1ZV")
         # Total 1,050, with an advance.
@@ -24,16 +25,16 @@ def ledger(owner):
         record_payment(api, gown, 1000)
         record_payment(api, create_order(api, ananya, garmentType="Draft"), 50, method="card")
     # This is still 31 May in UTC.
-    with travel_as(owner, "2026-06-01 00:10") as api:
+    with freeze_clock(owner, "2026-06-01 00:10") as api:
         issue_invoice(api, blouse)
-    with travel_as(owner, "2026-06-10 12:00") as api:
+    with freeze_clock(owner, "2026-06-10 12:00") as api:
         api.post_ok(f"/invoices/{issue_invoice(api, kurti)['id']}/void", {"reason": "Wrong buyer"})
         api.post_ok(f"/payments/{record_payment(api, kurti, 700)['id']}/void", {"reason": "Wrong order"})
         record_payment(api, kurti, 500, method="bank")
-    with travel_as(owner, "2026-06-15 12:00") as api:
+    with freeze_clock(owner, "2026-06-15 12:00") as api:
         api.post_ok(f"/orders/{gown['id']}/cancel")
         record_payment(api, gown, 300, kind="refund")
-    with travel_as(owner, "2026-07-05 12:00") as api:
+    with freeze_clock(owner, "2026-07-05 12:00") as api:
         record_payment(api, blouse, 650, method="upi")
         issue_invoice(api, kurti)
         # Total 525.
@@ -44,7 +45,7 @@ def ledger(owner):
 @pytest.fixture
 def vendors(owner):
     """Record purchases around June 2026, and return the vendors by name."""
-    with travel_as(owner, "2026-07-05 12:00") as api:
+    with freeze_clock(owner, "2026-07-05 12:00") as api:
         item = create_item(api)
         textiles = create_vendor(api, name="Mangaldas Textiles", gstin="27AAPFU0939F1ZV")
         trims = create_vendor(api, name="Bharat Trims")

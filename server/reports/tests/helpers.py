@@ -1,23 +1,11 @@
 import csv
 import io
-from contextlib import contextmanager
-from datetime import datetime
 from zipfile import ZipFile
 
-import time_machine
-
 from orders.tests.factories import build_line, create_confirmed_order
-from tests.api_client import ApiClient
 
 JUNE = {"from": "2026-06-01", "to": "2026-06-30"}
 ALL_DATES = {"from": "2000-01-01", "to": "2100-12-31"}
-
-
-@contextmanager
-def travel_as(api, india_time):
-    """Set the clock to india_time, and yield a client for api's member whose token is valid then."""
-    with time_machine.travel(datetime.fromisoformat(f"{india_time}+05:30").timestamp(), tick=False):
-        yield ApiClient(api.member)
 
 
 def create_priced_order(api, client, unit_price, **fields):

@@ -2,14 +2,13 @@ import pytest
 from django.apps import apps
 
 from accounts.models import Boutique
-from appointments.tests.factories import create_appointment
-from billing.tests.factories import issue_invoice, record_payment
+from billing.tests.factories import issue_invoice
 from clients.tests.factories import create_client, create_measurement_set
 from core.models import BoutiqueRecord
 from orders.tests.factories import create_order, upload_sketch
-from purchases.tests.factories import create_purchase
 from reports.archive import ARCHIVE_TABLES
 from reports.tests.helpers import create_priced_order, get_archive_files, parse_csv
+from tests.populated_boutique import create_record_of_each_model
 
 EXPECTED_ROW_COUNTS = {
     "boutique.csv": 1,
@@ -24,8 +23,8 @@ EXPECTED_ROW_COUNTS = {
     "tasks.csv": 5,
     "invoices.csv": 1,
     "payments.csv": 1,
-    "items.csv": 1,
-    "stock-moves.csv": 1,
+    "items.csv": 2,
+    "stock-moves.csv": 3,
     "vendors.csv": 1,
     "purchases.csv": 1,
     "purchase-lines.csv": 1,
@@ -33,22 +32,9 @@ EXPECTED_ROW_COUNTS = {
 }
 
 
-def create_every_record(api):
-    client = create_client(api, notes="=2+2")
-    create_measurement_set(api, client)
-    create_appointment(api, client)
-    order = create_priced_order(api, client, "101", designNotes="-1 inch at waist")
-    upload_sketch(api, order)
-    issue_invoice(api, order)
-    record_payment(api, order, 100)
-    create_purchase(api)
-    api.post_ok("/notifications", {"userId": str(api.member.user_id), "title": "Order ready", "body": "Blouse"})
-    return {"order": order, "invite": api.post_ok("/invites", {"email": "new@example.com", "role": "tailor"})}
-
-
 def test_archive_has_every_record_of_the_boutique_and_none_of_another(owner, other_owner):
-    create_every_record(owner)
-    create_every_record(other_owner)
+    create_record_of_each_model(owner)
+    create_record_of_each_model(other_owner)
 
     files = get_archive_files(owner)
 
@@ -82,7 +68,7 @@ def test_missing_sketch_file_is_logged_and_leaves_the_archive_readable(owner, me
 
 
 def test_archive_has_no_secrets(owner):
-    records = create_every_record(owner)
+    records = create_record_of_each_model(owner)
     tracking_token = records["order"]["trackingUrl"].rsplit("/")[-1]
     session_id = owner.member.user.sessions.get().id
     secrets = (tracking_token, records["invite"]["code"], owner.member.user.password, session_id)
@@ -93,7 +79,8 @@ def test_archive_has_no_secrets(owner):
 
 
 def test_archive_keeps_notes_as_text_and_amounts_as_numbers(owner):
-    create_every_record(owner)
+    client = create_client(owner, notes="=2+2")
+    issue_invoice(owner, create_priced_order(owner, client, "101", designNotes="-1 inch at waist"))
 
     files = get_archive_files(owner)
 

@@ -1,7 +1,8 @@
 import pytest
 
-from reports.tests.helpers import get_report, travel_as
+from reports.tests.helpers import get_report
 from tests.api_client import get_error_codes
+from tests.clock import freeze_clock
 
 
 @pytest.mark.parametrize(
@@ -14,7 +15,7 @@ from tests.api_client import get_error_codes
     ],
 )
 def test_omitted_dates_default_to_the_month_so_far_in_india(owner, query, expected_range):
-    with travel_as(owner, "2026-06-02 00:10") as api:
+    with freeze_clock(owner, "2026-06-02 00:10") as api:
         report = get_report(api, "sales", query)
 
     assert (report["from"], report["to"]) == expected_range

@@ -1,7 +1,6 @@
 from decimal import Decimal
 
 import pytest
-from django.db import transaction
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
@@ -11,7 +10,9 @@ from clients.tests.factories import create_client
 from core.gst import GST_RATES
 from inventory.tests.factories import create_item
 from orders.tests.factories import build_item_line, build_line, create_confirmed_order
-from reports.tests.helpers import ALL_DATES, JUNE, get_csv_lines, get_csv_rows, travel_as
+from reports.tests.helpers import ALL_DATES, JUNE, get_csv_lines, get_csv_rows
+from tests.clock import freeze_clock
+from tests.database import roll_back_changes
 
 
 def create_invoice(api, lines, client=None, **fields):
@@ -48,7 +49,7 @@ def test_sales_register_has_a_row_per_rate_and_the_total_once(owner):
 def test_sales_register_keeps_the_buyer_as_invoiced(owner):
     client = create_client(owner, name="Ananya Rao")
     create_invoice(owner, [build_line()], client)
-    assert owner.patch(f"/clients/{client['id']}", {"name": "Ananya Iyer"}).status_code == 200
+    owner.patch_ok(f"/clients/{client['id']}", {"name": "Ananya Iyer"})
 
     assert get_csv_rows(owner, "sales-register", ALL_DATES)[0]["Buyer"] == "Ananya Rao"
 
@@ -56,7 +57,7 @@ def test_sales_register_keeps_the_buyer_as_invoiced(owner):
 @pytest.mark.parametrize("prefix", ["MAYA", "PM", "TE", "12"])
 def test_invoice_number_is_not_escaped_when_its_prefix_resembles_a_date_or_number(owner, prefix):
     Boutique.objects.update(invoice_prefix=prefix)
-    with travel_as(owner, "2026-06-10 12:00") as api:
+    with freeze_clock(owner, "2026-06-10 12:00") as api:
         create_invoice(api, [build_line()])
 
     assert get_csv_rows(owner, "sales-register", JUNE)[0]["Invoice number"] == f"{prefix}/26-27/0001"
@@ -127,11 +128,10 @@ BUYERS = st.sampled_from([{}, {"stateCode": "29"}, {"gstin": "27AAPFU0939F1ZV"}]
 )
 @given(sales=st.lists(st.tuples(BUYERS, ORDERS), min_size=1, max_size=4))
 def test_hsn_summary_and_sales_register_sum_to_the_invoices(owner, sales):
-    with transaction.atomic(), travel_as(owner, "2026-06-10 12:00") as api:
+    with roll_back_changes(), freeze_clock(owner, "2026-06-10 12:00") as api:
         invoices = [create_invoice(api, client=create_client(api, **buyer), **order) for buyer, order in sales]
         summary_rows = get_csv_rows(api, "hsn-summary", JUNE)
         register_rows = get_csv_rows(api, "sales-register", JUNE)
-        transaction.set_rollback(True)
 
     for column, key in {"Taxable value": "taxable", "CGST": "cgst", "SGST/UTGST": "sgst", "IGST": "igst"}.items():
         assert sum_values(summary_rows, column) == sum_values(register_rows, column) == sum_values(invoices, key)

@@ -4,7 +4,8 @@ import pytest
 
 from billing.tests.factories import record_payment
 from orders.tests.factories import build_line, create_confirmed_order
-from reports.tests.helpers import JUNE, get_report, travel_as
+from reports.tests.helpers import JUNE, get_report
+from tests.clock import freeze_clock
 
 
 def get_balances(api, to):
@@ -55,10 +56,10 @@ def test_balances_ignore_events_after_the_last_day(owner, to, expected_balances)
 
 
 def test_order_that_was_fully_paid_before_a_later_refund_is_not_listed(owner):
-    with travel_as(owner, "2026-06-10 12:00") as api:
+    with freeze_clock(owner, "2026-06-10 12:00") as api:
         order = create_confirmed_order(api)
         record_payment(api, order, 1050)
-    with travel_as(owner, "2026-06-11 12:00") as api:
+    with freeze_clock(owner, "2026-06-11 12:00") as api:
         record_payment(api, order, 200, kind="refund")
 
     assert get_balances(owner, "2026-06-10") == {}
@@ -66,10 +67,10 @@ def test_order_that_was_fully_paid_before_a_later_refund_is_not_listed(owner):
 
 
 def test_total_for_today_sums_positive_balances_of_orders_neither_draft_nor_cancelled(owner, ledger):
-    with travel_as(owner, "2026-07-20 12:00") as api:
+    with freeze_clock(owner, "2026-07-20 12:00") as api:
         overpaid_order = create_confirmed_order(api, ledger["meera"])
         record_payment(api, overpaid_order, 1050)
-        api.patch(f"/orders/{overpaid_order['id']}", {"lines": [build_line(unitPrice="600")]})
+        api.patch_ok(f"/orders/{overpaid_order['id']}", {"lines": [build_line(unitPrice="600")]})
         api.post_ok(f"/orders/{ledger['kurti']['id']}/deliver")
 
         orders = api.get("/orders").json()["results"]

@@ -1,9 +1,6 @@
-from orders.tests.factories import create_confirmed_order, create_order, get_tasks
-from reports.tests.helpers import JUNE, get_report, travel_as
-
-
-def move_task(api, order, stage, action):
-    api.post_ok(f"/tasks/{get_tasks(api, order)[stage]['id']}/{action}")
+from orders.tests.factories import create_confirmed_order, create_order, move_task
+from reports.tests.helpers import JUNE, get_report
+from tests.clock import freeze_clock
 
 
 def test_stages_count_current_open_orders_whatever_the_range(owner):
@@ -28,7 +25,7 @@ def test_stages_count_current_open_orders_whatever_the_range(owner):
 
 
 def test_late_orders_are_unfinished_past_their_deadline_in_india_oldest_first(owner):
-    with travel_as(owner, "2026-06-01 12:00") as api:
+    with freeze_clock(owner, "2026-06-01 12:00") as api:
         create_confirmed_order(api, deadline="2026-06-09")
         oldest = create_confirmed_order(api, deadline="2026-06-05", garmentType="Lehenga")
         move_task(api, oldest, "cutting", "start")
@@ -36,7 +33,7 @@ def test_late_orders_are_unfinished_past_their_deadline_in_india_oldest_first(ow
         move_task(api, create_confirmed_order(api, deadline="2026-06-05"), "finishing", "complete")
         api.post_ok(f"/orders/{create_confirmed_order(api, deadline='2026-06-05')['id']}/cancel")
 
-    with travel_as(owner, "2026-06-10 00:10") as api:
+    with freeze_clock(owner, "2026-06-10 00:10") as api:
         late_orders = get_report(api, "production")["lateOrders"]
 
     assert [order["number"] for order in late_orders] == [2, 1]
@@ -51,14 +48,14 @@ def test_late_orders_are_unfinished_past_their_deadline_in_india_oldest_first(ow
 
 
 def test_range_counts_confirmations_and_deliveries_by_india_date(owner):
-    with travel_as(owner, "2026-05-31 23:59") as api:
+    with freeze_clock(owner, "2026-05-31 23:59") as api:
         may_order = create_confirmed_order(api)
-    with travel_as(owner, "2026-06-01 00:00") as api:
+    with freeze_clock(owner, "2026-06-01 00:00") as api:
         june_order = create_confirmed_order(api)
-    with travel_as(owner, "2026-06-30 23:59") as api:
+    with freeze_clock(owner, "2026-06-30 23:59") as api:
         create_confirmed_order(api)
         api.post_ok(f"/orders/{may_order['id']}/deliver")
-    with travel_as(owner, "2026-07-01 00:00") as api:
+    with freeze_clock(owner, "2026-07-01 00:00") as api:
         api.post_ok(f"/orders/{june_order['id']}/deliver")
 
     report = get_report(owner, "production", JUNE)
@@ -67,11 +64,11 @@ def test_range_counts_confirmations_and_deliveries_by_india_date(owner):
 
 
 def test_order_is_on_time_until_the_end_of_its_deadline_in_india(owner):
-    with travel_as(owner, "2026-06-01 12:00") as api:
+    with freeze_clock(owner, "2026-06-01 12:00") as api:
         orders = [create_confirmed_order(api, deadline="2026-06-10") for _ in range(4)]
     ready_times = ("2026-06-02 12:00", "2026-06-10 23:59", "2026-06-11 00:10", "2026-07-01 00:10")
     for order, ready_time in zip(orders, ready_times, strict=True):
-        with travel_as(owner, ready_time) as api:
+        with freeze_clock(owner, ready_time) as api:
             move_task(api, order, "finishing", "complete")
 
     report = get_report(owner, "production", JUNE)

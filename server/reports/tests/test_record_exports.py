@@ -13,12 +13,12 @@ from reports.tests.helpers import (
     download_export,
     get_csv_lines,
     get_csv_rows,
-    travel_as,
 )
+from tests.clock import freeze_clock
 
 
 def test_clients_export_has_contact_details_and_india_time(owner, accountant):
-    with travel_as(owner, "2026-06-01 00:10") as api:
+    with freeze_clock(owner, "2026-06-01 00:10") as api:
         create_client(api, name="प्रिया त्रिवेदी", email="priya@example.com", stateCode="24", address="12 MG Road")
 
     assert get_csv_lines(accountant, "clients") == [
@@ -28,7 +28,7 @@ def test_clients_export_has_contact_details_and_india_time(owner, accountant):
 
 
 def test_clients_export_omits_deleted_clients(owner):
-    assert owner.delete(f"/clients/{create_client(owner)['id']}").status_code == 204
+    owner.delete_ok(f"/clients/{create_client(owner)['id']}")
 
     assert get_csv_rows(owner, "clients") == []
 

@@ -2,7 +2,8 @@ import pytest
 
 from billing.tests.factories import issue_invoice, record_payment
 from orders.tests.factories import create_confirmed_order
-from reports.tests.helpers import JUNE, get_report, travel_as
+from reports.tests.helpers import JUNE, get_report
+from tests.clock import freeze_clock
 
 
 @pytest.mark.usefixtures("ledger")
@@ -60,9 +61,9 @@ def test_interval_becomes_month_after_31_days(owner, to, expected_interval):
 
 
 def test_invoice_issued_at_india_midnight_belongs_to_the_next_month(owner):
-    with travel_as(owner, "2027-03-31 23:59:59") as api:
+    with freeze_clock(owner, "2027-03-31 23:59:59") as api:
         issue_invoice(api, create_confirmed_order(api))
-    with travel_as(owner, "2027-04-01 00:00:00") as api:
+    with freeze_clock(owner, "2027-04-01 00:00:00") as api:
         issue_invoice(api, create_confirmed_order(api))
 
     march = get_report(owner, "sales", {"from": "2027-03-01", "to": "2027-03-31"})
@@ -71,7 +72,7 @@ def test_invoice_issued_at_india_midnight_belongs_to_the_next_month(owner):
 
 
 def test_collected_total_is_exact_to_the_paisa(owner):
-    with travel_as(owner, "2026-06-10 12:00") as api:
+    with freeze_clock(owner, "2026-06-10 12:00") as api:
         order = create_confirmed_order(api)
         for amount in ("0.10", "0.20", "999.35"):
             record_payment(api, order, amount)

@@ -3,11 +3,12 @@ import pytest
 from billing.tests.factories import issue_invoice, record_payment
 from orders.tests.factories import create_confirmed_order
 from purchases.tests.factories import create_purchase
-from reports.tests.helpers import JUNE, download_export, get_report, travel_as
+from reports.tests.helpers import JUNE, download_export, get_report
+from tests.clock import freeze_clock
 
 
 def record_business(api):
-    with travel_as(api, "2026-06-10 12:00") as june_api:
+    with freeze_clock(api, "2026-06-10 12:00") as june_api:
         order = create_confirmed_order(june_api)
         issue_invoice(june_api, order)
         record_payment(june_api, order, 100)

@@ -8,18 +8,18 @@ from appointments.tests.factories import create_appointment
 from billing.tests.factories import issue_invoice, record_payment
 from clients.tests.factories import create_client, create_measurement_set
 from documents.tests.pages import get_page_text
-from orders.tests.factories import build_line, create_confirmed_order, create_order, get_tasks
+from orders.tests.factories import build_line, create_confirmed_order, create_order, move_task
 
 
 @pytest.fixture(autouse=True)
 def clock():
-    with time_machine.travel(datetime(2027, 1, 10, 6, 0, tzinfo=UTC), tick=False) as traveller:
-        yield traveller
+    with time_machine.travel(datetime(2027, 1, 10, 6, 0, tzinfo=UTC), tick=False) as frozen_clock:
+        yield frozen_clock
 
 
 @pytest.fixture
-def order(boutique, owner):
-    Boutique.objects.filter(id=boutique.id).update(upi_id="saanjh@okhdfc")
+def order(owner):
+    Boutique.objects.update(upi_id="saanjh@okhdfc")
     return create_confirmed_order(owner, deadline="2027-01-23")
 
 
@@ -40,9 +40,8 @@ def test_page_links_to_upi_payment_of_balance(owner, anonymous, order):
 
 
 def test_page_shows_stage_progress_without_skipped_stage(owner, anonymous, order):
-    tasks = get_tasks(owner, order)
     for stage, action in (("sourcing", "complete"), ("cutting", "start"), ("embroidery", "skip")):
-        owner.post_ok(f"/tasks/{tasks[stage]['id']}/{action}")
+        move_task(owner, order, stage, action)
 
     assert (
         "Sourcing Gathering fabric and trims Done Cutting Cutting to your size Now "
@@ -51,7 +50,7 @@ def test_page_shows_stage_progress_without_skipped_stage(owner, anonymous, order
 
 
 def test_ready_order_shows_every_stage_as_done(owner, anonymous, order):
-    owner.post_ok(f"/tasks/{get_tasks(owner, order)['finishing']['id']}/complete")
+    move_task(owner, order, "finishing", "complete")
 
     text = get_page_text(anonymous, order["trackingUrl"])
 
@@ -70,7 +69,7 @@ def test_page_shows_earliest_future_scheduled_appointment_in_india_time(owner, a
         create_appointment(owner, {"id": order["clientId"]}, orderId=order["id"], start=f"2027-01-{day}T06:00:00Z")
         for day in (11, 13, 18, 14)
     ]
-    owner.patch(f"/appointments/{appointments[1]['id']}", {"status": "cancelled"})
+    owner.patch_ok(f"/appointments/{appointments[1]['id']}", {"status": "cancelled"})
     clock.move_to(datetime(2027, 1, 12, tzinfo=UTC))
 
     assert "Trial at 11:30 am Thursday, 14 January" in get_page_text(anonymous, order["trackingUrl"])
@@ -81,7 +80,7 @@ def test_page_holds_no_measurement_note_or_staff_name(owner, anonymous, tailor):
     measurement_set = create_measurement_set(owner, client, values={"armhole": 16}, notes="Private note")
     order = create_confirmed_order(owner, client, measurementSetId=measurement_set["id"], designNotes="Private note")
     create_appointment(owner, client, orderId=order["id"], notes="Private note")
-    tailor.post_ok(f"/tasks/{get_tasks(owner, order)['cutting']['id']}/start")
+    move_task(tailor, order, "cutting", "start")
 
     text = get_page_text(anonymous, order["trackingUrl"]).lower()
 

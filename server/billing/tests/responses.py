@@ -1,2 +1,0 @@
-def get_failure(response):
-    return response.status_code, response.json()["code"]
