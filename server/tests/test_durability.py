@@ -90,7 +90,7 @@ def assert_no_partial_write(boutique):
     ]
 
 
-def test_acknowledged_writes_survive_sigkill_whole(owner, boutique):
+def test_acknowledged_writes_are_durable_and_atomic_after_sigkill(owner, boutique):
     authorization = create_authorization_header(owner.member)
     lines = [build_line(), build_item_line(create_item(owner, openingQty="99999"), "1")]
     order_body = build_order_body(create_client(owner), lines=lines)

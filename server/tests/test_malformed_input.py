@@ -157,7 +157,7 @@ def test_malformed_upload_is_refused(populated, api, content_type, content, expe
 
 
 @pytest.mark.parametrize("charset", ["unknown", "hex", "utf-16", "unicode_escape"])
-def test_unusual_charset_causes_no_server_error(api, charset):
+def test_body_that_its_charset_cannot_decode_returns_400(api, charset):
     response = api.generic("POST", "/vendors", b'{"name":"\\N"}', f"application/json; charset={charset}")
 
     assert response.status_code == 400

@@ -22,3 +22,7 @@ def build_api_client(tokens):
 
 def create_invite(api, **fields):
     return api.post_ok("/invites", {"email": "meera@example.com", "role": "tailor", **fields})
+
+
+def delete_account(api, password=PASSWORD):
+    return api.post("/me/delete", {"password": password})

@@ -4,13 +4,19 @@ from accounts.models import Boutique
 from tests.api_client import get_error_codes
 
 
-def test_patch_saves_normalized_settings_and_syncs_them(owner, manager):
-    cursor = manager.get("/sync").json()["cursor"]
+def test_patch_saves_normalized_settings(owner):
     changes = {"address": "12 Hill Road\nMumbai", "pricesIncludeGst": True, "reminderChannel": "whatsapp"}
 
-    boutique = owner.patch("/boutique", {**changes, "phone": "098200 12345", "upiId": " Saanjh@OkHdfc "}).json()
+    boutique = owner.patch_ok("/boutique", {**changes, "phone": "098200 12345", "upiId": " Saanjh@OkHdfc "})
 
     assert boutique.items() >= {**changes, "phone": "+919820012345", "upiId": "saanjh@okhdfc"}.items()
+
+
+def test_changed_settings_sync_to_colleagues(owner, manager):
+    cursor = manager.get("/sync").json()["cursor"]
+
+    boutique = owner.patch_ok("/boutique", {"reminderChannel": "whatsapp"})
+
     assert manager.get("/sync", {"since": cursor}).json()["records"]["boutiques"] == [boutique]
 
 
@@ -37,10 +43,15 @@ def test_patch_rejects_invalid_setting(owner, key, value, expected_code):
     assert get_error_codes(owner.patch("/boutique", {key: value})) == {key: expected_code}
 
 
-def test_next_invoice_number_can_be_raised_but_not_lowered(owner):
-    assert owner.patch("/boutique", {"nextInvoiceNo": 213}).json()["nextInvoiceNo"] == 213
+def test_next_invoice_number_can_be_raised(owner):
+    assert owner.patch_ok("/boutique", {"nextInvoiceNo": 213})["nextInvoiceNo"] == 213
+
+
+def test_next_invoice_number_cannot_be_lowered(owner):
+    owner.patch_ok("/boutique", {"nextInvoiceNo": 213})
 
     response = owner.patch("/boutique", {"nextInvoiceNo": 212})
+
     assert get_error_codes(response) == {"nextInvoiceNo": "invoice_number_lowered"}
 
 

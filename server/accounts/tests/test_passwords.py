@@ -92,7 +92,7 @@ def test_rejected_password_leaves_reset_code_usable(email):
     assert post_reset(email, code).status_code == 200
 
 
-def test_reset_lifts_login_throttle(email):
+def test_reset_clears_login_throttle(email):
     for _ in range(10):
         post_login(email, "wrong-password")
 
@@ -109,12 +109,12 @@ def test_correct_reset_code_is_throttled_after_10_failures(email):
 
 
 def test_change_password_keeps_own_session_and_ends_others(owner, email):
-    other_phone = ApiClient(owner.member)
+    other_session = ApiClient(owner.member)
 
     response = owner.post("/me/password", {"currentPassword": PASSWORD, "password": NEW_PASSWORD})
 
     assert response.status_code == 204
-    assert (owner.get("/me").status_code, other_phone.get("/me").status_code) == (200, 401)
+    assert (owner.get("/me").status_code, other_session.get("/me").status_code) == (200, 401)
     assert post_login(email, NEW_PASSWORD).status_code == 200
 
 

@@ -46,7 +46,7 @@ def test_login_without_membership_returns_null_member_and_boutique(owner, tailor
     assert (result["member"], result["boutique"]) == (None, None)
 
 
-def test_refresh_returns_new_working_tokens(tokens):
+def test_refresh_returns_new_valid_tokens(tokens):
     successor = post_refresh(tokens).json()
 
     assert successor["refreshToken"] != tokens["refreshToken"]
@@ -54,12 +54,12 @@ def test_refresh_returns_new_working_tokens(tokens):
 
 
 def test_refresh_after_lost_response_returns_same_successor(tokens):
-    lost = post_refresh(tokens).json()
+    first_tokens = post_refresh(tokens).json()
 
-    retried = post_refresh(tokens).json()
+    retry_tokens = post_refresh(tokens).json()
 
-    assert retried["refreshToken"] == lost["refreshToken"]
-    assert post_refresh(retried).status_code == 200
+    assert retry_tokens["refreshToken"] == first_tokens["refreshToken"]
+    assert post_refresh(retry_tokens).status_code == 200
 
 
 @pytest.mark.django_db(transaction=True)
@@ -70,20 +70,24 @@ def test_concurrent_refreshes_return_one_successor(tokens):
 
 
 def test_refresh_refuses_token_whose_successor_was_used(tokens):
-    latest = post_refresh(post_refresh(tokens).json()).json()
+    latest_tokens = post_refresh(post_refresh(tokens).json()).json()
 
     response = post_refresh(tokens)
 
     assert get_status_and_code(response) == (401, "invalid_refresh_token")
-    assert post_refresh(latest).status_code == 200
+    assert post_refresh(latest_tokens).status_code == 200
 
 
-def test_access_token_expires_after_15_minutes_and_is_refreshable(tokens, time_machine):
-    time_machine.move_to(timedelta(minutes=14))
-    assert get_me_status(tokens) == 200
+@pytest.mark.parametrize(("age_minutes", "expected_status"), [(14, 200), (16, 401)])
+def test_access_token_expires_after_15_minutes(tokens, time_machine, age_minutes, expected_status):
+    time_machine.move_to(timedelta(minutes=age_minutes))
 
-    time_machine.shift(timedelta(minutes=2))
-    assert get_me_status(tokens) == 401
+    assert get_me_status(tokens) == expected_status
+
+
+def test_refresh_replaces_expired_access_token(tokens, time_machine):
+    time_machine.move_to(timedelta(minutes=16))
+
     assert get_me_status(post_refresh(tokens).json()) == 200
 
 

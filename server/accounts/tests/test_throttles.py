@@ -3,13 +3,17 @@ from datetime import timedelta
 import pytest
 
 from accounts.tests.factories import create_invite, post_login, post_signup
-from tests.api_client import get_status_and_code
+from tests.api_client import ApiClient, get_status_and_code
 from tests.concurrency import run_concurrently
 from tests.database import find_tables_containing
 
 
 def fail_logins(email, attempt_count):
     return [post_login(email, "wrong-password").status_code for _ in range(attempt_count)]
+
+
+def request_password_resets(email, attempt_count):
+    return [ApiClient().post("/auth/forgot-password", {"email": email}).status_code for _ in range(attempt_count)]
 
 
 def test_correct_password_is_throttled_after_10_failures(owner, time_machine):
@@ -67,11 +71,13 @@ def test_correct_invite_code_is_throttled_after_10_failures(owner):
     assert post_signup(inviteCode=invite["code"]).status_code == 429
 
 
-def test_forgot_password_sends_at_most_5_emails_and_does_not_disclose_account(owner, anonymous, mailoutbox):
-    for email in (owner.member.email, "nobody@example.com"):
-        status_codes = [anonymous.post("/auth/forgot-password", {"email": email}).status_code for _ in range(6)]
-        assert status_codes == [204, 204, 204, 204, 204, 429]
+def test_forgot_password_sends_at_most_5_emails(owner, mailoutbox):
+    assert request_password_resets(owner.member.email, 6) == [204, 204, 204, 204, 204, 429]
     assert len(mailoutbox) == 5
+
+
+def test_forgot_password_throttles_unknown_email_like_an_account(db):
+    assert request_password_resets("nobody@example.com", 6) == [204, 204, 204, 204, 204, 429]
 
 
 def test_throttle_stores_no_email_address(db):

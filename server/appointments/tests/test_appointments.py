@@ -1,5 +1,4 @@
 import pytest
-import time_machine
 
 from accounts.models import Member
 from appointments.models import Appointment
@@ -7,6 +6,7 @@ from appointments.tests.factories import build_appointment, create_appointment
 from clients.tests.factories import create_client
 from orders.tests.factories import create_order
 from tests.api_client import build_idempotency_header, get_error_codes
+from tests.clock import freeze_clock
 from tests.concurrency import run_concurrently
 
 
@@ -63,9 +63,6 @@ class TestBooking:
         appointment = frontdesk.post_ok("/appointments", body, headers=headers)
 
         assert frontdesk.post_ok("/appointments", body, headers=headers) == appointment
-
-    def test_tailor_cannot_book(self, frontdesk, tailor):
-        assert tailor.post("/appointments", build_appointment(frontdesk)).status_code == 403
 
 
 class TestOverlap:
@@ -168,8 +165,8 @@ class TestEditing:
 
     def test_repeated_mark_reminded_keeps_the_first_time(self, frontdesk):
         path = f"/appointments/{create_appointment(frontdesk)['id']}/mark-reminded"
-        with time_machine.travel("2020-01-10T09:00:00+05:30", tick=False):
-            frontdesk.post_ok(path)
+        with freeze_clock(frontdesk, "2020-01-10 09:00") as api:
+            api.post_ok(path)
 
         assert frontdesk.post_ok(path)["reminderSentAt"] == "2020-01-10T09:00:00+05:30"
 

@@ -19,14 +19,14 @@ def client_record(frontdesk):
 def receive_reminder(frontdesk, client_record, smtp_sink):
     """Book a trial that starts just after midnight in India, run the job and return the email."""
 
-    def receive(**fields):
+    def book_and_receive_reminder(**fields):
         create_appointment(frontdesk, client_record, start="2027-01-13T18:45:00Z", **fields)
         with time_machine.travel("2027-01-13T10:00:00+00:00"):
             call_command("send_reminders", "--once")
         (message,) = smtp_sink.messages
         return message
 
-    return receive
+    return book_and_receive_reminder
 
 
 def get_part(message, subtype):
@@ -51,13 +51,17 @@ def test_both_parts_give_the_boutique_and_india_time(receive_reminder, subtype):
 
 
 @pytest.mark.parametrize("subtype", ["plain", "html"])
-def test_both_parts_hold_the_customer_link_but_no_staff_notes(frontdesk, client_record, receive_reminder, subtype):
+def test_both_parts_contain_the_customer_link(frontdesk, client_record, receive_reminder, subtype):
     order = create_order(frontdesk, client_record)
 
-    body = get_part(receive_reminder(orderId=order["id"], notes="Often late"), subtype)
+    assert order["trackingUrl"] in get_part(receive_reminder(orderId=order["id"]), subtype)
 
-    assert order["trackingUrl"] in body
-    assert "Often late" not in body
+
+@pytest.mark.parametrize("subtype", ["plain", "html"])
+def test_both_parts_omit_staff_notes(frontdesk, client_record, receive_reminder, subtype):
+    order = create_order(frontdesk, client_record, designNotes="Often late")
+
+    assert "Often late" not in get_part(receive_reminder(orderId=order["id"], notes="Often late"), subtype)
 
 
 @pytest.mark.parametrize(

@@ -44,7 +44,7 @@ class TestSelection:
 
         assert [message["To"] for message in smtp_sink.messages] == ["ananya@example.com"]
 
-    def test_sent_reminder_reaches_phones_through_sync(self, frontdesk, smtp_sink):
+    def test_sent_reminder_is_synced(self, frontdesk, smtp_sink):
         create_due_appointment(frontdesk)
         cursor = frontdesk.get("/sync").json()["cursor"]
 
@@ -123,7 +123,7 @@ class TestSelection:
 
 
 class TestSmtpFailures:
-    def test_reminder_is_sent_once_smtp_is_back(self, frontdesk, smtp_sink):
+    def test_reminder_is_sent_after_the_smtp_server_restarts(self, frontdesk, smtp_sink):
         appointment = create_due_appointment(frontdesk)
         smtp_sink.stop()
         run_pass()
@@ -134,16 +134,24 @@ class TestSmtpFailures:
 
         assert len(smtp_sink.messages) == 1
 
-    def test_permanent_rejection_is_flagged_once_and_other_reminders_are_sent(self, frontdesk, smtp_sink):
-        smtp_sink.replies_by_recipient["gone@example.com"] = "550 No such user"
-        rejected = create_due_appointment(frontdesk, "gone@example.com", hours_ahead=1)
+    def test_permanent_rejection_is_flagged_and_not_retried(self, frontdesk, smtp_sink):
+        smtp_sink.replies_by_recipient["unknown@example.com"] = "550 No such user"
+        appointment = create_due_appointment(frontdesk, "unknown@example.com")
+
+        run_pass()
+        run_pass()
+
+        assert fetch_appointment(frontdesk, appointment) == {**appointment, "isReminderRejected": True}
+        assert smtp_sink.attempted_recipients == ["unknown@example.com"]
+
+    def test_pass_continues_after_a_rejection(self, frontdesk, smtp_sink):
+        smtp_sink.replies_by_recipient["unknown@example.com"] = "550 No such user"
+        create_due_appointment(frontdesk, "unknown@example.com", hours_ahead=1)
         create_due_appointment(frontdesk)
 
         run_pass()
-        run_pass()
 
-        assert fetch_appointment(frontdesk, rejected) == {**rejected, "isReminderRejected": True}
-        assert smtp_sink.attempted_recipients == ["gone@example.com", "ananya@example.com"]
+        assert smtp_sink.attempted_recipients == ["unknown@example.com", "ananya@example.com"]
 
     def test_temporary_rejection_is_retried(self, frontdesk, smtp_sink):
         smtp_sink.replies_by_recipient["ananya@example.com"] = "450 Try again later"
@@ -157,8 +165,8 @@ class TestSmtpFailures:
         assert len(smtp_sink.messages) == 1
 
     def test_corrected_address_gets_the_reminder(self, frontdesk, smtp_sink):
-        smtp_sink.replies_by_recipient["gone@example.com"] = "550 No such user"
-        appointment = create_due_appointment(frontdesk, "gone@example.com")
+        smtp_sink.replies_by_recipient["unknown@example.com"] = "550 No such user"
+        appointment = create_due_appointment(frontdesk, "unknown@example.com")
         run_pass()
         frontdesk.patch_ok(f"/clients/{appointment['clientId']}", {"email": "ananya@example.com"})
 
@@ -227,7 +235,7 @@ class TestBusyDatabase:
 
         assert len(smtp_sink.messages) == 1
 
-    def test_accepted_email_is_recorded_once_the_lock_is_free(
+    def test_accepted_email_is_recorded_after_the_lock_is_released(
         self, frontdesk, smtp_sink, other_connection, monkeypatch
     ):
         appointment = create_due_appointment(frontdesk)

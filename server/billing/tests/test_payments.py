@@ -180,13 +180,18 @@ def test_void_of_only_advance_clears_advance_decision(owner, cancelled_order):
     assert get_order(owner, cancelled_order)["advanceDecision"] is None
 
 
-def test_void_payment_restores_balance_and_records_author(owner, accountant, order):
+def test_void_payment_restores_invoice_balance(owner, order):
     invoice = issue_invoice(owner, order)
 
-    voided = post_void(accountant, record_payment(owner, order, 1050)).json()
+    post_void(owner, record_payment(owner, order, 1050))
+
+    assert get_invoice_state(owner, invoice) == ("unpaid", "1050.00")
+
+
+def test_void_payment_records_author_and_reason(owner, accountant, order):
+    voided = post_void(accountant, record_payment(owner, order, 500)).json()
 
     assert (voided["voidedBy"], voided["voidReason"]) == (str(accountant.member.id), "Entered twice")
-    assert get_invoice_state(owner, invoice) == ("unpaid", "1050.00")
 
 
 def test_repeated_void_changes_nothing(owner, manager, order):

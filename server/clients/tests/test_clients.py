@@ -9,7 +9,7 @@ def search_names(api, query):
 
 
 @pytest.mark.parametrize(
-    ("typed", "expected"),
+    ("input_phone", "expected_phone"),
     [
         ("098200 12345", "+919820012345"),
         ("91 98200 12345", "+919820012345"),
@@ -18,8 +18,8 @@ def search_names(api, query):
         ("+44 7400 123456", "+447400123456"),
     ],
 )
-def test_create_client_normalizes_phone_to_e164(owner, typed, expected):
-    assert create_client(owner, phone=typed)["phone"] == expected
+def test_create_client_normalizes_phone_to_e164(owner, input_phone, expected_phone):
+    assert create_client(owner, phone=input_phone)["phone"] == expected_phone
 
 
 def test_create_client_returns_422_for_invalid_phone(owner):

@@ -124,7 +124,7 @@ def test_retried_adjustment_applies_once(owner):
     assert [response.json()["onHand"] for response in responses] == ["3.000", "3.000"]
 
 
-def test_adjustment_reaches_other_phones_through_sync(owner, frontdesk):
+def test_adjustment_syncs_to_colleagues(owner, frontdesk):
     item = create_item(owner, openingQty="5")
     cursor = frontdesk.get("/sync").json()["cursor"]
     adjust_stock(owner, item, "-2")

@@ -3,6 +3,7 @@ import pytest
 from notifications.tests.factories import build_notification, create_notification
 from orders.tests.factories import create_order
 from tests.api_client import build_idempotency_header, get_error_codes
+from tests.clock import freeze_clock
 
 
 def test_notification_syncs_to_recipient_only(manager, tailor):
@@ -56,11 +57,10 @@ def test_invalid_data_is_refused(manager, tailor, data, expected_errors):
 
 def test_repeated_read_keeps_first_timestamp(manager, tailor):
     path = f"/notifications/{create_notification(manager, tailor)['id']}/read"
+    with freeze_clock(tailor, "2026-06-10 12:00") as api:
+        api.post_ok(path)
 
-    read_at = tailor.post_ok(path)["readAt"]
-
-    assert read_at is not None
-    assert tailor.post_ok(path)["readAt"] == read_at
+    assert tailor.post_ok(path)["readAt"] == "2026-06-10T12:00:00+05:30"
 
 
 def test_sender_cannot_mark_notification_read(manager, tailor):

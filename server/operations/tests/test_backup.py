@@ -1,4 +1,5 @@
 import sqlite3
+import stat
 from contextlib import closing
 from zipfile import ZipFile
 
@@ -20,13 +21,16 @@ def query_archive(archive_path, sql):
         return database.execute(sql).fetchall()
 
 
-def test_archive_holds_the_database_and_sketches_and_is_private(archive_path):
+def test_archive_contains_the_sketches_and_the_database(archive_path):
     with ZipFile(archive_path) as archive:
         assert archive.namelist() == [Sketch.objects.get().file.name, "database.sqlite3"]
-    assert archive_path.stat().st_mode & 0o777 == 0o600
 
 
-def test_backup_beside_a_running_server_omits_an_uncommitted_write(sketched_order, tmp_path):
+def test_archive_is_readable_only_by_its_owner(archive_path):
+    assert stat.S_IMODE(archive_path.stat().st_mode) == 0o600
+
+
+def test_backup_while_the_server_runs_omits_an_uncommitted_write(sketched_order, tmp_path):
     with start_gunicorn(), closing(sqlite3.connect(get_database_path())) as writer:
         writer.execute("UPDATE clients_client SET name = 'Uncommitted'")
 
@@ -55,7 +59,7 @@ def test_missing_database_is_reported(tmp_path):
     assert "check DATABASE_URL" in output
 
 
-def test_lost_sketch_file_fails_the_command_but_leaves_a_consistent_archive(sketched_order, tmp_path):
+def test_missing_sketch_file_fails_the_command_but_leaves_a_consistent_archive(sketched_order, tmp_path):
     Sketch.objects.get().file.delete(save=False)
 
     with pytest.raises(CommandError, match="without 1 sketch file"):

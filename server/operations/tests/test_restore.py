@@ -58,6 +58,14 @@ def replace_database_with_empty_file(archive_path):
     repack_archive(archive_path, lambda directory: (directory / "database.sqlite3").write_text(""))
 
 
+def violate_check_constraint(archive_path):
+    def edit_directory(directory):
+        with closing(sqlite3.connect(directory / "database.sqlite3")) as database:
+            database.executescript("PRAGMA ignore_check_constraints=ON; UPDATE orders_orderline SET qty = 0")
+
+    repack_archive(archive_path, edit_directory)
+
+
 def replace_with_unrelated_zip(archive_path):
     with ZipFile(archive_path, "w") as archive:
         archive.writestr("clients.csv", "name")
@@ -68,7 +76,7 @@ def add_unknown_migration(archive_path):
     repack_archive(archive_path, lambda directory: execute_sql(directory / "database.sqlite3", sql))
 
 
-class TestPhoneAheadOfTheBackup:
+class TestRestoreAfterNewerWrites:
     @pytest.fixture(autouse=True)
     def cursor(self, owner, sketched_order, archive_path):
         """Add a client and an invoice after the backup, sync, restore, and return the phone's cursor."""
@@ -104,13 +112,13 @@ def test_restore_keeps_the_replaced_data(owner, sketched_order, archive_path, me
 
     call_command("restore_backup", archive_path)
 
-    (kept_database_path,) = get_database_path().parent.glob("replaced-*/test.sqlite3")
-    assert execute_sql(kept_database_path, "SELECT COUNT(*) FROM clients_client") == [(2,)]
+    (replaced_database_path,) = get_database_path().parent.glob("replaced-*/test.sqlite3")
+    assert execute_sql(replaced_database_path, "SELECT COUNT(*) FROM clients_client") == [(2,)]
     assert len(list(media_root.glob("replaced-*/sketches/*/*.jpg"))) == 2
     assert len(list(media_root.glob("sketches/*/*.jpg"))) == 1
 
 
-def test_restore_fills_an_empty_installation(archive_path, media_root, tmp_path):
+def test_restore_creates_a_missing_database_and_media_root(archive_path, media_root, tmp_path):
     sketch_path = media_root / Sketch.objects.get().file.name
     expected_content = sketch_path.read_bytes()
     shutil.rmtree(media_root)
@@ -155,10 +163,13 @@ def test_restore_migrates_an_older_backup(archive_path):
         (replace_with_unrelated_zip, "no item named 'database.sqlite3'"),
         (replace_database_with_text, "not a database"),
         (replace_database_with_empty_file, "no accounts_boutique table"),
+        (violate_check_constraint, "database is damaged"),
         (add_unknown_migration, "newer version"),
     ],
 )
-def test_bad_archive_is_refused_and_changes_nothing(owner, archive_path, media_root, damage_archive, expected_message):
+def test_invalid_archive_is_refused_and_changes_nothing(
+    owner, archive_path, media_root, damage_archive, expected_message
+):
     create_client(owner, name="Meera Shah")
     damage_archive(archive_path)
 

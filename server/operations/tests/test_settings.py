@@ -10,7 +10,7 @@ def run_deploy_check(public_url):
     return run_process(*arguments, PUBLIC_URL=public_url, SECRET_KEY=secrets.token_urlsafe(50))
 
 
-def test_deploy_check_is_clean_with_an_https_public_url():
+def test_deploy_check_passes_with_an_https_public_url():
     assert run_deploy_check("https://taanka.example.com") == (0, "System check identified no issues (0 silenced).\n")
 
 

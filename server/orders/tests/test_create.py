@@ -62,12 +62,11 @@ def test_total_uses_state_of_client(owner, state_code, expected_total):
     assert create_order(owner, client, lines=[build_line(unitPrice="101.42")])["total"] == expected_total
 
 
-def test_prices_include_gst_defaults_to_boutique_setting(owner, boutique):
-    boutique.prices_include_gst = True
-    boutique.save()
+@pytest.mark.parametrize(("fields", "expected_value"), [({}, True), ({"pricesIncludeGst": False}, False)])
+def test_prices_include_gst_defaults_to_boutique_setting(owner, fields, expected_value):
+    owner.patch_ok("/boutique", {"pricesIncludeGst": True})
 
-    assert create_order(owner)["pricesIncludeGst"] is True
-    assert create_order(owner, pricesIncludeGst=False)["pricesIncludeGst"] is False
+    assert create_order(owner, **fields)["pricesIncludeGst"] is expected_value
 
 
 def test_create_keeps_description_as_typed(owner):

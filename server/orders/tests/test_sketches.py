@@ -34,15 +34,20 @@ def test_download_returns_privately_cached_jpeg(owner, order):
     assert response["Cache-Control"] == "private, max-age=31536000, immutable"
 
 
-def test_upload_applies_orientation_and_removes_metadata(owner, order):
+def test_upload_applies_exif_orientation(owner, order):
     exif = Image.Exif()
-    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Phone"})
+    exif[ExifTags.Base.Orientation] = 6
+    content = encode_image(Image.new("RGB", (40, 20)), "JPEG", exif=exif)
+
+    assert upload_and_download(owner, order, content).size == (20, 40)
+
+
+def test_upload_removes_metadata(owner, order):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Make] = "Phone"
     content = encode_image(Image.new("RGB", (40, 20)), "JPEG", exif=exif, comment="Home address")
 
-    image = upload_and_download(owner, order, content)
-
-    assert image.size == (20, 40)
-    assert not {"exif", "comment"} & set(image.info)
+    assert not {"exif", "comment"} & set(upload_and_download(owner, order, content).info)
 
 
 @pytest.mark.parametrize(("mode", "options"), [("RGBA", {}), ("LA", {}), ("P", {"transparency": 0})])

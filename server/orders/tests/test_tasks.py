@@ -48,13 +48,18 @@ def test_manager_assigns_task_and_due_date(manager, tailor, task_paths):
     assert (task["assigneeId"], task["dueDate"]) == (str(tailor.member.id), "2030-01-05")
 
 
-def test_patch_returns_422_for_removed_or_foreign_assignee(manager, tailor, other_owner, task_paths):
-    tailor.member.user.delete()
+def test_patch_returns_422_for_removed_assignee(owner, tailor, task_paths):
+    owner.delete_ok(f"/members/{tailor.member.id}")
 
-    for member in (tailor.member, other_owner.member):
-        response = manager.patch(task_paths["cutting"], {"assigneeId": member.id})
+    response = owner.patch(task_paths["cutting"], {"assigneeId": tailor.member.id})
 
-        assert get_error_codes(response) == {"assigneeId": "does_not_exist"}
+    assert get_error_codes(response) == {"assigneeId": "does_not_exist"}
+
+
+def test_patch_returns_422_for_assignee_of_other_boutique(manager, other_owner, task_paths):
+    response = manager.patch(task_paths["cutting"], {"assigneeId": other_owner.member.id})
+
+    assert get_error_codes(response) == {"assigneeId": "does_not_exist"}
 
 
 @pytest.mark.parametrize("action", ["start", "complete"])

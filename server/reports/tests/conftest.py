@@ -57,8 +57,8 @@ def vendors(owner):
         record_purchase(trims, "2026-05-31", "900")
         record_purchase(textiles, "2026-06-01", "1000.10", 5, billNumber="MT/114")
         record_purchase(trims, "2026-06-12", "150")
-        mistake = record_purchase(trims, "2026-06-13", "8000")
-        api.post_ok(f"/purchases/{mistake['id']}/void", {"reason": "Entered twice"})
+        voided_purchase = record_purchase(trims, "2026-06-13", "8000")
+        api.post_ok(f"/purchases/{voided_purchase['id']}/void", {"reason": "Entered twice"})
         record_purchase(textiles, "2026-06-30", "200.20", billNumber="0042")
         record_purchase(trims, "2026-07-01", "900")
     return {"textiles": textiles, "trims": trims}

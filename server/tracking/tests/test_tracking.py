@@ -1,3 +1,4 @@
+import re
 from datetime import UTC, datetime
 
 import pytest
@@ -58,7 +59,7 @@ def test_ready_order_shows_every_stage_as_done(owner, anonymous, order):
     assert text.count("Done") == 5
 
 
-def test_late_order_does_not_promise_past_deadline(anonymous, order, clock):
+def test_order_is_shown_as_late_from_india_midnight_after_its_deadline(anonymous, order, clock):
     clock.move_to(datetime(2027, 1, 23, 18, 30, tzinfo=UTC))
 
     assert "It was due on Sat, 23 Jan." in get_page_text(anonymous, order["trackingUrl"])
@@ -82,9 +83,10 @@ def test_page_holds_no_measurement_note_or_staff_name(owner, anonymous, tailor):
     create_appointment(owner, client, orderId=order["id"], notes="Private note")
     move_task(tailor, order, "cutting", "start")
 
-    text = get_page_text(anonymous, order["trackingUrl"]).lower()
+    html = anonymous.get(order["trackingUrl"]).text.lower()
 
-    assert [value for value in ("private note", "armhole", "test owner", "test tailor") if value in text] == []
+    assert "next appointment" in html
+    assert [value for value in ("private note", "armhole", "test owner", "test tailor") if value in html] == []
 
 
 def test_devanagari_and_markup_appear_as_typed(owner, anonymous):
@@ -114,6 +116,30 @@ def test_cancelled_order_requests_no_payment(owner, anonymous, order):
 
     assert "You paid ₹500 Nothing more is due." in text
     assert "UPI" not in text
+
+
+def test_cancelled_order_confirms_full_refund(owner, anonymous, order):
+    record_payment(owner, order, 500)
+    owner.post_ok(f"/orders/{order['id']}/cancel")
+    record_payment(owner, order, 500, kind="refund")
+
+    assert "Your payment has been refunded" in get_page_text(anonymous, order["trackingUrl"])
+
+
+def test_overpaid_order_shows_refund_due(owner, anonymous, order):
+    record_payment(owner, order, 1050)
+    owner.patch_ok(f"/orders/{order['id']}", {"discount": "200"})
+
+    assert "Refund due to you ₹210" in get_page_text(anonymous, order["trackingUrl"])
+
+
+def test_page_links_to_phone_and_whatsapp_of_boutique(owner, anonymous, order):
+    owner.patch_ok("/boutique", {"phone": "98200 54321"})
+
+    html = anonymous.get(order["trackingUrl"]).text
+
+    assert 'href="tel:+919820054321"' in html
+    assert 'href="https://wa.me/919820054321"' in html
 
 
 def test_delivered_and_paid_order_shows_no_stages_or_balance(owner, anonymous, order):
@@ -150,13 +176,21 @@ def test_replaced_link_returns_html_404(owner, anonymous, order, suffix):
 
 
 @pytest.mark.parametrize("suffix", ["", "/invoice", "-unknown"])
-def test_pages_are_private_and_allow_only_their_own_style(owner, anonymous, order, suffix):
+def test_page_allows_only_its_own_style(owner, anonymous, order, suffix):
     issue_invoice(owner, order)
 
     response = anonymous.get(order["trackingUrl"] + suffix)
 
-    nonce = response.text.partition('<style nonce="')[2].partition('"')[0]
+    nonce = re.search(r'<style nonce="([\w-]+)">', response.text)[1]
     assert response["Content-Security-Policy"].startswith(f"default-src 'none'; style-src 'nonce-{nonce}';")
+
+
+@pytest.mark.parametrize("suffix", ["", "/invoice", "-unknown"])
+def test_page_is_not_cached_indexed_or_sent_as_referrer(owner, anonymous, order, suffix):
+    issue_invoice(owner, order)
+
+    response = anonymous.get(order["trackingUrl"] + suffix)
+
     assert response["Cache-Control"] == "no-store"
     assert response["Referrer-Policy"] == "no-referrer"
     assert response["X-Robots-Tag"] == "noindex, nofollow"
