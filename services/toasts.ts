@@ -29,6 +29,11 @@ export function clearToast(): void {
   activeToast = null;
 }
 
+/** Hides the active toast unless it is an error, for when what it confirmed no longer holds. */
+export function hideConfirmationToast(): void {
+  if (activeToast && activeToast.params.type !== 'error') Toast.hide();
+}
+
 export function showFailureToast(failure: Failure): void {
   showToast('error', describeFailure(failure));
 }

@@ -1,7 +1,10 @@
 import { createListenerMiddleware, isAnyOf, type ListenerMiddlewareInstance } from '@reduxjs/toolkit';
 
+import { hideConfirmationToast } from '@/services/toasts';
+
 import { pullCompleted } from './records/slice';
 import { selectMember } from './selectors/membership';
+import { selectFailedEntries } from './selectors/queue';
 import { sessionOpened } from './session/slice';
 import { connectivityChanged, syncFailed } from './sync/slice';
 import { synchronize } from './sync/synchronize';
@@ -9,6 +12,10 @@ import type { AppDispatch, RootState, ThunkExtra } from './types';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
+
+function countUnsendableEntries(state: RootState): number {
+  return selectFailedEntries(state).length + state.queue.orphanedEntries.length;
+}
 
 export function createListeners(extra: ThunkExtra): ListenerMiddlewareInstance<RootState, AppDispatch, ThunkExtra> {
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({
@@ -37,6 +44,11 @@ export function createListeners(extra: ThunkExtra): ListenerMiddlewareInstance<R
       const member = selectMember(getState());
       extra.device.crashReporter.setUser(member?.userId ? { id: member.userId, role: member.role } : null);
     },
+  });
+
+  listeners.startListening({
+    predicate: (_, state, previousState) => countUnsendableEntries(state) > countUnsendableEntries(previousState),
+    effect: hideConfirmationToast,
   });
 
   return listeners;

@@ -170,6 +170,21 @@ describe('task lists', () => {
     expect(screen.getByRole('button', { name: 'Fix or discard' })).toBeVisible();
   });
 
+  test('withdraws the confirmation and its Undo when the server refuses', async () => {
+    const { api } = await renderApp('/tasks', { member: tailor, records });
+    const refusal = buildErrorResponse(409, 'invalid_status');
+    api.setResponse(
+      `POST /tasks/${kurtiCutting.id}/complete`,
+      () => new Promise((resolve) => setTimeout(resolve, 1000, refusal)),
+    );
+    await press('button', 'Mark done');
+    await screen.findByRole('button', { name: 'Undo' });
+
+    await advanceTime(1000);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('restores a started task on Undo', async () => {
     const { api } = await renderApp('/tasks', { member: tailor, records });
 

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { createStylesHook } from '@/contexts/ThemeContext';
+import { useIsOnline } from '@/hooks/useSync';
 import { resumeToast, type ToastAction, type ToastKind } from '@/services/toasts';
 import { radius, spacing, type Tone } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
@@ -45,14 +46,15 @@ function ToastCard({ type, text1, props, hide, isVisible }: ToastParams): ReactE
 const renderToast = (params: ToastParams) => <ToastCard {...params} />;
 const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToast };
 
-/** The height of a screen's header, which a toast leaves uncovered. */
+/** The heights of a screen's header and of the offline banner, which a toast leaves uncovered. */
 const HEADER_CLEARANCE = 70;
+const BANNER_CLEARANCE = 36;
 
 export function Toasts({ isInSheet }: { isInSheet?: boolean }): ReactElement {
   useEffect(resumeToast, []);
-  return (
-    <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + (isInSheet ? spacing.xs : HEADER_CLEARANCE)} />
-  );
+  const { top } = useSafeAreaInsets();
+  const screenClearance = HEADER_CLEARANCE + (useIsOnline() ? 0 : BANNER_CLEARANCE);
+  return <Toast config={TOAST_CONFIG} topOffset={top + (isInSheet ? spacing.xs : screenClearance)} />;
 }
 
 const useStyles = createStylesHook((colors) => ({
