@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Badge } from '@/components/ui/Badge';
@@ -12,10 +12,13 @@ import { useRecord } from '@/hooks/useRecord';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectStaffName } from '@/store/selectors/appointments';
 import { selectClientName } from '@/store/selectors/clients';
+import { MAX_FONT_SCALE } from '@/theme/tokens';
 import type { Appointment } from '@/types';
 import { formatClockTime, isAppointmentActive } from '@/utils/appointments';
 import { formatDate, getIndiaDate } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
+
+const TIME_WIDTH = 44;
 
 interface AppointmentRowProps {
   appointment: Appointment;
@@ -25,6 +28,7 @@ interface AppointmentRowProps {
 
 export function AppointmentRow({ appointment, showDate, hideStaff }: AppointmentRowProps): ReactElement {
   const { id, start, status, type } = appointment;
+  const { fontScale } = useWindowDimensions();
   const clientName = useAppSelector((state) => selectClientName(state, appointment.clientId));
   const staffName = useAppSelector((state) => selectStaffName(state, appointment.staffId));
   const order = useRecord('orders', appointment.orderId);
@@ -35,7 +39,7 @@ export function AppointmentRow({ appointment, showDate, hideStaff }: Appointment
   return (
     <ListRow
       leading={
-        <Column gap="none" style={styles.time}>
+        <Column gap="none" style={{ minWidth: TIME_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}>
           <Text variant="strong" tone={tone}>
             {clockTime}
           </Text>
@@ -61,5 +65,3 @@ export function AppointmentRow({ appointment, showDate, hideStaff }: Appointment
     />
   );
 }
-
-const styles = StyleSheet.create({ time: { minWidth: 44 } });

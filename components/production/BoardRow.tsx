@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { OrderThumbnail } from '@/components/sketches/OrderThumbnail';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useClock';
 import { useRecord } from '@/hooks/useRecord';
+import { NARROW_WIDTH, useScaledWidth } from '@/hooks/useScaledWidth';
 import { useAppSelector } from '@/hooks/useStore';
 import type { BoardOrder } from '@/store/selectors/board';
 import { selectClientName } from '@/store/selectors/clients';
@@ -17,19 +18,15 @@ import { spacing } from '@/theme/tokens';
 import { describeTaskStatus, formatShortDueDate } from '@/utils/tasks';
 import { joinParts } from '@/utils/text';
 
-/** Below this width, in points at the default text size, the due date and the assignee each take their own line. */
-const MIN_INLINE_WIDTH = 350;
-
 export function BoardRow({ row, onPress }: { row: BoardOrder; onPress(): void }): ReactElement {
   const { order, task, hasAlteration } = row;
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
   const clientName = useAppSelector((state) => selectClientName(state, order.clientId));
   const assignee = useRecord('members', task?.assigneeId);
   const dueDate = task?.dueDate ?? order.deadline;
   const dueText = formatShortDueDate(dueDate, today);
   const status = task && describeTaskStatus(task);
-  const isNarrow = width / fontScale < MIN_INLINE_WIDTH;
+  const isNarrow = useScaledWidth() < NARROW_WIDTH;
 
   return (
     <Touchable

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { Keyboard, StyleSheet, type View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
+import { NARROW_WIDTH, useScaledWidth } from '@/hooks/useScaledWidth';
 import type { IconName } from '@/types/icons';
 
 import { buildInputBoxStyle, FieldFrame, type FieldFrameProps } from './FieldFrame';
@@ -31,6 +32,7 @@ export function PickerField({
   ...frameProps
 }: PickerFieldProps): ReactElement {
   const { colors } = useTheme();
+  const hasRoomForIcon = useScaledWidth() >= NARROW_WIDTH || !frameProps.fill;
   const openPicker = () => {
     Keyboard.dismiss();
     onPress();
@@ -43,7 +45,7 @@ export function PickerField({
         onPress={openPicker}
         style={buildInputBoxStyle(colors, { hasError: Boolean(frameProps.error) })}
       >
-        {leading ?? (icon && <Icon name={icon} />)}
+        {leading ?? (icon && hasRoomForIcon && <Icon name={icon} />)}
         <Text
           variant={leading ? 'strong' : 'body'}
           tone={text ? undefined : 'secondary'}
