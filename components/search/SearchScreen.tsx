@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { OrderRow } from '@/components/orders/OrderRow';
 import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
-import { MessageState, NoMatchesState } from '@/components/ui/MessageState';
+import { MessageState, NoMatchesState, NoRecentMatchesState } from '@/components/ui/MessageState';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -63,7 +63,8 @@ function Results({ results: { clients, orders, invoices }, pages, isNumberQuery 
   );
   return (
     <>
-      {isEmpty && <NoMatchesState message="Check the spelling, or try a shorter name or number." />}
+      {isEmpty && pages.failure && <NoRecentMatchesState recordName="records" />}
+      {isEmpty && !pages.failure && <NoMatchesState message="Check the spelling, or try a shorter name or number." />}
       {/* A short number is part of many phone numbers, so those matches come last. */}
       {!isNumberQuery && clientSection}
       <ResultSection title="Orders" rows={orders} renderRow={(order) => <OrderRow order={order} />} />
