@@ -77,10 +77,17 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          paths: ['date-fns', '@expo/vector-icons'].map((name) => ({
-            name,
-            message: 'Import the subpath: the root bundles everything.',
-          })),
+          paths: [
+            ...['date-fns', '@expo/vector-icons'].map((name) => ({
+              name,
+              message: 'Import the subpath: the root bundles everything.',
+            })),
+            {
+              name: 'react',
+              importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+              message: 'An interrupted render crashes a list: see components/ui/RecyclingList.tsx.',
+            },
+          ],
           patterns: [
             { group: [...DEVICE_LIBRARIES, '@/services/device'], message: 'Use the device services context.' },
           ],

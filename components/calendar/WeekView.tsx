@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +6,7 @@ import { useRefreshControl } from '@/components/layout/Screen';
 import { RowsCard } from '@/components/ui/Card';
 import { FAB_CLEARANCE } from '@/components/ui/Fab';
 import { Column } from '@/components/ui/Flex';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useToday } from '@/hooks/useClock';
 import { spacing } from '@/theme/tokens';
@@ -48,13 +48,12 @@ export function WeekView({ days, isComplete, onOpenDay }: WeekViewProps): ReactE
   );
 
   return (
-    <FlashList
+    <RecyclingList
       data={days}
       keyExtractor={(day) => day.date}
       renderItem={renderDay}
       ListHeaderComponent={<WeekOverview days={days} onSelect={onOpenDay} />}
       refreshControl={useRefreshControl()}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ListScreen } from '@/components/layout/ListScreen';
 import { MessageState, NoMatchesState } from '@/components/ui/MessageState';
@@ -16,8 +16,7 @@ export function ClientsScreen(): ReactElement {
   const { boutique } = useMembership();
   const canCreate = usePermission('clients.write');
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const clients = useAppSelector((state) => selectMatchingClients(state, deferredQuery));
+  const clients = useAppSelector((state) => selectMatchingClients(state, query));
   const clientCount = useAppSelector((state) => selectAll.clients(state).length);
   const hasClients = clientCount > 0;
   const createAction = canCreate && {
@@ -33,7 +32,7 @@ export function ClientsScreen(): ReactElement {
       toolbar={hasClients && <SearchField label="Search by name or phone" value={query} onChangeText={setQuery} />}
       layout="rows"
       rows={clients}
-      filterKey={deferredQuery}
+      filterKey={query}
       renderRow={(client) => <ClientRow client={client} />}
       empty={
         hasClients ? (

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { FormFooter } from '@/components/forms/FormFooter';
@@ -70,8 +70,7 @@ interface ClientSheetProps {
 function ClientPickerSheet({ onSelect, onClose }: ClientSheetProps): ReactElement {
   const [query, setQuery] = useState('');
   const [isCreating, setIsCreating] = useState(false);
-  const deferredQuery = useDeferredValue(query);
-  const clients = useAppSelector((state) => selectMatchingClients(state, deferredQuery));
+  const clients = useAppSelector((state) => selectMatchingClients(state, query));
 
   return (
     <SearchSheet

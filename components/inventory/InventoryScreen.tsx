@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ListScreen } from '@/components/layout/ListScreen';
 import { ChipGroup } from '@/components/ui/Chips';
@@ -20,8 +20,7 @@ export function InventoryScreen(): ReactElement {
   const canAdd = usePermission('inventory.add');
   const params = useLocalSearchParams<{ filter?: string }>();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const matchingItems = useAppSelector((state) => selectMatchingItems(state, deferredQuery));
+  const matchingItems = useAppSelector((state) => selectMatchingItems(state, query));
   const itemCount = useAppSelector((state) => selectAll.items(state).length);
   const lowStockCount = useAppSelector((state) => selectLowStockItems(state).length);
 
@@ -71,7 +70,7 @@ export function InventoryScreen(): ReactElement {
       }
       layout="cards"
       rows={filterItems(matchingItems, filter)}
-      filterKey={`${filter}/${deferredQuery}`}
+      filterKey={`${filter}/${query}`}
       renderRow={(item) => <ItemCard item={item} />}
       empty={renderEmptyState()}
       fab={hasItems && createAction}

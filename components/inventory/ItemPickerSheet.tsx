@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { FormFooter } from '@/components/forms/FormFooter';
 import { FormSheet } from '@/components/forms/FormScreen';
@@ -34,8 +34,7 @@ export function ItemPickerSheet({ canCreate, isForPurchase, onSelect, onClose }:
   const showsCreateButton = usePermission('inventory.add') && canCreate;
   const [query, setQuery] = useState('');
   const [isCreating, setIsCreating] = useState(false);
-  const deferredQuery = useDeferredValue(query);
-  const items = useAppSelector((state) => selectMatchingItems(state, deferredQuery));
+  const items = useAppSelector((state) => selectMatchingItems(state, query));
   const selectItem = (item: Item) => {
     onClose();
     onSelect(item);

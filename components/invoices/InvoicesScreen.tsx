@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Chip, ChipGroup } from '@/components/ui/Chips';
@@ -28,16 +28,12 @@ export function InvoicesScreen(): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [selectedOrderId, setSelectedOrderId] = useState<string>();
   const selectedOrder = useRecord('orders', selectedOrderId);
-  const deferredQuery = useDeferredValue(query);
-  const { rows, pages, deliveryPages, filterOptions, invoiceCount, uninvoicedCount } = useInvoiceList(
-    filter,
-    deferredQuery,
-  );
+  const { rows, pages, deliveryPages, filterOptions, invoiceCount, uninvoicedCount } = useInvoiceList(filter, query);
   const isSearchingOlder = useOlderMatch(pages, rows.length > 0);
   const dueAmount = useAppSelector(selectInvoicedBalance);
   const issueAction = useIssueAction('New invoice');
   const createAction = usePermission('invoices.issue') && { ...issueAction, onPress: () => setIsPickerOpen(true) };
-  const isUnfiltered = filter === 'all' && !deferredQuery;
+  const isUnfiltered = filter === 'all' && !query;
   const hasToolbar = invoiceCount > 0 || !isUnfiltered;
 
   function renderHeader(): ReactElement | false {
@@ -60,7 +56,7 @@ export function InvoicesScreen(): ReactElement {
       return <MessageState icon="receipt-outline" title={title} message={message} action={createAction} />;
     }
     if (pages.failure) return <NoRecentMatchesState recordName="records" />;
-    if (filter === 'uninvoiced' && !deferredQuery) {
+    if (filter === 'uninvoiced' && !query) {
       const message = 'No delivered order is waiting for an invoice.';
       return <MessageState icon="checkmark-done-outline" tone="success" title="All invoiced" message={message} />;
     }
@@ -82,7 +78,7 @@ export function InvoicesScreen(): ReactElement {
       layout="rows"
       rows={rows}
       pages={pages}
-      filterKey={`${filter}/${deferredQuery}`}
+      filterKey={`${filter}/${query}`}
       header={renderHeader()}
       renderRow={(row) =>
         'buyer' in row ? (

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSegment } from '@/components/ui/Card';
 import { FAB_CLEARANCE } from '@/components/ui/Fab';
 import { Column } from '@/components/ui/Flex';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { Pages } from '@/hooks/usePages';
 import { spacing } from '@/theme/tokens';
@@ -55,7 +56,7 @@ export function ListScreen<Row extends { id: string }>({
 
   return (
     <ScreenFrame {...frameProps}>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.id}
@@ -65,8 +66,6 @@ export function ListScreen<Row extends { id: string }>({
         ListFooterComponent={pages && (rows.length > 0 || !pages.isLoading) ? <PagesFooter pages={pages} /> : null}
         onEndReached={pages && !pages.failure ? pages.loadMore : undefined}
         refreshControl={useRefreshControl()}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{
           paddingHorizontal: spacing.lg,

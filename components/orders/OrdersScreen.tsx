@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ListScreen } from '@/components/layout/ListScreen';
 import { ChipGroup } from '@/components/ui/Chips';
@@ -68,7 +68,7 @@ export function OrdersScreen(): ReactElement {
   // A search covers every status. It belongs to the filter it started from, so a link to another filter ends it.
   const [search, setSearch] = useState<{ filter: OrderFilter; text: string } | null>(null);
   if (search && search.filter !== filter) setSearch(null);
-  const searchText = useDeferredValue(search?.text.trim() ?? '');
+  const searchText = search?.text.trim() ?? '';
   const searchQuery = useSearchQuery(searchText);
   const pages = useOlderRecords(
     'orders',

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +5,7 @@ import { useRefreshControl } from '@/components/layout/Screen';
 import { CardSegment } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { IconTile } from '@/components/ui/IconTile';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { Text } from '@/components/ui/Text';
 import { STAGES } from '@/constants/labels';
 import type { BoardOrder } from '@/store/selectors/board';
@@ -65,14 +65,13 @@ export function BoardList({ sections, empty, onPressRow }: BoardListProps): Reac
     );
 
   return (
-    <FlashList
+    <RecyclingList
       data={sections.flatMap(listItems)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
       ListEmptyComponent={empty}
       refreshControl={useRefreshControl()}
-      maintainVisibleContentPosition={{ disabled: true }}
       style={styles.list}
       contentContainerStyle={styles.content}
     />

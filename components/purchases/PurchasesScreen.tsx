@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Button } from '@/components/ui/Button';
@@ -18,9 +18,8 @@ import { PurchaseRow } from './PurchaseRow';
 
 export function PurchasesScreen(): ReactElement {
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const pages = useOlderRecords('purchases', {});
-  const purchases = useAppSelector((state) => selectMatchingPurchases(state, deferredQuery));
+  const purchases = useAppSelector((state) => selectMatchingPurchases(state, query));
   const hasPurchases = useAppSelector((state) => selectAll.purchases(state).length > 0);
   const spentThisMonth = useAppSelector(selectSpentThisMonth);
   const createAction = usePermission('purchases.write') && {
@@ -60,7 +59,7 @@ export function PurchasesScreen(): ReactElement {
       layout="rows"
       rows={purchases}
       pages={pages}
-      filterKey={deferredQuery}
+      filterKey={query}
       renderRow={(purchase) => <PurchaseRow purchase={purchase} />}
       empty={renderEmptyState()}
       fab={hasPurchases && createAction}

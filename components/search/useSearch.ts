@@ -1,5 +1,3 @@
-import { useDeferredValue } from 'react';
-
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePermission } from '@/hooks/useMembership';
@@ -24,8 +22,7 @@ function isPossibleInvoiceNumber(query: string): boolean {
 
 export function useSearch(text: string): SearchState {
   const query = normalizeDigits(text).trim().replace(/^#\s+/, '#');
-  const deferredQuery = useDeferredValue(query);
-  const results = useAppSelector((state) => (deferredQuery ? selectSearchResults(state, deferredQuery) : null));
+  const results = useAppSelector((state) => (query ? selectSearchResults(state, query) : null));
 
   const canReadInvoices = usePermission('invoices.read');
   const serverQuery = useDebouncedValue(query);

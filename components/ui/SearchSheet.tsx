@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { spacing } from '@/theme/tokens';
 
 import { Divider } from './Card';
 import { NoMatchesState } from './MessageState';
+import { RecyclingList } from './RecyclingList';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Spinner } from './Skeleton';
@@ -49,7 +49,7 @@ export function SearchSheet<Row>({
       <View style={styles.padded}>
         <SearchField label={searchLabel} value={query} onChangeText={onQueryChange} />
       </View>
-      <FlashList
+      <RecyclingList
         data={rows}
         keyExtractor={getKey}
         renderItem={({ item }) => renderRow(item)}
@@ -61,8 +61,6 @@ export function SearchSheet<Row>({
             (!query && empty) || <NoMatchesState message="Check the spelling, or try fewer letters." />
           )
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.padded}
       />
       {children}
