@@ -1,15 +1,16 @@
 import type { Payment } from '@/types';
 
-import { expect, signIn, submitSignInForm, test, TEST_PASSWORD } from './support';
-import { NEW_PASSWORD, readStoredCache, recordPaymentOffline } from './support/accountSteps';
+import { expect, NEW_PASSWORD, signIn, signInWithoutReload, test, TEST_PASSWORD } from './support';
+import { readStorage } from './support/device';
 import { getButton, getVisibleText } from './support/elements';
+import { takePaymentOffline } from './support/paymentSteps';
 
 test('a removed member sees her unsent payment before it is erased', async ({ api, page }) => {
   const owner = await api.createBoutique();
   const frontDesk = await owner.addMember('frontdesk', 'Lata Iyer');
   await owner.createConfirmedOrder(await owner.createClient());
   await signIn(page, frontDesk);
-  await recordPaymentOffline(page, '750');
+  await takePaymentOffline(page, '750');
 
   await owner.delete(`/members/${frontDesk.member.id}`);
   await page.context().setOffline(false);
@@ -29,7 +30,7 @@ test('a removed member who has joined elsewhere sees her unsent payment first', 
   const frontDesk = await owner.addMember('frontdesk');
   await owner.createConfirmedOrder(await owner.createClient());
   await signIn(page, frontDesk);
-  await recordPaymentOffline(page, '750');
+  await takePaymentOffline(page, '750');
 
   await owner.delete(`/members/${frontDesk.member.id}`);
   await frontDesk.post('/me/membership', { boutique: { name: 'Lata Designs', stateCode: '29', invoicePrefix: 'LD' } });
@@ -47,23 +48,23 @@ test('an unsent write is hidden from the next user and sent when its author retu
   const secondUser = await api.createBoutique({ name: 'Second Boutique' });
   await firstUser.createConfirmedOrder(await firstUser.createClient());
   await signIn(page, firstUser);
-  await recordPaymentOffline(page, '750');
+  await takePaymentOffline(page, '750');
   // A password change ends the user's other sessions.
   await firstUser.post('/me/password', { currentPassword: TEST_PASSWORD, password: NEW_PASSWORD });
   await page.context().setOffline(false);
   await expect(page.getByText('Please sign in again')).toBeVisible();
 
-  await submitSignInForm(page, secondUser);
+  await signInWithoutReload(page, secondUser);
   await page.getByRole('tab', { name: 'Clients' }).click();
   await expect(page.getByText('No clients yet')).toBeVisible();
   await page.getByRole('tab', { name: 'More' }).click();
   await expect(getButton(page, /^Unsent changes/)).toContainText('Everything has synced');
   await expect(page.getByText(/First Boutique|Ananya|₹750/)).toHaveCount(0);
-  expect(await readStoredCache(page)).not.toContain('Ananya');
+  expect(await readStorage(page, 'cache')).not.toContain('Ananya');
   await getButton(page, /^Settings/).click();
   await getButton(page, /^Sign out/).click();
   expect(await firstUser.list<Payment>('/payments')).toEqual([]);
 
-  await submitSignInForm(page, { email: firstUser.email, password: NEW_PASSWORD });
+  await signInWithoutReload(page, { email: firstUser.email, password: NEW_PASSWORD });
   await expect.poll(() => firstUser.list<Payment>('/payments')).toMatchObject([{ amount: '750.00' }]);
 });

@@ -1,38 +1,29 @@
 import type { Page } from '@playwright/test';
 
-import type { Client, Invoice, Payment } from '@/types';
+import type { Client, Invoice } from '@/types';
 
 import { type Account, API_URL, expect, getIndiaDate, signIn, test, TEST_GSTIN } from './support';
+import { addClient } from './support/clientSteps';
+import { listShares, readStorage } from './support/device';
 import { getButton, getTextbox, getVisibleText } from './support/elements';
+import { openCorrection } from './support/forms';
+import { savePayment } from './support/paymentSteps';
 
-async function openAs(page: Page, account: Account, path: string) {
+async function signInAndOpen(page: Page, account: Account, path: string) {
   await signIn(page, account);
   await page.goto(path);
 }
 
-async function issueFromList(page: Page) {
+async function issueInvoiceFromList(page: Page) {
   await getButton(page, 'New invoice').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Ananya Rao' }).click();
   await getButton(page, 'Issue invoice').click();
   await expect(page.getByRole('heading', { name: /^TB\/\d\d-\d\d\/0001$/ })).toBeVisible();
 }
 
-async function savePayment(page: Page, amount: string) {
-  await getTextbox(page, 'Amount').fill(amount);
-  await getButton(page, 'Save payment').click();
-}
-
 async function saveReason(page: Page, reason: string, buttonName: string) {
   await getTextbox(page, 'Reason').fill(reason);
   await getButton(page, buttonName).click();
-}
-
-async function listPaymentAmounts(account: Account, order: { id: string }) {
-  return (await account.list<Payment>(`/payments?orderId=${order.id}`)).map((payment) => payment.amount).sort();
-}
-
-function listShares(page: Page) {
-  return page.evaluate(() => window.taankaDev.shares);
 }
 
 /** Creates an invoice of 1050 for an order with an advance of 500. */
@@ -46,9 +37,9 @@ test.describe('issuing', () => {
   test('acceptance check 5: a client in the same state is charged CGST and SGST', async ({ api, page }) => {
     const owner = await api.createBoutique();
     await owner.createConfirmedOrder(await owner.createClient({ stateCode: '27' }));
-    await openAs(page, owner, '/invoices');
+    await signInAndOpen(page, owner, '/invoices');
 
-    await issueFromList(page);
+    await issueInvoiceFromList(page);
 
     await expect(getVisibleText(page, 'CGST 2.5%₹25.00')).toBeVisible();
     await expect(getVisibleText(page, 'SGST 2.5%₹25.00')).toBeVisible();
@@ -58,9 +49,9 @@ test.describe('issuing', () => {
   test('acceptance check 6: a client in another state is charged IGST', async ({ api, page }) => {
     const owner = await api.createBoutique();
     await owner.createConfirmedOrder(await owner.createClient({ stateCode: '29' }));
-    await openAs(page, owner, '/invoices');
+    await signInAndOpen(page, owner, '/invoices');
 
-    await issueFromList(page);
+    await issueInvoiceFromList(page);
 
     await expect(getVisibleText(page, 'IGST 5%₹50.00')).toBeVisible();
     await expect(getVisibleText(page, 'Place of supply: Karnataka (29)')).toBeVisible();
@@ -75,10 +66,7 @@ test.describe('issuing', () => {
     await page.getByRole('tab', { name: 'Clients' }).click();
     await page.context().setOffline(true);
 
-    await getButton(page, 'New client').click();
-    await getTextbox(page, 'Name').fill('Kavya Patel');
-    await getTextbox(page, 'Phone').fill('98250 66718');
-    await getButton(page, 'Save client').click();
+    await addClient(page, 'Kavya Patel', '98250 66718');
     await expect(page.getByRole('heading', { name: 'Kavya Patel' }).first()).toBeVisible();
     await getButton(page, 'Back').click();
     const clientRow = page.getByRole('button', { name: 'Kavya Patel' });
@@ -98,7 +86,7 @@ test.describe('issuing', () => {
   test('a voided invoice is reissued for another place of supply, keeping the advance', async ({ api, page }) => {
     const owner = await api.createBoutique();
     const { invoice } = await createPartPaidInvoice(owner);
-    await openAs(page, owner, `/invoices/${invoice.id}`);
+    await signInAndOpen(page, owner, `/invoices/${invoice.id}`);
 
     await getButton(page, 'More actions').click();
     await getButton(page, /^Void invoice/).click();
@@ -128,7 +116,7 @@ test.describe('sharing', () => {
       const owner = await api.createBoutique({ gstin: TEST_GSTIN });
       const { invoice } = await createPartPaidInvoice(owner);
       await page.addInitScript((switches) => (window.taankaDevSwitches = switches), { isWhatsAppInstalled });
-      await openAs(page, owner, `/invoices/${invoice.id}`);
+      await signInAndOpen(page, owner, `/invoices/${invoice.id}`);
 
       await getButton(page, 'Share').click();
 
@@ -145,9 +133,8 @@ test.describe('sharing', () => {
   test('an invoice that was opened online can be shared offline', async ({ api, page }) => {
     const owner = await api.createBoutique();
     const { invoice } = await createPartPaidInvoice(owner);
-    const documentResponse = page.waitForResponse(`${API_URL}/invoices/${invoice.id}/document`, { timeout: 0 });
-    await openAs(page, owner, `/invoices/${invoice.id}`);
-    await (await documentResponse).finished();
+    await signInAndOpen(page, owner, `/invoices/${invoice.id}`);
+    await expect.poll(() => readStorage(page, 'responses')).toContain(invoice.number);
     await page.context().setOffline(true);
 
     await getButton(page, 'Share').click();
@@ -160,7 +147,7 @@ test.describe('payments', () => {
   test('acceptance check 7: an overpayment is refused and the balance settles the invoice', async ({ api, page }) => {
     const owner = await api.createBoutique();
     const { invoice, order } = await createPartPaidInvoice(owner);
-    await openAs(page, owner, `/invoices/${invoice.id}`);
+    await signInAndOpen(page, owner, `/invoices/${invoice.id}`);
     await getButton(page, 'Record payment').click();
 
     await savePayment(page, '600');
@@ -170,14 +157,14 @@ test.describe('payments', () => {
     await expect(page.getByRole('dialog')).toBeHidden();
     await expect(getVisibleText(page, 'Paid')).toBeVisible();
     expect(await owner.get<Invoice>(`/invoices/${invoice.id}`)).toMatchObject({ status: 'paid', balance: '0.00' });
-    expect(await listPaymentAmounts(owner, order)).toEqual(['500.00', '550.00']);
+    expect(await owner.listPaymentAmounts(order)).toEqual(['500.00', '550.00']);
   });
 
   test('a payment whose response is lost is recorded once, and an equal one is accepted', async ({ api, page }) => {
     const owner = await api.createBoutique();
     const order = await owner.createConfirmedOrder(await owner.createClient());
     const invoice = await owner.issueInvoice(order);
-    await openAs(page, owner, `/invoices/${invoice.id}`);
+    await signInAndOpen(page, owner, `/invoices/${invoice.id}`);
     const idempotencyKeys: unknown[] = [];
     await page.route(`${API_URL}/payments`, async (route) => {
       idempotencyKeys.push(route.request().headers()['idempotency-key']);
@@ -191,19 +178,19 @@ test.describe('payments', () => {
     await expect.poll(() => idempotencyKeys).toHaveLength(2);
     expect(idempotencyKeys[1]).toBe(idempotencyKeys[0]);
     await expect(getVisibleText(page, 'Pending sync')).toBeHidden();
-    expect(await listPaymentAmounts(owner, order)).toEqual(['500.00']);
+    expect(await owner.listPaymentAmounts(order)).toEqual(['500.00']);
     await expect(getVisibleText(page, '₹500 received of ₹1,050')).toBeVisible();
 
     await getButton(page, 'Record payment').click();
     await savePayment(page, '500');
-    await expect.poll(() => listPaymentAmounts(owner, order)).toEqual(['500.00', '500.00']);
+    await expect.poll(() => owner.listPaymentAmounts(order)).toEqual(['500.00', '500.00']);
     await expect(getVisibleText(page, '₹1,000 received of ₹1,050')).toBeVisible();
   });
 
   test('an offline payment that the server refuses is corrected', async ({ api, page }) => {
     const owner = await api.createBoutique();
     const { invoice, order } = await createPartPaidInvoice(owner);
-    await openAs(page, owner, `/invoices/${invoice.id}`);
+    await signInAndOpen(page, owner, `/invoices/${invoice.id}`);
     await getButton(page, 'Record payment').click();
     await page.context().setOffline(true);
     await savePayment(page, '550');
@@ -212,20 +199,19 @@ test.describe('payments', () => {
     await page.context().setOffline(false);
 
     await getButton(page, /Not saved$/).click();
-    await getButton(page, 'Fix or discard').click();
-    await getButton(page, 'Fix').click();
+    await openCorrection(page);
     await expect(page.getByRole('dialog')).toContainText('That’s more than the ₹450 still due.');
     await savePayment(page, '450');
 
     await expect(page.getByRole('dialog')).toBeHidden();
-    expect(await listPaymentAmounts(owner, order)).toEqual(['100.00', '450.00', '500.00']);
+    expect(await owner.listPaymentAmounts(order)).toEqual(['100.00', '450.00', '500.00']);
   });
 
   test('voiding a payment restores the balance and the QR code follows it', async ({ api, page }) => {
     const owner = await api.createBoutique();
     await owner.patch('/boutique', { upiId: 'test@example' });
     const { invoice } = await createPartPaidInvoice(owner);
-    await openAs(page, owner, `/invoices/${invoice.id}`);
+    await signInAndOpen(page, owner, `/invoices/${invoice.id}`);
     await expect(page.getByRole('img', { name: 'UPI QR code for ₹550' })).toBeVisible();
 
     await getButton(page, /^Cash · advance/).click();
@@ -245,7 +231,7 @@ test.describe('split payment', () => {
     const client = await owner.createClient();
     const laterOrder = await owner.createConfirmedOrder(client, { garmentType: 'Kurti', deadline: getIndiaDate(20) });
     const earlierOrder = await owner.createConfirmedOrder(client, { deadline: getIndiaDate(5) });
-    await openAs(page, owner, `/clients/${client.id}`);
+    await signInAndOpen(page, owner, `/clients/${client.id}`);
     await getButton(page, 'Take payment').click();
     return { earlierOrder, laterOrder };
   }
@@ -261,8 +247,8 @@ test.describe('split payment', () => {
     await getButton(page, 'Save payment').click();
 
     await expect(page.getByRole('dialog')).toBeHidden();
-    expect(await listPaymentAmounts(owner, earlierOrder)).toEqual(['1050.00']);
-    expect(await listPaymentAmounts(owner, laterOrder)).toEqual(['450.00']);
+    expect(await owner.listPaymentAmounts(earlierOrder)).toEqual(['1050.00']);
+    expect(await owner.listPaymentAmounts(laterOrder)).toEqual(['450.00']);
   });
 
   test('returns only the refused part to the form when another phone paid first', async ({ api, page }) => {
@@ -284,7 +270,7 @@ test.describe('split payment', () => {
     await savePayment(page, '350');
 
     await expect(page.getByRole('dialog')).toBeHidden();
-    expect(await listPaymentAmounts(owner, earlierOrder)).toEqual(['1050.00']);
-    expect(await listPaymentAmounts(owner, laterOrder)).toEqual(['350.00', '700.00']);
+    expect(await owner.listPaymentAmounts(earlierOrder)).toEqual(['1050.00']);
+    expect(await owner.listPaymentAmounts(laterOrder)).toEqual(['350.00', '700.00']);
   });
 });

@@ -6,8 +6,11 @@ import { buildInstant, getIndiaDate as getDateOfInstant, getIndiaTime, shiftDate
 
 import { buildUniqueEmail, expect, getIndiaDate, signIn, test } from './support';
 import { chooseClient, openCalendar } from './support/calendarSteps';
+import { addClient } from './support/clientSteps';
+import { listOpenedUrls } from './support/device';
 import { getButton, getTextbox } from './support/elements';
 import { pickValue } from './support/forms';
+import { getDeadlineTile } from './support/orderSteps';
 
 /** Far enough ahead that no reminder is due. */
 const BOOKING_DATE = getIndiaDate(5);
@@ -83,12 +86,9 @@ test('an offline booking that overlaps stays as failed while later writes sync',
 
   await page.getByRole('tab', { name: 'Home' }).click();
   await getButton(page, 'New order').click();
-  await getButton(page, 'New client').click();
-  await getTextbox(page, 'Name').fill('Divya Reddy');
-  await getTextbox(page, 'Phone').fill('98200 12345');
-  await getButton(page, 'Save client').click();
+  await addClient(page, 'Divya Reddy', '98200 12345');
   await page.getByRole('radio', { name: 'Blouse', exact: true }).click();
-  await page.getByRole('radiogroup', { name: 'Deadline' }).getByRole('radio').first().click();
+  await getDeadlineTile(page).click();
   await getButton(page, 'Save draft').click();
   await expect(page).toHaveURL(/\/orders\/[\da-f-]{36}/);
   await context.setOffline(false);
@@ -172,7 +172,7 @@ test('a WhatsApp reminder opens the chat and is marked sent only by the user', a
   await getButton(page, 'Open WhatsApp').click();
   await expect(page.getByText('Did you send it?')).toBeVisible();
 
-  const chatUrl = new URL(await page.evaluate(() => window.taankaDev.openedUrls.join()));
+  const chatUrl = new URL((await listOpenedUrls(page)).join());
   expect(`${chatUrl.origin}${chatUrl.pathname}`).toBe('https://wa.me/919845022314');
   expect(chatUrl.searchParams.get('text')).toMatch(/your trial at Test Boutique on .+ at 11:30 am \(India time\)/);
   expect(chatUrl.searchParams.get('text')).toContain(order.trackingUrl);

@@ -1,6 +1,13 @@
+import type { Page } from '@playwright/test';
+
 import { expect, signIn, test } from './support';
-import { openClient, searchFromHome } from './support/clientNavigation';
+import { openClient } from './support/clientSteps';
 import { getButton, getTextbox } from './support/elements';
+
+async function searchFromHome(page: Page, query: string) {
+  await getButton(page, 'Search').click();
+  await getTextbox(page, 'Client, order or invoice').fill(query);
+}
 
 test('a client can be deleted once her order is closed, and the order stays without her name', async ({
   page,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { type Account, API_URL, expect, signIn, test } from './support';
-import { openClient } from './support/clientNavigation';
+import { openClient } from './support/clientSteps';
 import { getButton, getTextbox } from './support/elements';
 
 const CLIENT_COUNT = 5000;

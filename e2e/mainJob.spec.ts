@@ -1,14 +1,17 @@
 import type { Page } from '@playwright/test';
 
 import { buildUniqueEmail, expect, test, TEST_GSTIN, TEST_PASSWORD } from './support';
+import { openAuthScreen } from './support/accountSteps';
+import { addClient } from './support/clientSteps';
+import { listShares } from './support/device';
 import { getButton, getTextbox, getVisibleText } from './support/elements';
-import { addService, addSketch, getDeadlineTile } from './support/orderActions';
+import { pressButtons } from './support/forms';
+import { addService, addSketch, getDeadlineTile } from './support/orderSteps';
 
-async function createBoutique(page: Page) {
-  await page.goto('/');
-  await getButton(page, 'Create a boutique').click({ timeout: 60_000 });
+async function createBoutique(page: Page, email: string) {
+  await openAuthScreen(page, 'Create a boutique');
   await getTextbox(page, 'Your name').fill('Meera Kapoor');
-  await getTextbox(page, 'Email').fill(buildUniqueEmail('owner'));
+  await getTextbox(page, 'Email').fill(email);
   await getTextbox(page, 'Password').fill(TEST_PASSWORD);
   await getTextbox(page, 'Boutique name').fill('Saanjh Boutique');
   await getButton(page, 'State: Choose').click();
@@ -21,13 +24,10 @@ async function createBoutique(page: Page) {
 
 async function addClientWithMeasurements(page: Page) {
   await page.getByRole('tab', { name: 'Clients' }).click();
-  await getButton(page, 'New client').click();
-  await getTextbox(page, 'Name').fill('Ananya Rao');
-  await getTextbox(page, 'Phone').fill('98450 22314');
-  await getButton(page, 'Save client').click();
+  await addClient(page, 'Ananya Rao', '98450 22314');
   await getButton(page, 'Take measurements').click();
   await getTextbox(page, 'Length').click();
-  for (const name of ['1', '4', '½', 'Done', 'Save measurements']) await getButton(page, name).click();
+  await pressButtons(page, '1', '4', '½', 'Done', 'Save measurements');
   await expect(page.getByRole('group', { name: 'Length: 14½ in' })).toBeVisible();
 }
 
@@ -60,7 +60,7 @@ async function issueAndShareInvoice(page: Page) {
   await expect(page.getByRole('heading', { name: /^SB\/\d\d-\d\d\/0001$/ })).toBeVisible();
   await getButton(page, 'Share').click();
   await expect
-    .poll(() => page.evaluate(() => window.taankaDev.shares))
+    .poll(() => listShares(page))
     .toMatchObject([{ kind: 'pdf', html: expect.stringMatching(/Tax Invoice[\s\S]*CGST[\s\S]*₹1,050\.00/) }]);
 }
 
@@ -81,13 +81,18 @@ async function deliverOrder(page: Page) {
   await expect(getButton(page, /Ananya Rao · #1.*Delivered.*Paid$/)).toBeVisible({ timeout: 60_000 });
 }
 
-test('an owner goes from sign-up to a paid, delivered order through the screens alone', async ({ page }) => {
+test('an owner goes from sign-up to a paid, delivered order through the screens alone', async ({ api, page }) => {
   test.slow();
-  await test.step('create the boutique', () => createBoutique(page));
+  const email = buildUniqueEmail('owner');
+  await test.step('create the boutique', () => createBoutique(page, email));
   await test.step('add a client with measurements', () => addClientWithMeasurements(page));
   await test.step('take an order with a sketch and an advance', () => takeOrder(page));
   await test.step('move it through production', () => completeStages(page));
   await test.step('issue the invoice and share its PDF', () => issueAndShareInvoice(page));
   await test.step('collect the balance', () => collectBalance(page));
-  await test.step('hand the outfit over', () => deliverOrder(page));
+  await test.step('deliver the order', () => deliverOrder(page));
+
+  // The screens show queued writes too, so only the server can confirm that they were accepted.
+  const owner = await api.signIn({ email, password: TEST_PASSWORD });
+  await expect.poll(() => owner.list('/orders')).toMatchObject([{ status: 'delivered', balance: '0.00' }]);
 });

@@ -3,12 +3,9 @@ import type { Page } from '@playwright/test';
 import type { MeasurementSet } from '@/types';
 
 import { type Account, expect, signIn, test } from './support';
-import { openClient } from './support/clientNavigation';
+import { openClient } from './support/clientSteps';
 import { getButton, getTextbox } from './support/elements';
-
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) await getButton(page, name).click();
-}
+import { openCorrection, pressButtons } from './support/forms';
 
 async function openEditForm(page: Page, account: Account) {
   await signIn(page, account);
@@ -101,7 +98,7 @@ test('an offline edit in inches is fixed after another phone switched the set to
   await context.setOffline(false);
 
   await expect(page.getByRole('group', { name: 'Bust: 94 cm' })).toBeVisible();
-  await pressButtons(page, 'Fix or discard', 'Fix');
+  await openCorrection(page);
   await expect(page.getByText('The set is now in centimetres. Bust is now 94 (was 91.4).')).toBeVisible();
   await getButton(page, 'Save changes').click();
 

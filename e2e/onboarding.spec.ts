@@ -1,7 +1,7 @@
 import type { Schemas } from '@/types';
 
-import { buildUniqueEmail, expect, signIn, test, TEST_PASSWORD } from './support';
-import { extractCode, NEW_PASSWORD, openAuthScreen } from './support/accountSteps';
+import { buildUniqueEmail, expect, NEW_PASSWORD, signIn, test, TEST_PASSWORD } from './support';
+import { openAuthScreen } from './support/accountSteps';
 import { getButton } from './support/elements';
 import { fillFields } from './support/forms';
 
@@ -41,7 +41,7 @@ test('a forgotten password is reset with the emailed code', async ({ api, page, 
   await openAuthScreen(page, 'Forgot password?');
   await fillFields(page, { Email: email });
   await getButton(page, 'Send code').click();
-  const code = extractCode((await api.waitForMail(email, /Reset/)).body);
+  const code = await api.waitForCode(email, /Reset/);
   await fillFields(page, { Code: code, 'New password': NEW_PASSWORD });
   await getButton(page, 'Save and sign in').click();
 

@@ -4,6 +4,7 @@ import type { Order, Payment } from '@/types';
 
 import { buildLine, expect, signIn, test } from './support';
 import { getButton, getTextbox, getVisibleText } from './support/elements';
+import { openCorrection } from './support/forms';
 import {
   addService,
   addSketch,
@@ -11,16 +12,12 @@ import {
   chooseMenuAction,
   getDeadlineTile,
   openOrder,
-} from './support/orderActions';
+  saveOrder,
+} from './support/orderSteps';
 
 async function editPrice(page: Page, price: string) {
   await chooseMenuAction(page, /^Edit order/);
   await changePrice(page, price);
-}
-
-async function openCorrection(page: Page) {
-  await getButton(page, 'Fix or discard').click();
-  await getButton(page, 'Fix').click();
 }
 
 test('corrects a refused order and sends its held sketch, confirmation and advance once', async ({
@@ -42,7 +39,7 @@ test('corrects a refused order and sends its held sketch, confirmation and advan
   await getTextbox(page, 'Advance').fill('500');
   await getButton(page, 'Confirm order').click();
   await editPrice(page, '1100');
-  await getButton(page, 'Save changes').click();
+  await saveOrder(page, 'Save changes');
   await owner.delete(`/clients/${deletedClient.id}`);
   await context.setOffline(false);
 
@@ -75,9 +72,10 @@ test('corrects two stale edits together and sends their confirmation and advance
   await getButton(page, 'Save draft').click();
   await editPrice(page, '1600');
   await getTextbox(page, 'Advance').fill('500');
-  await getButton(page, 'Confirm order').click();
+  await saveOrder(page, 'Confirm order');
   await owner.patch(`/orders/${order.id}`, { lines: [buildLine({ unitPrice: '1200' })], baseVersion: 1 });
   await context.setOffline(false);
+  await expect(getButton(page, 'Fix or discard')).toBeVisible();
   await expect(getVisibleText(page, 'Cash · advance')).toBeVisible();
 
   await openCorrection(page);
@@ -88,5 +86,5 @@ test('corrects two stale edits together and sends their confirmation and advance
   await expect
     .poll(() => owner.list<Order>('/orders'))
     .toMatchObject([{ status: 'confirmed', lines: [{ unitPrice: '1600.00' }] }]);
-  expect(await owner.list<Payment>('/payments')).toMatchObject([{ amount: '500.00' }]);
+  await expect.poll(() => owner.list<Payment>('/payments')).toMatchObject([{ amount: '500.00' }]);
 });

@@ -1,12 +1,9 @@
-import type { Item, Payment } from '@/types';
+import type { Payment } from '@/types';
 
-import { buildLine, expect, signIn, test } from './support';
+import { buildItemLine, expect, signIn, test } from './support';
+import { listOpenedUrls } from './support/device';
 import { getButton, getVisibleText } from './support/elements';
-import { chooseMenuAction, openOrder } from './support/orderActions';
-
-function buildFabricLine(item: Item, qty: string) {
-  return buildLine({ kind: 'item', itemId: item.id, description: item.name, qty });
-}
+import { chooseMenuAction, expectSketchToLoad, openOrder } from './support/orderSteps';
 
 test('acceptance check 9: a tailor sees measurements and sketches, but no prices, reports or invoices', async ({
   api,
@@ -27,8 +24,7 @@ test('acceptance check 9: a tailor sees measurements and sketches, but no prices
   await page.goto(`/orders/${order.id}`);
 
   await expect(page.getByRole('group', { name: 'Bust: 36 in' })).toBeVisible({ timeout: 60_000 });
-  const sketch = getButton(page, /^Sketch 1 of/).locator('img');
-  await expect.poll(() => sketch.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
+  await expectSketchToLoad(page);
   await expect(page.getByRole('heading', { name: 'Items and services' })).toBeVisible();
   await expect(page.locator('body')).not.toContainText(/₹|GST|\d{5} \d{5}/);
   await expect(getButton(page, /Customer link|More actions/)).toHaveCount(0);
@@ -121,7 +117,7 @@ test('the customer link opens the order’s page until it is replaced', async ({
 
   await getButton(page, 'Customer link').click();
   await getButton(page, /^Open the page/).click();
-  await expect.poll(() => page.evaluate(() => window.taankaDev.openedUrls)).toEqual([order.trackingUrl]);
+  await expect.poll(() => listOpenedUrls(page)).toEqual([order.trackingUrl]);
   const customerPage = await openPhone();
   await customerPage.goto(order.trackingUrl ?? '');
   await expect(customerPage.getByRole('heading', { name: 'Silk blouse' })).toBeVisible();
@@ -136,7 +132,7 @@ test('the customer link opens the order’s page until it is replaced', async ({
 test('confirming a draft reserves its stock, and needs a connection', async ({ api, page, context }) => {
   const owner = await api.createBoutique();
   const item = await owner.createItem();
-  const order = await owner.createOrder(await owner.createClient(), { lines: [buildFabricLine(item, '2')] });
+  const order = await owner.createOrder(await owner.createClient(), { lines: [buildItemLine(item, '2')] });
   await signIn(page, owner);
   await openOrder(page, `#${order.number}`);
 
@@ -153,7 +149,7 @@ test('confirming a draft reserves its stock, and needs a connection', async ({ a
 test('a shortfall on confirming a draft opens its form', async ({ api, page }) => {
   const owner = await api.createBoutique();
   const item = await owner.createItem({ openingQty: '1' });
-  const order = await owner.createOrder(await owner.createClient(), { lines: [buildFabricLine(item, '2')] });
+  const order = await owner.createOrder(await owner.createClient(), { lines: [buildItemLine(item, '2')] });
   await signIn(page, owner);
   await openOrder(page, `#${order.number}`);
 

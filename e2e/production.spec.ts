@@ -3,7 +3,9 @@ import type { Page } from '@playwright/test';
 import type { Order } from '@/types';
 
 import { expect, signIn, test } from './support';
+import { listShares } from './support/device';
 import { getButton, getTextbox, getVisibleText } from './support/elements';
+import { expectSketchToLoad } from './support/orderSteps';
 
 const LIVE_UPDATE_TIMEOUT_MS = 5000;
 
@@ -73,9 +75,10 @@ test('an order shared with a tailor reaches his inbox and opens from it', async 
   const message = expect.stringMatching(
     /^Blouse · #1\nDue .+\n\nMeasurements \(inches\)\nBust: 36\nWaist: 30\n\nDesign notes\nBoat neck$/,
   );
+  await expect.poll(() => listShares(page)).toEqual([{ kind: 'text', hasImage: true, message }]);
   await expect
-    .poll(() => page.evaluate(() => window.taankaDev.shares))
-    .toEqual([{ kind: 'text', hasImage: true, message }]);
+    .poll(() => page.evaluate(() => window.taankaDev.pushMessages))
+    .toMatchObject([{ userId: tailor.member.userId, data: { orderId: order.id } }]);
   await expect
     .poll(() => tailorPage.evaluate(() => window.taankaDev.notifications))
     .toMatchObject([{ title: 'Blouse · #1', data: { orderId: order.id } }]);
@@ -135,6 +138,5 @@ test('a draft confirmed after the first sync reaches the tailor with its measure
   await page.route('**/measurement-sets/*', (route) => route.abort());
   await orderButton.click();
   await expect(page.getByRole('group', { name: /^Bust: 36/ })).toBeVisible();
-  const sketch = getButton(page, 'Sketch 1 of 1').locator('img');
-  await expect.poll(() => sketch.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
+  await expectSketchToLoad(page);
 });

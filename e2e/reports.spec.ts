@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { type Account, API_URL, expect, getIndiaDate, signIn, test } from './support';
+import { type Account, API_URL, expect, getIndiaDate, getIndiaDateTime, signIn, test } from './support';
 import type { Api } from './support/api';
-import { getButton, getTextbox, getVisibleText } from './support/elements';
+import { listShares, readStorage } from './support/device';
+import { getButton, getVisibleText } from './support/elements';
+import { pickValue } from './support/forms';
 
 /** Creates an invoice of 1,050 with 500 paid by UPI, and an uninvoiced order of 1,050. */
 async function createBoutiqueWithSales(api: Api) {
@@ -21,11 +23,18 @@ async function openReports(page: Page, owner: Account): Promise<void> {
   await expect(page.getByLabel('Collected: ₹500')).toBeVisible();
 }
 
-test('the sales report shows the totals, and a tapped column shows its value', async ({ api, page }) => {
+test('the sales report shows the totals', async ({ api, page }) => {
   const { owner } = await createBoutiqueWithSales(api);
+
   await openReports(page, owner);
+
   await expect(page.getByLabel('Invoiced: ₹1,050')).toBeVisible();
   await expect(page.getByRole('group', { name: 'UPI: ₹500' })).toBeVisible();
+});
+
+test('a tapped column of the sales chart shows its value', async ({ api, page }) => {
+  const { owner } = await createBoutiqueWithSales(api);
+  await openReports(page, owner);
 
   await page.getByRole('radio', { name: '6 months' }).click();
   await expect(page.getByRole('heading', { name: 'By month' })).toBeVisible();
@@ -78,9 +87,10 @@ test('a report is readable with its time and its own dates after a restart offli
   const { owner } = await createBoutiqueWithSales(api);
   await openReports(page, owner);
   const updatedText = await page.getByText(/^Updated /).innerText();
+  await expect.poll(() => readStorage(page, 'responses')).toContain('report/sales/thisMonth');
 
   await page.route(`${API_URL}/**`, (route) => route.abort());
-  await page.clock.setSystemTime(`${getIndiaDate(1)}T12:00:00+05:30`);
+  await page.clock.setSystemTime(getIndiaDateTime(1, '12:00'));
   await page.reload();
 
   await expect(page.getByText(updatedText.replace('Updated', 'Figures from'))).toBeVisible();
@@ -102,16 +112,11 @@ test('a method with more refunds than payments is explained', async ({ api, page
 test('a custom range is refused while reversed and limits the report once valid', async ({ api, page }) => {
   const { owner } = await createBoutiqueWithSales(api);
   await openReports(page, owner);
-  async function pickDate(label: string, date: string): Promise<void> {
-    await page.getByRole('button', { name: new RegExp(`^${label}: `) }).click();
-    await getTextbox(page, label).fill(date);
-    await getButton(page, 'Done').click();
-  }
 
   await getButton(page, 'Choose dates').click();
-  await pickDate('To', '2024-02-29');
+  await pickValue(page, /^To: /, 'To', '2024-02-29');
   await expect(getButton(page, 'Show these dates')).toBeDisabled();
-  await pickDate('From', '2024-02-01');
+  await pickValue(page, /^From: /, 'From', '2024-02-01');
   await getButton(page, 'Show these dates').click();
 
   await expect(page.getByText('1 Feb to 29 Feb 2024')).toBeVisible();
@@ -127,7 +132,7 @@ test('the sales register is shared as a CSV file named for its range', async ({ 
   await getButton(page, 'Share Sales register').click();
 
   await expect
-    .poll(() => page.evaluate(() => window.taankaDev.shares))
+    .poll(() => listShares(page))
     .toEqual([
       {
         kind: 'file',

@@ -1,7 +1,8 @@
 import type { Boutique, Client } from '@/types';
 
 import { expect, signIn, test, TEST_PASSWORD } from './support';
-import { openFromMore, readStoredCache } from './support/accountSteps';
+import { openFromMore } from './support/accountSteps';
+import { listShares, readStorage } from './support/device';
 import { getButton } from './support/elements';
 import { fillFields } from './support/forms';
 
@@ -42,7 +43,7 @@ test('the owner exports and deletes her boutique, then deletes her account', asy
   await getButton(page, /^Delete boutique/).click();
   await getButton(page, 'Export everything').click();
   await expect
-    .poll(() => page.evaluate(() => window.taankaDev.shares))
+    .poll(() => listShares(page))
     .toMatchObject([{ mimeType: 'application/zip', text: expect.stringContaining('clients.csv') }]);
 
   await fillFields(page, { 'Type the boutique’s name': 'Rani Silk' });
@@ -54,7 +55,7 @@ test('the owner exports and deletes her boutique, then deletes her account', asy
 
   await expect(page.getByText('Hello, Meera')).toBeVisible();
   expect(await owner.get('/me')).toMatchObject({ member: null, boutique: null });
-  expect(await readStoredCache(page)).toBe('');
+  expect(await readStorage(page, 'cache')).toBe('');
 
   await getButton(page, 'Delete account').click();
   await fillFields(page, { 'Your password': TEST_PASSWORD });

@@ -2,16 +2,16 @@ import type { Page } from '@playwright/test';
 
 import type { Item, Purchase, Vendor } from '@/types';
 
-import { type Account, API_URL, buildLine, expect, getIndiaDate, signIn, test } from './support';
+import { type Account, API_URL, buildItemLine, expect, getIndiaDate, signIn, test } from './support';
 import { getButton, getTextbox, getVisibleText } from './support/elements';
+import { openCorrection } from './support/forms';
 
 async function expectFigure(page: Page, label: string) {
   await expect(page.getByLabel(label, { exact: true }).filter({ visible: true })).toBeVisible();
 }
 
 async function reserveItem(account: Account, item: Item, qty: string) {
-  const lines = [buildLine({ kind: 'item', itemId: item.id, description: item.name, qty })];
-  return account.createConfirmedOrder(await account.createClient(), { lines });
+  return account.createConfirmedOrder(await account.createClient(), { lines: [buildItemLine(item, qty)] });
 }
 
 async function submitRemoval(page: Page, quantity: string) {
@@ -84,8 +84,7 @@ test('corrects an offline adjustment after another phone reserves the stock', as
 
   await expect(page.getByText('There isn’t enough stock for that. See #1.')).toBeVisible();
   await expectFigure(page, 'On hand: 10 m');
-  await getButton(page, 'Fix or discard').click();
-  await getButton(page, 'Fix').click();
+  await openCorrection(page);
   await expect(getTextbox(page, 'Reason')).toHaveValue('Water damage');
   await getTextbox(page, 'Quantity').fill('4');
   await getButton(page, 'Remove from stock').click();
@@ -142,8 +141,7 @@ test('corrects an offline purchase that the server refuses', async ({ page, cont
   await expect(getVisibleText(page, 'Pending sync')).toBeVisible();
   await context.setOffline(false);
 
-  await getButton(page, 'Fix or discard').click();
-  await getButton(page, 'Fix').click();
+  await openCorrection(page);
   await expect(getTextbox(page, 'Quantity')).toHaveValue('99999');
   await getTextbox(page, 'Quantity').fill('9');
   await getButton(page, 'Save purchase · ₹1,800').click();
@@ -167,8 +165,7 @@ test('corrects an offline item edit that the server refuses', async ({ page, con
   await owner.post(`/items/${item.id}/adjust`, { qty: '3', note: 'Found' });
   await context.setOffline(false);
 
-  await getButton(page, 'Fix or discard').click();
-  await getButton(page, 'Fix').click();
+  await openCorrection(page);
   await page.getByRole('radio', { name: 'Metres' }).click();
   await getButton(page, 'Save item').click();
 
@@ -188,8 +185,7 @@ async function openRefusedCreate(page: Page, path: string, saveLabel: string) {
     { times: 1 },
   );
   await page.context().setOffline(false);
-  await getButton(page, 'Fix or discard').click();
-  await getButton(page, 'Fix').click();
+  await openCorrection(page);
 }
 
 test('an accountant corrects a refused new item and its opening stock', async ({ page, api }) => {

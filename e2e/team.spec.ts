@@ -1,7 +1,8 @@
 import type { Member } from '@/types';
 
 import { buildUniqueEmail, expect, signIn, test, TEST_PASSWORD } from './support';
-import { extractCode, openAuthScreen, openFromMore, readStoredCache } from './support/accountSteps';
+import { openAuthScreen, openFromMore } from './support/accountSteps';
+import { readStorage } from './support/device';
 import { getButton, getVisibleText } from './support/elements';
 import { fillFields } from './support/forms';
 
@@ -13,7 +14,7 @@ test('an invited tailor joins with the emailed code and gets a tailor’s tabs',
   await fillFields(page, { 'Their email': email });
   await page.getByRole('radio', { name: /^Tailor/ }).click();
   await getButton(page, 'Send invite').click();
-  const code = extractCode((await api.waitForMail(email)).body);
+  const code = await api.waitForCode(email);
   await expect(page.getByText(code, { exact: true })).toBeVisible();
 
   const tailorPage = await openPhone();
@@ -38,7 +39,7 @@ test('a manager demoted to tailor loses access and prices on the next sync', asy
   await owner.createConfirmedOrder(await owner.createClient());
   await signIn(page, manager);
   await expect(getButton(page, 'Unpaid balance: ₹1,050')).toBeVisible();
-  await expect.poll(() => readStoredCache(page)).toContain('1050.00');
+  await expect.poll(() => readStorage(page, 'cache')).toContain('1050.00');
   await getButton(page, 'Invoices').click();
   await page.context().setOffline(true);
 
@@ -56,7 +57,7 @@ test('a manager demoted to tailor loses access and prices on the next sync', asy
   await getButton(page, 'Go back').click();
   await expect(page.getByRole('tab', { name: 'Tasks' })).toBeVisible();
   await expect(page.getByText('₹')).toHaveCount(0);
-  await expect.poll(() => readStoredCache(page)).not.toMatch(/1050\.00|9845022314/);
+  await expect.poll(() => readStorage(page, 'cache')).not.toMatch(/1050\.00|9845022314/);
 });
 
 test('the owner who removes a member is shown the appointments to reassign', async ({ api, page }) => {

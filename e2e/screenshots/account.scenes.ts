@@ -1,8 +1,9 @@
 import { buildUniqueEmail, expect, getDemoLogin, signIn, test } from '../support';
 import { captureScreen } from './capture';
-import { openAuthScreen, openFromMore, recordPaymentOffline } from '../support/accountSteps';
+import { openAuthScreen, openFromMore } from '../support/accountSteps';
 import { getButton, getVisibleText } from '../support/elements';
 import { fillFields } from '../support/forms';
+import { takePaymentOffline } from '../support/paymentSteps';
 
 test('sign-in, sign-up and password reset', async ({ page }) => {
   await openAuthScreen(page, 'Create a boutique');
@@ -32,7 +33,7 @@ test('a user without a boutique', async ({ api, page }) => {
   const frontDesk = await owner.addMember('frontdesk', 'Lata Iyer');
   await owner.createConfirmedOrder(await owner.createClient());
   await signIn(page, frontDesk);
-  await recordPaymentOffline(page, '750');
+  await takePaymentOffline(page, '750');
   await owner.delete(`/members/${frontDesk.member.id}`);
   await page.context().setOffline(false);
   await expect(getButton(page, 'Erase and continue')).toBeVisible();

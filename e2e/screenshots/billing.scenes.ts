@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { API_URL, expect, getDemoLogin, signIn, test } from '../support';
+import { expect, getDemoLogin, signIn, test } from '../support';
 import { captureScreen } from './capture';
+import { captureLoadingAndError, respondUnavailable } from './requestStates';
 import { closeSheet, getButton, getTextbox, getVisibleText } from '../support/elements';
+import { savePayment } from '../support/paymentSteps';
 
 async function openInvoices(page: Page): Promise<void> {
   await signIn(page, getDemoLogin('accountant'));
@@ -52,11 +54,9 @@ test('invoice and its payments', async ({ page }) => {
 
   await page.context().setOffline(true);
   await getButton(page, 'Record payment').click();
-  await getTextbox(page, 'Amount').fill('600');
-  await getButton(page, 'Save payment').click();
+  await savePayment(page, '600');
   await captureScreen(page, 'payment-sheet-error');
-  await getTextbox(page, 'Amount').fill('200');
-  await getButton(page, 'Save payment').click();
+  await savePayment(page, '200');
   await captureScreen(page, 'invoice-detail-offline', getButton(page, /Pending sync$/));
 });
 
@@ -75,6 +75,7 @@ test('refused payment', async ({ api, page }) => {
   await getButton(page, 'Record payment').click();
   await page.context().setOffline(true);
   await getButton(page, 'Save payment').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await owner.recordPayment(order, '100');
   await page.context().setOffline(false);
   await getButton(page, /Not saved$/).click();
@@ -99,15 +100,5 @@ test('invoice states', async ({ api, page }) => {
   await page.goto('/invoices');
   await expect(getVisibleText(page, 'No invoices yet')).toBeVisible();
   await captureScreen(page, 'invoices-empty');
-
-  await page.route(`${API_URL}/invoices/*`, () => undefined);
-  await page.goto(`/invoices/${crypto.randomUUID()}`);
-  await expect(page.getByRole('heading', { name: 'Invoice', exact: true })).toBeVisible();
-  await captureScreen(page, 'invoice-loading');
-  await page.route(`${API_URL}/invoices/*`, (route) =>
-    route.fulfill({ status: 503, json: { code: 'server_error', message: 'unavailable' } }),
-  );
-  await page.reload();
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'invoice-error');
+  await captureLoadingAndError(page, 'invoice', respondUnavailable);
 });

@@ -1,5 +1,6 @@
-import { API_URL, expect, getDemoLogin, getIndiaDate, getIndiaDateTime, signIn, test } from '../support';
+import { expect, getDemoLogin, getIndiaDate, getIndiaDateTime, signIn, test } from '../support';
 import { captureScreen } from './capture';
+import { captureLoadingAndError } from './requestStates';
 import { chooseClient, openCalendar } from '../support/calendarSteps';
 import { getButton, getTextbox, getVisibleText } from '../support/elements';
 import { pickValue } from '../support/forms';
@@ -97,16 +98,6 @@ test('empty calendar, reminders and a refused booking', async ({ api, page }) =>
 });
 
 test('an appointment that is loading, then fails to load', async ({ page }) => {
-  const path = '/appointments/00000000-0000-4000-8000-000000000000';
   await signIn(page, getDemoLogin('owner'));
-  // A handler that never answers keeps the request pending.
-  await page.route(`${API_URL}${path}`, () => undefined);
-  await page.goto(path);
-  await expect(page.getByRole('heading', { name: 'Appointment' })).toBeVisible();
-  await captureScreen(page, 'appointment-loading');
-
-  await page.route(`${API_URL}${path}`, (route) => route.abort());
-  await page.reload();
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'appointment-error');
+  await captureLoadingAndError(page, 'appointment');
 });

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 export const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const LARGE_TEXT_SCALE = 1.3;
+const MAX_SCREENSHOT_ATTEMPTS = 10;
 
 // The last variant is the default one, so the page is left as it was found.
 const VARIANTS = [
@@ -30,11 +31,11 @@ export async function captureScreen(page: Page, name: string, scrollTarget?: Loc
   await page.evaluate(scaleText, 1 / LARGE_TEXT_SCALE);
 }
 
-/** Saves once two consecutive screenshots are equal, which is when layout, images and animations have settled. */
+/** Saves until two consecutive screenshots are equal. A continuous animation never is, so the last attempt is kept. */
 async function saveScreenshot(page: Page, fileName: string): Promise<void> {
   const options = { path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`), animations: 'disabled' } as const;
   let previous = await page.screenshot(options);
-  for (let attempt = 0; attempt < 10; attempt += 1) {
+  for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
     const current = await page.screenshot(options);
     if (current.equals(previous)) return;
     previous = current;

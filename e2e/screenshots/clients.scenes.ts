@@ -1,6 +1,7 @@
-import { API_URL, expect, getDemoLogin, signIn, test } from '../support';
+import { expect, getDemoLogin, signIn, test } from '../support';
 import { captureScreen } from './capture';
-import { openClient } from '../support/clientNavigation';
+import { captureLoadingAndError } from './requestStates';
+import { openClient } from '../support/clientSteps';
 import { getButton, getTextbox, getVisibleText } from '../support/elements';
 
 test('client list and form', async ({ page }) => {
@@ -73,14 +74,6 @@ test('client deletion and the empty list', async ({ page, api }) => {
 });
 
 test('client profile while loading and after a failed request', async ({ page }) => {
-  const clientPath = '/clients/00000000-0000-4000-8000-000000000000';
   await signIn(page, getDemoLogin('manager'));
-  await page.route(`${API_URL}${clientPath}`, () => undefined);
-  await page.goto(clientPath);
-  await expect(page.getByRole('heading', { name: 'Client' })).toBeVisible();
-  await captureScreen(page, 'client-loading');
-  await page.route(`${API_URL}${clientPath}`, (route) => route.abort());
-  await page.reload();
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'client-error');
+  await captureLoadingAndError(page, 'client');
 });

@@ -1,6 +1,6 @@
 import { expect, getDemoLogin, signIn, test } from '../support';
 import { captureScreen } from './capture';
-import { openClient } from '../support/clientNavigation';
+import { openClient } from '../support/clientSteps';
 import { getButton, getTextbox, getVisibleText } from '../support/elements';
 
 test.describe('on the demo boutique', () => {

@@ -1,13 +1,15 @@
-import type { Page } from '@playwright/test';
-
 import { buildLine, expect, getDemoLogin, signIn, test } from '../support';
 import { captureScreen } from './capture';
 import { getButton, getTextbox, getVisibleText } from '../support/elements';
-import { addService, changePrice, chooseMenuAction, getDeadlineTile, openOrder } from '../support/orderActions';
-
-function scrollToHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
-}
+import { openCorrection } from '../support/forms';
+import {
+  addService,
+  changePrice,
+  chooseMenuAction,
+  getDeadlineTile,
+  openOrder,
+  saveOrder,
+} from '../support/orderSteps';
 
 test('new order', async ({ page, context }) => {
   await signIn(page, getDemoLogin('frontdesk'));
@@ -32,16 +34,14 @@ test('new order', async ({ page, context }) => {
   await getTextbox(page, 'Quantity').fill('2');
   await captureScreen(page, 'order-form-item');
   await getButton(page, 'Add to order').click();
-  await scrollToHeading(page, 'Deadline');
-  await captureScreen(page, 'order-form-shortfall');
+  await captureScreen(page, 'order-form-shortfall', page.getByRole('heading', { name: 'Deadline', exact: true }));
 
   await context.setOffline(true);
   await getButton(page, /^Use /).click();
   await getButton(page, /^Discount/).click();
   await getTextbox(page, 'Discount').fill('200');
   await getTextbox(page, 'Advance').fill('2000');
-  await page.getByRole('radio', { name: 'UPI' }).evaluate((radio) => radio.scrollIntoView());
-  await captureScreen(page, 'order-form-end-offline');
+  await captureScreen(page, 'order-form-end-offline', page.getByRole('radio', { name: 'UPI' }));
   await getButton(page, 'Save draft').click();
   await expect(getVisibleText(page, 'Saved as a draft')).toBeVisible();
   await captureScreen(page, 'order-draft-offline');
@@ -56,8 +56,7 @@ test('invoiced and delivered orders', async ({ api, page }) => {
   await signIn(page, owner);
   await openOrder(page, '#1');
   await chooseMenuAction(page, /^Edit order/);
-  await scrollToHeading(page, 'Deadline');
-  await captureScreen(page, 'order-form-locked');
+  await captureScreen(page, 'order-form-locked', page.getByRole('heading', { name: 'Deadline', exact: true }));
   await page.goto(`/orders/${deliveredOrder.id}`);
   await expect(getButton(page, 'Repeat order')).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'order-delivered');
@@ -82,12 +81,11 @@ test('saved order and refused edit', async ({ api, page, context }) => {
   await context.setOffline(true);
   await chooseMenuAction(page, /^Edit order/);
   await changePrice(page, '1500');
-  await getButton(page, 'Save changes').click();
+  await saveOrder(page, 'Save changes');
   await owner.patch(orderPath, { lines: [buildLine({ unitPrice: '1200' })], baseVersion: 1 });
   await context.setOffline(false);
   await expect(getButton(page, 'Fix or discard')).toBeVisible();
   await captureScreen(page, 'order-failed-write');
-  await getButton(page, 'Fix or discard').click();
-  await getButton(page, 'Fix').click();
+  await openCorrection(page);
   await captureScreen(page, 'order-form-conflict');
 });

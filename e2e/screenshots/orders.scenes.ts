@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 
-import { API_URL, expect, getDemoLogin, signIn, test } from '../support';
+import { expect, getDemoLogin, signIn, test } from '../support';
 import { captureScreen } from './capture';
+import { captureLoadingAndError } from './requestStates';
 import { getButton, getTextbox, getVisibleText } from '../support/elements';
-import { chooseMenuAction, openOrder } from '../support/orderActions';
+import { chooseMenuAction, openOrder } from '../support/orderSteps';
 
 async function captureSheet(page: Page, name: string) {
   await expect(page.getByRole('dialog')).toBeVisible();
@@ -36,10 +36,8 @@ test('order in production', async ({ page }) => {
   await signIn(page, getDemoLogin('owner'));
   await openOrder(page, 'Ananya Rao');
   await captureScreen(page, 'order-detail');
-  await page.getByRole('heading', { name: 'Items and services' }).evaluate((heading) => heading.scrollIntoView());
-  await captureScreen(page, 'order-detail-lines');
-  await page.getByRole('heading', { name: 'Appointments' }).evaluate((heading) => heading.scrollIntoView());
-  await captureScreen(page, 'order-detail-end');
+  await captureScreen(page, 'order-detail-lines', page.getByRole('heading', { name: 'Items and services' }));
+  await captureScreen(page, 'order-detail-end', page.getByRole('heading', { name: 'Appointments' }));
   await getButton(page, 'More actions').click();
   await captureSheet(page, 'order-menu');
   await getButton(page, 'Customer link').click();
@@ -79,14 +77,5 @@ test('empty, loading and error states of orders', async ({ api, page }) => {
   await signIn(page, await api.createBoutique());
   await page.getByRole('tab', { name: 'Orders' }).click();
   await captureScreen(page, 'orders-empty');
-
-  const orderPath = `/orders/${randomUUID()}`;
-  await page.route(`${API_URL}${orderPath}`, () => undefined);
-  await page.goto(orderPath);
-  await expect(page.getByRole('heading', { name: 'Order', exact: true })).toBeVisible({ timeout: 60_000 });
-  await captureScreen(page, 'order-loading');
-  await page.route(`${API_URL}${orderPath}`, (route) => route.abort());
-  await page.reload();
-  await expect(getButton(page, /Retry|Try again/)).toBeVisible({ timeout: 60_000 });
-  await captureScreen(page, 'order-error');
+  await captureLoadingAndError(page, 'order');
 });

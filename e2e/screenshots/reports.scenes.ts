@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { API_URL, expect, getDemoLogin, signIn, test } from '../support';
 import { captureScreen } from './capture';
+import { keepPending, respondUnavailable } from './requestStates';
 import { getButton, getVisibleText } from '../support/elements';
 
 const REPORTS_URL = `${API_URL}/reports/**`;
@@ -53,12 +54,10 @@ test('reports without data', async ({ api, page }) => {
   await openView(page, 'Purchases', 'No purchases on these dates');
   await captureScreen(page, 'reports-purchases-empty');
 
-  await page.route(REPORTS_URL, (route) =>
-    route.fulfill({ status: 503, json: { code: 'server_error', message: 'unavailable' } }),
-  );
+  await page.route(REPORTS_URL, respondUnavailable);
   await openView(page, 'Production', 'Retry');
   await captureScreen(page, 'reports-error');
-  await page.route(REPORTS_URL, () => undefined);
+  await page.route(REPORTS_URL, keepPending);
   await page.getByRole('radio', { name: 'Today' }).click();
   await captureScreen(page, 'reports-loading');
 });

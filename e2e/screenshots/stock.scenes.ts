@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { API_URL, expect, getDemoLogin, signIn, test } from '../support';
 import { captureScreen } from './capture';
+import { keepPending, respondUnavailable } from './requestStates';
 import { closeSheet, getButton, getTextbox, getVisibleText } from '../support/elements';
+import { openCorrection } from '../support/forms';
 
 async function openAsDemoOwner(page: Page, path: string, expectedText: string | RegExp): Promise<void> {
   await signIn(page, getDemoLogin('owner'));
@@ -92,13 +94,11 @@ test('empty, loading and error states', async ({ api, page }) => {
     await captureScreen(page, `${name}-empty`);
   }
 
-  await page.route(`${API_URL}/purchases*`, () => undefined);
+  await page.route(`${API_URL}/purchases*`, keepPending);
   await page.reload();
   await expect(getButton(page, 'Vendors')).toBeVisible();
   await captureScreen(page, 'purchases-loading');
-  await page.route(`${API_URL}/purchases*`, (route) =>
-    route.fulfill({ status: 503, json: { code: 'server_error', message: 'unavailable' } }),
-  );
+  await page.route(`${API_URL}/purchases*`, respondUnavailable);
   await page.reload();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'purchases-error');
@@ -123,7 +123,6 @@ test('refused void and refused purchase', async ({ api, page }) => {
   await page.context().setOffline(false);
   await expect(getButton(page, 'Fix or discard')).toBeVisible();
   await captureScreen(page, 'purchase-failed');
-  await getButton(page, 'Fix or discard').click();
-  await getButton(page, /^Fix/).click();
+  await openCorrection(page);
   await captureScreen(page, 'purchase-correction');
 });

@@ -1,18 +1,15 @@
-import { API_URL, expect, getDemoLogin, signIn, test } from '../support';
+import { API_URL, expect, getDemoLogin, signIn, submitSignInForm, test } from '../support';
 import { captureScreen } from './capture';
-import { openClient } from '../support/clientNavigation';
-import { getButton, getTextbox, getVisibleText } from '../support/elements';
+import { getButton, getVisibleText } from '../support/elements';
+import { takePayment } from '../support/paymentSteps';
 
 const SYNC_URL = `${API_URL}/sync*`;
 const BUSY_RESPONSE = { status: 503, json: { code: 'database_busy', message: 'database is locked' } };
 
 test('first sync', async ({ page }) => {
-  const { email, password } = getDemoLogin('owner');
   await page.route(SYNC_URL, (route) => route.fulfill(BUSY_RESPONSE));
   await page.goto('/');
-  await getTextbox(page, 'Email').fill(email, { timeout: 60_000 });
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await getButton(page, 'Sign in').click();
+  await submitSignInForm(page, getDemoLogin('owner'));
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'first-sync-failure');
 
@@ -32,10 +29,7 @@ test('unsent changes', async ({ page, api }) => {
   const order = await owner.createConfirmedOrder(await owner.createClient());
   await signIn(page, owner);
   await page.context().setOffline(true);
-  await openClient(page, 'Ananya Rao');
-  await getButton(page, 'Take payment').click();
-  await getTextbox(page, 'Amount').fill('800');
-  await getButton(page, /^Save/).click();
+  await takePayment(page, '800');
   await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Home' }).click();
   await captureScreen(page, 'home-offline');

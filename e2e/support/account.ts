@@ -1,5 +1,4 @@
 import type { APIRequestContext } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 
 import type {
@@ -21,25 +20,14 @@ import type {
 import { getIndiaDate, getIndiaDateTime } from './dates';
 import type { Credentials } from './phone';
 import { API_URL } from './servers';
+import { buildLine, buildUniqueEmail, type Fields, TEST_PASSWORD } from './testData';
 
-type Fields = Record<string, unknown>;
 type RecordReference = { id: string };
 
 interface Session {
   accessToken: string;
   member: Member;
   boutique: Boutique;
-}
-
-export const TEST_PASSWORD = 'needle-and-thread';
-
-export function buildUniqueEmail(prefix: string): string {
-  return `${prefix}-${randomUUID().slice(0, 8)}@example.com`;
-}
-
-/** Returns an order line. The default is a service of 1 x 1000 at 5% GST. */
-export function buildLine(fields: Fields = {}): Fields {
-  return { kind: 'service', description: 'Blouse stitching', qty: '1', unitPrice: '1000', gstRate: 5, ...fields };
 }
 
 /** Returns the response's JSON, and throws unless its status is 2xx. */
@@ -169,6 +157,11 @@ export class Account implements Credentials {
 
   recordPayment(order: RecordReference, amount: string, fields: Fields = {}): Promise<Payment> {
     return this.post('/payments', { orderId: order.id, amount, method: 'cash', at: getIndiaDate(), ...fields });
+  }
+
+  /** Returns the amounts of the order's payments, sorted as strings. */
+  async listPaymentAmounts(order: RecordReference): Promise<string[]> {
+    return (await this.list<Payment>(`/payments?orderId=${order.id}`)).map(({ amount }) => amount).sort();
   }
 
   /** Books this member, by default for a 30-minute trial at 11:00 in three days, before its reminder is due. */

@@ -1,9 +1,10 @@
 import { expect, type APIRequestContext } from '@playwright/test';
 
-import { Account, buildUniqueEmail, sendRequest } from './account';
+import { Account, sendRequest } from './account';
 import type { Credentials } from './phone';
+import { buildUniqueEmail } from './testData';
 
-export interface Mail {
+interface Mail {
   to: string[];
   subject: string;
   body: string;
@@ -16,9 +17,6 @@ interface BoutiqueFields {
   invoicePrefix?: string;
   gstin?: string;
 }
-
-/** A Maharashtra GSTIN with a correct check digit. */
-export const TEST_GSTIN = '27AAPFU0939F1ZV';
 
 /** The requests that need no account. */
 export class Api {
@@ -35,7 +33,7 @@ export class Api {
   }
 
   /** Returns what the SMTP sink has received for recipient, oldest first. */
-  async listMail(recipient: string): Promise<Mail[]> {
+  private async listMail(recipient: string): Promise<Mail[]> {
     const path = `/dev/mail?to=${encodeURIComponent(recipient)}`;
     return (await sendRequest<{ results: Mail[] }>(this.request, path, { method: 'GET' })).results;
   }
@@ -45,5 +43,13 @@ export class Api {
     const findMail = async () => (await this.listMail(recipient)).findLast((mail) => subjectPattern.test(mail.subject));
     await expect.poll(findMail, `mail to ${recipient} with subject ${subjectPattern}`).toBeDefined();
     return (await findMail()) as Mail;
+  }
+
+  /** Like `waitForMail`, but returns the invite code or reset code in the message. */
+  async waitForCode(recipient: string, subjectPattern?: RegExp): Promise<string> {
+    const { body } = await this.waitForMail(recipient, subjectPattern);
+    const code = /: ([A-Z\d]{6,8})$/m.exec(body)?.[1];
+    if (!code) throw new Error(`the mail to ${recipient} contains no code: ${body}`);
+    return code;
   }
 }

@@ -15,3 +15,12 @@ export async function pickValue(page: Page, buttonName: string | RegExp, label: 
   await getTextbox(page, label).fill(value);
   await getButton(page, 'Done').click();
 }
+
+export async function pressButtons(page: Page, ...names: string[]): Promise<void> {
+  for (const name of names) await getButton(page, name).click();
+}
+
+/** Opens the form of the only failed write, from a screen that shows its notice. */
+export function openCorrection(page: Page): Promise<void> {
+  return pressButtons(page, 'Fix or discard', 'Fix');
+}

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern */
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import demoLogins from '@/dev/demoLogins.json';
@@ -6,11 +7,11 @@ import { Api } from './api';
 import { configurePhone, type Credentials } from './phone';
 
 export { expect };
-export { buildLine, buildUniqueEmail, TEST_PASSWORD, type Account } from './account';
-export { TEST_GSTIN } from './api';
+export type { Account } from './account';
 export { getIndiaDate, getIndiaDateTime } from './dates';
-export { signIn, submitSignInForm } from './phone';
+export { signIn, signInWithoutReload, submitSignInForm } from './phone';
 export { API_URL } from './servers';
+export { buildItemLine, buildLine, buildUniqueEmail, NEW_PASSWORD, TEST_GSTIN, TEST_PASSWORD } from './testData';
 
 interface Fixtures {
   api: Api;
@@ -28,7 +29,6 @@ export function getDemoLogin(accountKey: keyof typeof demoLogins.accounts): Cred
 export const test = baseTest.extend<Fixtures>({
   api: ({ request }, provide) => provide(new Api(request)),
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern
   pageErrors: async ({}, provide) => {
     const errors: string[] = [];
     await provide(errors);

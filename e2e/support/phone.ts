@@ -1,11 +1,15 @@
 import { expect, type BrowserContext, type Page } from '@playwright/test';
 
+import { getButton, getTextbox } from './elements';
 import { API_URL, USES_RUNNING_SERVERS } from './servers';
 
 export interface Credentials {
   email: string;
   password: string;
 }
+
+/** The first render evaluates the whole bundle, which takes longer than an ordinary action. */
+export const FIRST_RENDER_TIMEOUT_MS = 60_000;
 
 // Chromium logs this for every 4xx response and every request made offline. A 500 is never expected.
 const EXPECTED_REQUEST_FAILURE = /^Failed to load resource: (?!.*status of 500)/;
@@ -27,14 +31,17 @@ export async function configurePhone(context: BrowserContext, errors: string[]):
 
 export async function signIn(page: Page, credentials: Credentials): Promise<void> {
   await page.goto('/');
-  await submitSignInForm(page, credentials);
+  await signInWithoutReload(page, credentials);
 }
 
-/** Signs in without reloading the page, so the store keeps its state. */
-export async function submitSignInForm(page: Page, { email, password }: Credentials): Promise<void> {
-  // The first render evaluates the whole bundle, which takes longer than an ordinary action.
-  await page.getByRole('textbox', { name: 'Email', exact: true }).fill(email, { timeout: 60_000 });
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+/** Signs in and waits for the first sync. The store keeps the state of the previous session. */
+export async function signInWithoutReload(page: Page, credentials: Credentials): Promise<void> {
+  await submitSignInForm(page, credentials);
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+}
+
+export async function submitSignInForm(page: Page, { email, password }: Credentials): Promise<void> {
+  await getTextbox(page, 'Email').fill(email, { timeout: FIRST_RENDER_TIMEOUT_MS });
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await getButton(page, 'Sign in').click();
 }

@@ -26,6 +26,17 @@ export async function addSketch(page: Page): Promise<void> {
   await expect(getButton(page, 'Sketch 1 of 1')).toBeVisible();
 }
 
+export async function expectSketchToLoad(page: Page): Promise<void> {
+  const image = getButton(page, 'Sketch 1 of 1').locator('img');
+  await expect.poll(() => image.evaluate((element: HTMLImageElement) => element.naturalWidth)).toBeGreaterThan(0);
+}
+
+/** Presses a save button of the order form, and waits until the form closes, which is when its writes are queued. */
+export async function saveOrder(page: Page, buttonName: string): Promise<void> {
+  await getButton(page, buttonName).click();
+  await expect(getButton(page, 'More actions')).toBeVisible();
+}
+
 /** Adds a "Blouse stitching" line to the order form. */
 export async function addService(page: Page, price: string): Promise<void> {
   await getButton(page, 'Add service').click();
