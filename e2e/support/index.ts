@@ -4,6 +4,7 @@ import { test as baseTest, expect, type BrowserContext, type Page } from '@playw
 import demoLogins from '@/dev/demoLogins.json';
 
 import { Api } from './api';
+import { waitUntilDateIsStable } from './dates';
 import { configurePhone, type Credentials } from './phone';
 
 export { expect };
@@ -14,6 +15,8 @@ export { API_URL } from './servers';
 export { buildItemLine, buildLine, buildUniqueEmail, NEW_PASSWORD, TEST_GSTIN, TEST_PASSWORD } from './testData';
 
 interface Fixtures {
+  /** Keeps a test within one date, on which its records, the app's "today" and the server's must agree. */
+  stableDate: void;
   api: Api;
   /** Uncaught errors and console errors of every phone. The test fails unless the array is empty at its end. */
   pageErrors: string[];
@@ -27,6 +30,15 @@ export function getDemoLogin(accountKey: keyof typeof demoLogins.accounts): Cred
 }
 
 export const test = baseTest.extend<Fixtures>({
+  stableDate: [
+    async ({}, provide, { timeout }) => {
+      await waitUntilDateIsStable(timeout);
+      await provide();
+    },
+    // With its own timeout, the wait does not count against the test's.
+    { auto: true, timeout: 0 },
+  ],
+
   api: ({ request }, provide) => provide(new Api(request)),
 
   pageErrors: async ({}, provide) => {
