@@ -8,24 +8,18 @@ export type RecordedShare =
   | { kind: 'text'; message: string; hasImage: boolean };
 
 /** The state of the simulated phone. A change takes effect on the next call. */
-export interface DevSwitches {
+interface DevSwitches {
   isWhatsAppInstalled: boolean;
-  isCameraDenied: boolean;
-  areNotificationsAllowed: boolean;
   /** Whether shares and URLs also open a tab. False under automation, so that tests contact no other host. */
   canOpenTabs: boolean;
 }
 
 /** The switches, and the calls that the stand-ins received since the page loaded. */
-export interface DevControls extends DevSwitches {
+interface DevControls extends DevSwitches {
   shares: RecordedShare[];
   openedUrls: string[];
   notifications: NotificationMessage[];
   pushMessages: PushMessage[];
-  capturedErrors: string[];
-  appSettingsOpenCount: number;
-  /** Simulates a tap on `notifications[index]`. */
-  tapNotification(index: number): void;
 }
 
 declare global {

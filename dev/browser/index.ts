@@ -6,7 +6,7 @@ import type { PushMessage } from '../FakePushSender';
 import { connectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
 import { createKeyValueStorage } from './keyValueStorage';
-import { notifications, tapNotification } from './notifications';
+import { notifications } from './notifications';
 import { sharing } from './sharing';
 import { sketchFiles } from './sketchFiles';
 import { tokenStorage } from './tokenStorage';
@@ -15,17 +15,12 @@ import { tokenStorage } from './tokenStorage';
 export function createBrowserServices(pushMessages: PushMessage[]): DeviceServices {
   window.taankaDev = {
     isWhatsAppInstalled: true,
-    isCameraDenied: false,
-    areNotificationsAllowed: true,
     canOpenTabs: !navigator.webdriver,
     ...window.taankaDevSwitches,
     shares: [],
     openedUrls: [],
     notifications: [],
     pushMessages,
-    capturedErrors: [],
-    appSettingsOpenCount: 0,
-    tapNotification,
   };
 
   return {
@@ -42,18 +37,14 @@ export function createBrowserServices(pushMessages: PushMessage[]): DeviceServic
     notifications,
     crashReporter: {
       setUser() {},
-      captureError(error) {
-        window.taankaDev.capturedErrors.push(String(error));
-        console.warn(error);
-      },
+      // A console error fails the browser test in which it occurs.
+      captureError: (error) => console.error(error),
     },
     DateTimePicker,
     generateId: randomUUID,
     playTapHaptic() {},
     applyThemeChoice() {},
-    async openAppSettings() {
-      window.taankaDev.appSettingsOpenCount += 1;
-    },
+    async openAppSettings() {},
     hideSplashScreen() {},
   };
 }

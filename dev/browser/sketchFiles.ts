@@ -27,7 +27,6 @@ async function convertToDataUrl(file: Blob): Promise<string> {
 /** A sketch is a data URL: it is persisted with the queue entry that holds it, and leaves no file to remove. */
 export const sketchFiles: SketchFiles = {
   async pick(source, maxCount) {
-    if (source === 'camera' && window.taankaDev.isCameraDenied) return { status: 'denied' };
     const files = await chooseFiles(source === 'gallery' && maxCount > 1);
     if (files.length === 0) return { status: 'cancelled' };
     return { status: 'picked', uris: await Promise.all(files.slice(0, maxCount).map(convertToDataUrl)) };

@@ -61,7 +61,7 @@ test('Home while the server answers with errors', async ({ page }) => {
   await captureScreen(page, 'home-sync-failure');
 });
 
-test('unreadable write queue', async ({ page }) => {
+test('unreadable write queue', async ({ page, pageErrors }) => {
   await signIn(page, getDemoLogin('manager'));
   await page.addInitScript(() => {
     IDBObjectStore.prototype.getAll = () => {
@@ -71,4 +71,5 @@ test('unreadable write queue', async ({ page }) => {
   await page.reload();
   await expect(getButton(page, 'Erase unsent changes')).toBeVisible();
   await captureScreen(page, 'unsent-unreadable');
+  expect(pageErrors.splice(0)).toEqual([expect.stringContaining('simulated read failure')]);
 });
