@@ -1,4 +1,4 @@
-"""What happens to each demo order, and when. Days are offsets from today."""
+"""The dates, progress and outcome of each demo order. Days are offsets from today."""
 
 from dataclasses import dataclass
 from enum import Enum, auto

@@ -84,7 +84,7 @@ def build_lines(demo: DemoContext, garment: Garment) -> list[Record]:
 
 
 def run_production(demo: DemoContext, plan: OrderPlan, order: Record) -> Scenario:
-    """Spread the plan's stages over the days up to yesterday or the eve of the deadline."""
+    """Spread the plan's stages over the days up to yesterday, or to the day before an earlier deadline."""
     tasks = demo.get("manager", f"/tasks?orderId={order['id']}")["results"]
     task_paths = {task["stage"]: f"/tasks/{task['id']}" for task in tasks}
     day_count = max(min(plan.deadline_day, 0) - 1 - plan.created_day, 0)
