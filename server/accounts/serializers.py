@@ -18,6 +18,7 @@ from core.serializers import (
     PhoneField,
     RecordSerializer,
     StateCodeField,
+    TimestampField,
 )
 
 MAX_REMINDER_LEAD_HOURS = 7 * 24
@@ -113,7 +114,7 @@ class InviteSerializer(RecordSerializer):
     email = serializers.CharField()
     role = serializers.ChoiceField(Role.values)
     code = serializers.CharField()
-    expires_at = serializers.DateTimeField()
+    expires_at = TimestampField()
 
 
 class InviteInputSerializer(CreateSerializer):

@@ -17,6 +17,7 @@ from core.serializers import (
     PatchSerializer,
     RecordIdField,
     RecordSerializer,
+    TimestampField,
 )
 from orders.models import Order
 
@@ -29,12 +30,12 @@ class AppointmentSerializer(RecordSerializer):
     client_id = serializers.UUIDField()
     order_id = serializers.UUIDField(allow_null=True)
     type = serializers.ChoiceField(AppointmentType.values)
-    start = serializers.DateTimeField()
+    start = TimestampField()
     duration_min = serializers.IntegerField()
     staff_id = serializers.UUIDField()
     status = serializers.ChoiceField(AppointmentStatus.values)
     notes = serializers.CharField()
-    reminder_sent_at = serializers.DateTimeField(allow_null=True)
+    reminder_sent_at = TimestampField(allow_null=True)
     is_reminder_rejected = serializers.BooleanField()
 
 

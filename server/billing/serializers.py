@@ -16,6 +16,7 @@ from core.serializers import (
     RecordSerializer,
     RoleFilteredSerializer,
     StateCodeField,
+    TimestampField,
 )
 from inventory.models import ItemUnit
 from orders.models import Order
@@ -51,7 +52,7 @@ class InvoiceSerializer(RecordSerializer):
     number = serializers.CharField()
     order_id = serializers.UUIDField()
     client_id = serializers.UUIDField()
-    issued_at = serializers.DateTimeField()
+    issued_at = TimestampField()
     issued_by = serializers.UUIDField(source="issued_by_id")
     place_of_supply_state = StateCodeField()
     seller = InvoicePartySerializer()
@@ -68,7 +69,7 @@ class InvoiceSerializer(RecordSerializer):
     total = AmountField()
     balance = AmountField()
     status = serializers.ChoiceField(InvoiceStatus.values)
-    voided_at = serializers.DateTimeField(allow_null=True)
+    voided_at = TimestampField(allow_null=True)
     voided_by = serializers.UUIDField(source="voided_by_id", allow_null=True)
     void_reason = serializers.CharField()
 
@@ -110,7 +111,7 @@ class PaymentSerializer(RecordSerializer):
     at = serializers.DateField()
     is_advance = serializers.BooleanField()
     recorded_by = serializers.UUIDField(source="recorded_by_id")
-    voided_at = serializers.DateTimeField(allow_null=True)
+    voided_at = TimestampField(allow_null=True)
     voided_by = serializers.UUIDField(source="voided_by_id", allow_null=True)
     void_reason = serializers.CharField()
 

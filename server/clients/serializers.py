@@ -17,6 +17,7 @@ from core.serializers import (
     RecordIdField,
     RecordSerializer,
     StateCodeField,
+    TimestampField,
 )
 
 
@@ -77,7 +78,7 @@ class MeasurementSetSerializer(RecordSerializer):
 
     client_id = serializers.UUIDField()
     garment_type = serializers.CharField()
-    taken_at = serializers.DateTimeField()
+    taken_at = TimestampField()
     unit = serializers.ChoiceField(MeasurementUnit.values)
     values = serializers.DictField(child=serializers.FloatField())
     notes = serializers.CharField()

@@ -2,12 +2,15 @@
 
 import copy
 import re
+from collections.abc import Callable
 from datetime import date, datetime
 from decimal import Decimal
+from functools import cache, cached_property, partial
 from typing import Any, ClassVar
 
 import phonenumbers
 from django.db.models import QuerySet
+from django.utils import timezone
 from rest_framework import serializers
 from rest_framework.fields import empty
 
@@ -19,9 +22,16 @@ from core.roles import Permission, Role
 _MAX_DECIMAL_DIGITS = 28
 
 
+@cache
 def build_json_key(field_name: str) -> str:
     """Convert a field name to camelCase. A trailing underscore escapes a reserved name, as in from_."""
     return re.sub(r"_([a-z]?)", lambda match: match[1].upper(), field_name)
+
+
+def _copy_field(field: serializers.Field) -> serializers.Field:
+    """Return a copy that a serializer can bind. DRF's deep copy reruns __init__(), which only a parent field needs."""
+    is_parent = isinstance(field, serializers.BaseSerializer) or hasattr(field, "child")
+    return copy.deepcopy(field) if is_parent else copy.copy(field)
 
 
 class ApiSerializer(serializers.Serializer):
@@ -33,7 +43,7 @@ class ApiSerializer(serializers.Serializer):
     def get_fields(self) -> dict[str, serializers.Field]:
         fields = {}
         for field_name in self.get_field_names():
-            field = copy.deepcopy(self._declared_fields[field_name])
+            field = _copy_field(self._declared_fields[field_name])
             json_key = build_json_key(field_name)
             if json_key != field_name and field.source is None:
                 field.source = field_name
@@ -59,7 +69,10 @@ class PatchSerializer(ApiSerializer):
 
 
 class RoleFilteredSerializer(ApiSerializer):
-    """A response whose fields depend on the role of context["member"]."""
+    """A response whose fields depend on the role of context["member"].
+
+    Each field's source is one attribute of a model, or one key of a dict: not a method, a dotted path or "*".
+    """
 
     # An allowlist, so a new field is hidden from tailors by default.
     tailor_fields: ClassVar[frozenset[str]] = frozenset()
@@ -74,6 +87,19 @@ class RoleFilteredSerializer(ApiSerializer):
             return False
         return field_name not in self.field_permissions or member.has_permission(self.field_permissions[field_name])
 
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        # DRF's loop inspects every field and value again for each record, which doubles the time of a sync page.
+        get_value = instance.__getitem__ if isinstance(instance, dict) else partial(getattr, instance)
+        data = {}
+        for json_key, source, convert_value in self._output_fields:
+            value = get_value(source)
+            data[json_key] = None if value is None else convert_value(value)
+        return data
+
+    @cached_property
+    def _output_fields(self) -> list[tuple[str, str, Callable[[Any], Any]]]:
+        return [(json_key, field.source, field.to_representation) for json_key, field in self.fields.items()]
+
     @classmethod
     def get_restricted_keys(cls) -> set[str]:
         """Return the JSON keys that some reader of this serializer does not receive."""
@@ -81,9 +107,16 @@ class RoleFilteredSerializer(ApiSerializer):
         return {build_json_key(name) for name in hidden_from_tailors | set(cls.field_permissions)}
 
 
+class TimestampField(serializers.DateTimeField):
+    """A response's date and time, in TIME_ZONE. DRF's field looks up the active time zone for each value."""
+
+    def to_representation(self, value: datetime) -> str:
+        return value.astimezone(timezone.get_default_timezone()).isoformat()
+
+
 class RecordSerializer(RoleFilteredSerializer):
     id = serializers.UUIDField()
-    created_at = serializers.DateTimeField()
+    created_at = TimestampField()
 
 
 class ReasonSerializer(ApiSerializer):

@@ -14,6 +14,7 @@ from core.serializers import (
     PatchSerializer,
     QuantityField,
     RecordSerializer,
+    TimestampField,
 )
 from inventory.models import ItemCategory, ItemUnit, StockMoveReason
 
@@ -70,7 +71,7 @@ class StockMoveSerializer(RecordSerializer):
     ref_id = serializers.UUIDField(allow_null=True, help_text="The order or purchase that caused the move.")
     order_number = serializers.IntegerField(allow_null=True)
     note = serializers.CharField()
-    at = serializers.DateTimeField(source="created_at")
+    at = TimestampField(source="created_at")
     by = serializers.UUIDField(source="by_id")
 
 

@@ -16,6 +16,7 @@ from core.serializers import (
     RecordIdField,
     RecordSerializer,
     RoleFilteredSerializer,
+    TimestampField,
 )
 from inventory.models import Item
 from purchases.models import Vendor
@@ -60,7 +61,7 @@ class PurchaseSerializer(RecordSerializer):
     cost = AmountField(help_text="total before GST.")
     total = AmountField()
     created_by = serializers.UUIDField(source="created_by_id")
-    voided_at = serializers.DateTimeField(allow_null=True)
+    voided_at = TimestampField(allow_null=True)
     voided_by = serializers.UUIDField(source="voided_by_id", allow_null=True)
     void_reason = serializers.CharField()
 
