@@ -56,7 +56,7 @@ def issue_invoice(member: Member, fields: dict[str, Any]) -> Invoice:
     update_record(boutique, {"next_invoice_no": invoice.sequence + 1})
     _link_payments(order, invoice)
     # A different place of supply rounds the tax differently, which can move the total by a rupee.
-    touch_order(order, {"total": invoice.total})
+    touch_order(order, {"total": invoice.total, "invoice_id": invoice.id})
     return invoice
 
 
@@ -68,7 +68,7 @@ def void_invoice(member: Member, invoice: Invoice, reason: str) -> Invoice:
         invoice, {"status": InvoiceStatus.VOID, "voided_at": timezone.now(), "voided_by": member, "void_reason": reason}
     )
     _link_payments(invoice.order, None)
-    touch_order(invoice.order)
+    touch_order(invoice.order, {"invoice_id": None})
     return invoice
 
 

@@ -86,7 +86,8 @@ class ResourceViewSet(ViewSetMixin, ApiView):
         return records.filter(**filters)
 
     def get_record(self, record_id: UUID) -> Any:
-        return get_object_or_404(self.get_visible_records(self.member), id=record_id)
+        # For one record, prefetching saves no query, and it loads relations that most writes never read.
+        return get_object_or_404(self.get_visible_records(self.member).prefetch_related(None), id=record_id)
 
     def get_response_serializer_class(self) -> Any:
         return self.endpoint.response or self.serializer_class

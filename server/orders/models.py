@@ -4,6 +4,7 @@ from decimal import Decimal
 from django.conf import settings
 from django.db import models
 from django.utils import timezone
+from django.utils.functional import cached_property
 
 from core.limits import MAX_NAME_LENGTH
 from core.models import BoutiqueRecord, build_amount_field, build_member_field, build_quantity_field
@@ -59,6 +60,8 @@ class Order(BoutiqueRecord):
     total = build_amount_field(default=Decimal(0))
     # Payments minus refunds, without void entries.
     paid_total = build_amount_field(default=Decimal(0))
+    # The invoice that is not void. It is stored here so that an index can list the orders without one.
+    invoice_id = models.UUIDField(null=True)
     # Incremented by every patch that contains lines, discount or prices_include_gst.
     version = models.PositiveIntegerField(default=1)
     tracking_token = models.CharField(max_length=22, unique=True, null=True, default=generate_tracking_token)
@@ -77,6 +80,9 @@ class Order(BoutiqueRecord):
             models.Index(fields=["boutique", "deadline", "number"]),
             models.Index(fields=["boutique", "status", "deadline", "number"]),
             models.Index(fields=["boutique", "status", "number"]),
+            models.Index(
+                fields=["boutique", "status", "number"], condition=models.Q(invoice_id=None), name="order_not_invoiced"
+            ),
         ]
 
     @property
@@ -90,7 +96,17 @@ class Order(BoutiqueRecord):
 
     @property
     def sketch_urls(self) -> list[str]:
-        return [f"/orders/{self.id}/sketches/{sketch.id}" for sketch in self.sketches.all()]
+        return [f"/orders/{self.id}/sketches/{sketch.id}" for sketch in self.sketch_list]
+
+    # OrderViewSet prefetches into these two lists, which saves building four querysets per order of a page.
+    # They do not follow later writes, so services use lines and sketches.
+    @cached_property
+    def line_list(self) -> list["OrderLine"]:
+        return list(self.lines.all())
+
+    @cached_property
+    def sketch_list(self) -> list["Sketch"]:
+        return list(self.sketches.all())
 
 
 class LineKind(models.TextChoices):

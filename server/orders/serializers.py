@@ -21,6 +21,7 @@ from core.serializers import (
     RecordIdField,
     RecordSerializer,
     RoleFilteredSerializer,
+    TimestampField,
 )
 from inventory.models import Item, ItemUnit
 from orders.models import AdvanceDecision, LineKind, OrderStatus, Stage, TaskStatus
@@ -59,7 +60,7 @@ class OrderSerializer(RecordSerializer):
     deadline = serializers.DateField()
     status = serializers.ChoiceField(OrderStatus.values)
     current_stage = serializers.ChoiceField(Stage.values, allow_null=True)
-    lines = OrderLineSerializer(many=True)
+    lines = OrderLineSerializer(source="line_list", many=True)
     discount = AmountField()
     prices_include_gst = serializers.BooleanField()
     total = AmountField()
@@ -70,8 +71,8 @@ class OrderSerializer(RecordSerializer):
     version = serializers.IntegerField()
     tracking_url = serializers.CharField(allow_null=True)
     created_by = serializers.UUIDField(source="created_by_id")
-    ready_at = serializers.DateTimeField(allow_null=True)
-    delivered_at = serializers.DateTimeField(allow_null=True)
+    ready_at = TimestampField(allow_null=True)
+    delivered_at = TimestampField(allow_null=True)
 
 
 class OrderLineInputSerializer(ApiSerializer):
@@ -152,7 +153,7 @@ class TaskSerializer(RecordSerializer):
     status = serializers.ChoiceField(TaskStatus.values)
     is_skipped = serializers.BooleanField()
     note = serializers.CharField()
-    updated_at = serializers.DateTimeField()
+    updated_at = TimestampField()
 
 
 class TaskPatchSerializer(PatchSerializer):

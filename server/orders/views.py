@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Prefetch, Q, QuerySet
 from django.http import FileResponse
 from django.shortcuts import get_object_or_404
 from rest_framework.decorators import action
@@ -9,7 +9,6 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.models import Member
-from billing.models import Invoice
 from core.endpoints import Access, Endpoint
 from core.query_hints import build_broad_filter
 from core.roles import Permission
@@ -19,7 +18,6 @@ from orders.models import Order
 from orders.parsers import SketchParser
 
 SKETCH_CACHE_CONTROL = "private, max-age=31536000, immutable"
-LIVE_INVOICE_IDS = Invoice.objects.filter(order=OuterRef("id"), voided_at=None).values("id")
 
 
 class OrderViewSet(ResourceViewSet):
@@ -31,17 +29,18 @@ class OrderViewSet(ResourceViewSet):
 
     @classmethod
     def get_visible_records(cls, member: Member) -> QuerySet:
-        orders = super().get_visible_records(member).annotate(invoice_id=Subquery(LIVE_INVOICE_IDS))
+        orders = super().get_visible_records(member)
         if not member.has_permission(Permission.ORDERS_READ_DRAFTS):
             # A cancelled draft has no confirmed_at either.
             orders = orders.exclude(confirmed_at=None)
-        return orders.prefetch_related("lines", "sketches")
+        return orders.prefetch_related(
+            Prefetch("lines", to_attr="line_list"), Prefetch("sketches", to_attr="sketch_list")
+        )
 
     def filter_records(self, records: QuerySet, filters: dict[str, Any]) -> QuerySet:
         has_invoice = filters.pop("has_invoice", None)
         if has_invoice is not None and self.member.has_permission(Permission.INVOICES_READ):
-            # Unlike a filter on invoice_id, EXISTS reads only the invoices' index.
-            records = records.filter(Exists(LIVE_INVOICE_IDS) if has_invoice else ~Exists(LIVE_INVOICE_IDS))
+            records = records.filter(invoice_id__isnull=not has_invoice)
         if statuses := filters.pop("status", None):
             records = records.filter(build_broad_filter(Q(status__in=statuses)))
         if filters.pop("newest_first", False):
