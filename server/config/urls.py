@@ -3,6 +3,8 @@ from django.urls import include, path
 from core.views import HealthView
 
 urlpatterns = [
+    # Patterns are tried in order, and polls are the most frequent requests.
+    path("", include("sync.urls")),
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
     path("", include("clients.urls")),
@@ -15,7 +17,6 @@ urlpatterns = [
     path("", include("reports.urls")),
     path("", include("documents.urls")),
     path("", include("tracking.urls")),
-    path("", include("sync.urls")),
 ]
 
 handler400 = "core.error_responses.render_bad_request"

@@ -4,7 +4,6 @@ from typing import Any
 
 from accounts.models import Member
 from clients.models import Client
-from core.changes import log_changes
 from core.errors import ConflictError, FieldError
 from core.roles import Permission
 from orders import services
@@ -53,9 +52,11 @@ def _apply_changes(member: Member, order: Order, changes: dict[str, Any]) -> Non
         services.replace_lines(order, changes.pop("lines"))
         if order.status not in (OrderStatus.DRAFT, OrderStatus.DELIVERED):
             services.reserve_stock(member, order)
-    if order.measurement_set and "measurement_set" in changes:
-        # Tailors may lose access to the previous set, and sync reports that only for logged records.
-        log_changes(order.measurement_set)
+    if "measurement_set" in changes:
+        # The previous set, and then the new one.
+        services.log_measurement_set(order)
+        order.measurement_set = changes["measurement_set"]
+        services.log_measurement_set(order)
     services.touch_order(order, changes)
     if "deadline" in changes:
         clamp_due_dates(order)

@@ -10,7 +10,7 @@ from django.utils import timezone
 
 from accounts.models import Boutique, Member
 from clients.models import Client, MeasurementSet
-from core.changes import update_record
+from core.changes import log_changes, update_record
 from core.errors import ConflictError, FieldError, ForbiddenError
 from core.roles import Permission
 from inventory.services import set_order_reservation
@@ -37,6 +37,12 @@ def create_order(member: Member, fields: dict[str, Any]) -> Order:
 def touch_order(order: Order, changes: dict[str, Any] | None = None) -> None:
     """Save changes with a new updated_at, and log the order."""
     update_record(order, {**(changes or {}), "updated_at": timezone.now()})
+
+
+def log_measurement_set(order: Order) -> None:
+    """Call it when order starts or stops making its measurement set visible to tailors, so that sync reports that."""
+    if order.measurement_set:
+        log_changes(order.measurement_set)
 
 
 def replace_lines(order: Order, lines: list[dict[str, Any]]) -> None:

@@ -13,6 +13,7 @@ from orders.services import (
     check_no_live_invoice,
     check_open,
     check_permission,
+    log_measurement_set,
     reserve_stock,
     touch_order,
 )
@@ -26,6 +27,7 @@ def confirm_order(member: Member, order: Order) -> Order:
         return order
     reserve_stock(member, order)
     create_tasks(order)
+    log_measurement_set(order)
     changes = {"status": OrderStatus.CONFIRMED, "current_stage": Stage.SOURCING, "confirmed_at": timezone.now()}
     touch_order(order, changes)
     return order

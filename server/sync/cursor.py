@@ -4,13 +4,16 @@ from django.core import signing
 
 from accounts.models import Member
 
+# Raise it when a Cursor's meaning changes, as when TOP_LEVEL_RESOURCES is reordered. Phones then take a new snapshot.
+FORMAT_VERSION = 2
+
 
 @dataclass(frozen=True)
 class Cursor:
     log_position: int
-    # Set while a snapshot is incomplete: the index in SYNCED_RESOURCES to continue at, and the last id sent of it.
+    # Set while a snapshot is incomplete: the index in TOP_LEVEL_RESOURCES to continue at, and the last page key sent.
     resource_index: int | None = None
-    after_id: str | None = None
+    after_key: str | None = None
 
 
 def encode_cursor(member: Member, cursor: Cursor) -> str:
@@ -26,4 +29,5 @@ def decode_cursor(member: Member, text: str) -> Cursor | None:
 
 
 def _build_signer(member: Member) -> signing.Signer:
-    return signing.Signer(salt=f"taanka.sync:{member.id}:{member.role}:{member.boutique.sync_generation}")
+    salt = f"taanka.sync:{FORMAT_VERSION}:{member.id}:{member.role}:{member.boutique.sync_generation}"
+    return signing.Signer(salt=salt)

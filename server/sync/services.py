@@ -6,15 +6,15 @@ later in the log, and the next page sends it again.
 
 from collections import defaultdict
 from dataclasses import dataclass, field
+from math import ceil
 from uuid import UUID
 
 from django.db.models import Max, Model, Q
 
 from accounts.models import Member
 from core.models import Change
-from orders.views import OrderViewSet
 from sync.cursor import Cursor
-from sync.registry import SYNCED_RESOURCES
+from sync.registry import ORDERS, SYNCED_RESOURCES, TOP_LEVEL_RESOURCES, SyncedResource, can_leave_working_set
 
 SNAPSHOT_PAGE_SIZE = 2000
 CHANGE_PAGE_SIZE = 500
@@ -38,9 +38,13 @@ def read_sync_page(member: Member, cursor: Cursor | None) -> SyncPage:
     return _read_snapshot_page(member, cursor)
 
 
+def read_log_position(member: Member) -> int:
+    """Return the position of the latest change in member's boutique."""
+    return Change.objects.filter(boutique_id=member.boutique_id).aggregate(position=Max("id", default=0))["position"]
+
+
 def _start_snapshot(member: Member) -> SyncPage:
-    log = Change.objects.filter(boutique_id=member.boutique_id).aggregate(position=Max("id", default=0))
-    page = _read_snapshot_page(member, Cursor(log["position"], resource_index=0))
+    page = _read_snapshot_page(member, Cursor(read_log_position(member), resource_index=0))
     page.reset = True
     if page.has_more:
         readable_resources = (resource for resource in SYNCED_RESOURCES if resource.is_readable(member))
@@ -51,16 +55,18 @@ def _start_snapshot(member: Member) -> SyncPage:
 def _read_snapshot_page(member: Member, cursor: Cursor) -> SyncPage:
     page = SyncPage(Cursor(cursor.log_position), has_more=False)
     remaining_count = SNAPSHOT_PAGE_SIZE
-    for index, resource in list(enumerate(SYNCED_RESOURCES))[cursor.resource_index :]:
+    for index, resource in list(enumerate(TOP_LEVEL_RESOURCES))[cursor.resource_index :]:
         if not resource.is_readable(member):
             continue
-        working_set = resource.get_working_set(member).order_by("id")
-        if index == cursor.resource_index and cursor.after_id:
-            working_set = working_set.filter(id__gt=cursor.after_id)
-        records = page.records[resource.name] = list(working_set[:remaining_count])
-        remaining_count -= len(records)
-        if remaining_count == 0:
-            page.cursor, page.has_more = Cursor(cursor.log_position, index, str(records[-1].id)), True
+        working_set = resource.get_working_set(member).order_by(resource.page_key)
+        if index == cursor.resource_index and cursor.after_key:
+            working_set = working_set.filter(**{f"{resource.page_key}__gt": cursor.after_key})
+        records = page.records[resource.name] = list(working_set[: ceil(remaining_count / resource.page_weight)])
+        _add_children(page, member, resource, records)
+        remaining_count -= len(records) * resource.page_weight
+        if remaining_count <= 0:
+            last_key = str(getattr(records[-1], resource.page_key))
+            page.cursor, page.has_more = Cursor(cursor.log_position, index, last_key), True
             break
     return page
 
@@ -74,36 +80,26 @@ def _read_changes(member: Member, log_position: int) -> SyncPage:
     changed_ids: defaultdict[str, set[UUID]] = defaultdict(set)
     for _, resource_name, record_id in changes:
         changed_ids[resource_name].add(record_id)
-    related_filters = _build_order_relation_filters(member, changed_ids["orders"])
 
     page = SyncPage(Cursor(changes[-1][0]), has_more=len(changes) == CHANGE_PAGE_SIZE)
     for resource in SYNCED_RESOURCES:
         ids = changed_ids[resource.name]
-        if not resource.is_readable(member) or not (ids or resource.name in related_filters):
-            continue
-        visible_records = resource.get_visible_records(member)
-        # Two queries, because SQLite scans all of the boutique's rows for an OR of the two conditions.
-        related_filter = related_filters.get(resource.name)
-        related_records = visible_records.filter(related_filter) if related_filter else []
-        records_by_id = {record.id: record for record in related_records}
-        records_by_id |= visible_records.in_bulk(ids - records_by_id.keys())
-        page.records[resource.name] = list(records_by_id.values())
-        if deleted_ids := ids - records_by_id.keys():
-            page.deleted[resource.name] = sorted(deleted_ids)
+        if ids and resource.is_readable(member):
+            records = page.records[resource.name] = list(resource.get_visible_records(member).filter(id__in=ids))
+            if deleted_ids := ids - {record.id for record in records}:
+                page.deleted[resource.name] = sorted(deleted_ids)
+    # A phone whose snapshot omitted an order lacks its unchanged children too.
+    if old_orders := [order for order in page.records.get(ORDERS.name, []) if can_leave_working_set(order)]:
+        _add_children(page, member, ORDERS, old_orders)
     return page
 
 
-def _build_order_relation_filters(member: Member, order_ids: set[UUID]) -> dict[str, Q]:
-    """Select the records that accompany changed orders, which may have just become visible to member."""
-    if not order_ids:
-        return {}
-    orders = OrderViewSet.get_visible_records(member).filter(id__in=order_ids)
-    references = list(orders.values_list("client_id", "measurement_set_id"))
-    belongs_to_orders = Q(order_id__in=order_ids)
-    return {
-        "clients": Q(id__in={client_id for client_id, _ in references}),
-        "measurementSets": Q(id__in={measurement_set_id for _, measurement_set_id in references}),
-        "tasks": belongs_to_orders,
-        "invoices": belongs_to_orders,
-        "payments": belongs_to_orders,
-    }
+def _add_children(page: SyncPage, member: Member, resource: SyncedResource, records: list[Model]) -> None:
+    """Merge the children of resource's records into page, which may hold some of them already."""
+    parent_ids = [record.id for record in records]
+    for child_resource in resource.children:
+        if child_resource.is_readable(member):
+            has_parent = Q((f"{child_resource.parent_key}__in", parent_ids))
+            children = child_resource.get_visible_records(member).filter(has_parent)
+            children_by_id = {child.id: child for child in (*page.records.get(child_resource.name, []), *children)}
+            page.records[child_resource.name] = list(children_by_id.values())

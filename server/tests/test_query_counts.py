@@ -37,6 +37,7 @@ def test_query_counts_do_not_grow_with_rows(populated, role):
 
 
 def test_second_batch_lengthens_the_first_page_of_every_list(populated):
+    """Otherwise the test above would pass for a list that runs one query per row."""
     initial_counts = count_rows_by_path(populated.owner)
 
     populated.add_records(batch_index=1)

@@ -6,9 +6,13 @@ def read_pages(api, cursor=""):
     return pages
 
 
-def get_latest_cursor(api):
+def read_latest_cursor(api):
     return read_pages(api)[-1]["cursor"]
 
 
 def collect_values(pages, resource_name, key="id"):
     return sorted(record[key] for page in pages for record in page["records"].get(resource_name, []))
+
+
+def count_records(page, *resource_names):
+    return [len(page["records"][name]) for name in resource_names]
