@@ -28,6 +28,8 @@ class Item(BoutiqueRecord):
     reserved = build_quantity_field(default=Decimal(0))
     low_stock_at = build_quantity_field(default=Decimal(0))
     cost_price = build_amount_field(default=Decimal(0))
+    # The cost price last typed by a user, which returns when every purchase of the item is void.
+    entered_cost_price = build_amount_field(default=Decimal(0))
     sell_price = build_amount_field(default=Decimal(0))
     hsn_sac = models.CharField(max_length=8, default="")
     gst_rate = models.PositiveSmallIntegerField(default=0)

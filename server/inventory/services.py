@@ -18,7 +18,7 @@ _RESERVING_STATUSES = (OrderStatus.CONFIRMED, OrderStatus.IN_PRODUCTION, OrderSt
 
 def create_item(member: Member, fields: dict[str, Any]) -> Item:
     opening_qty = fields.pop("opening_qty")
-    item = Item.objects.create(boutique_id=member.boutique_id, **fields)
+    item = Item.objects.create(boutique_id=member.boutique_id, **_add_entered_cost_price(fields))
     log_changes(item)
     if opening_qty:
         record_stock_move(member, item, opening_qty, StockMoveReason.ADJUST, note="Opening stock")
@@ -28,8 +28,12 @@ def create_item(member: Member, fields: dict[str, Any]) -> Item:
 def update_item(item: Item, changes: dict[str, Any]) -> Item:
     if changes.get("unit", item.unit) != item.unit and (item.moves.exists() or item.order_lines.exists()):
         raise FieldError("unit", "unit_in_use", f"item_id={item.id} has stock moves or order lines in {item.unit}")
-    update_record(item, changes)
+    update_record(item, _add_entered_cost_price(changes))
     return item
+
+
+def _add_entered_cost_price(fields: dict[str, Any]) -> dict[str, Any]:
+    return {**fields, "entered_cost_price": fields["cost_price"]} if "cost_price" in fields else fields
 
 
 def adjust_stock(member: Member, item: Item, qty: Decimal, note: str) -> Item:

@@ -28,6 +28,8 @@ def update_vendor(vendor: Vendor, changes: dict[str, Any]) -> Vendor:
 def create_purchase(member: Member, fields: dict[str, Any]) -> Purchase:
     line_fields = fields.pop("lines")
     purchase = Purchase(boutique_id=member.boutique_id, created_by=member, **fields)
+    if purchase.date > timezone.localdate():
+        raise FieldError("date", "future_date", f"date={purchase.date} is after the current date in India time")
     lines = [PurchaseLine(purchase=purchase, **line) for line in line_fields]
     purchase.cost = sum((line.cost for line in lines), ZERO)
     purchase.total = purchase.cost + sum(round_to_paise(line.cost * line.gst_rate / 100) for line in lines)
@@ -67,8 +69,7 @@ def _update_cost_prices(items: Iterable[Item]) -> None:
     for item in items:
         lines = PurchaseLine.objects.filter(item=item, purchase__voided_at=None)
         latest_line = lines.order_by("purchase__date", "id").last()
-        if latest_line:
-            update_record(item, {"cost_price": latest_line.unit_cost})
+        update_record(item, {"cost_price": latest_line.unit_cost if latest_line else item.entered_cost_price})
 
 
 def _add_to_vendor_totals(vendor: Vendor, total: Decimal, cost: Decimal) -> None:

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 import pytest
+from django.core.management import call_command
 
 from inventory.tests.factories import create_item, get_moves, get_stock
 from purchases.tests.factories import build_purchase, build_purchase_line, create_purchase, create_vendor
@@ -93,6 +94,12 @@ def test_invalid_purchase_is_refused_and_adds_no_stock(owner, item, line_fields,
     assert get_moves(owner, item) == []
 
 
+def test_purchase_refuses_a_future_date(owner):
+    response = owner.post("/purchases", build_purchase(owner, date="2099-01-10"))
+
+    assert get_error_codes(response) == {"date": "future_date"}
+
+
 def test_purchase_refuses_vendor_and_item_of_another_boutique(owner, other_owner):
     response = owner.post("/purchases", build_purchase(other_owner))
 
@@ -136,6 +143,33 @@ def test_void_purchase_restores_the_previous_cost_price(owner, item):
     void_purchase(owner, latest_purchase)
 
     assert get_cost_price(owner, item) == "100.00"
+
+
+def test_voiding_the_only_purchase_restores_the_cost_price_from_creation(owner, item):
+    purchase = create_purchase(owner, lines=[build_purchase_line(item, unitCost="9000")])
+
+    void_purchase(owner, purchase)
+
+    assert get_cost_price(owner, item) == "90.00"
+
+
+def test_voiding_the_only_purchase_keeps_an_edited_cost_price(owner, item):
+    purchase = create_purchase(owner, lines=[build_purchase_line(item, unitCost="9000")])
+    owner.patch_ok(f"/items/{item['id']}", {"costPrice": "95"})
+
+    void_purchase(owner, purchase)
+
+    assert get_cost_price(owner, item) == "95.00"
+
+
+@pytest.mark.django_db(transaction=True)
+def test_cost_price_stored_before_the_entered_cost_price_migration_survives_a_void(owner, item):
+    call_command("migrate", "inventory", "0001", verbosity=0)
+    call_command("migrate", verbosity=0)
+
+    void_purchase(owner, create_purchase(owner, lines=[build_purchase_line(item, unitCost="9000")]))
+
+    assert get_cost_price(owner, item) == "90.00"
 
 
 def test_void_purchase_needs_a_reason(owner):
