@@ -1,7 +1,6 @@
 from email.headerregistry import Address
 from email.utils import parseaddr
 
-import phonenumbers
 from django.conf import settings
 from django.core.mail import EmailMultiAlternatives
 from django.template.loader import render_to_string
@@ -17,7 +16,6 @@ def build_reminder_email(appointment: Appointment) -> EmailMultiAlternatives:
     context = {
         "appointment": appointment,
         "boutique": boutique,
-        "boutique_phone": boutique.phone and _format_phone(boutique.phone),
         "order": appointment.order,
         "start_time": start_time,
     }
@@ -31,7 +29,3 @@ def build_reminder_email(appointment: Appointment) -> EmailMultiAlternatives:
     )
     email.attach_alternative(render_to_string("appointments/reminder.html", context), "text/html")
     return email
-
-
-def _format_phone(phone: str) -> str:
-    return phonenumbers.format_number(phonenumbers.parse(phone), phonenumbers.PhoneNumberFormat.INTERNATIONAL)

@@ -1,4 +1,5 @@
 {% extends "email/base.html" %}
+{% load formats %}
 
 {% block title %}{{ boutique.name }}{% endblock %}
 {% block sender %}{{ boutique.name }}{% endblock %}
@@ -41,10 +42,10 @@
   {% endif %}
   <p style="margin: 20px 0 0;">
     Need another time?
-    {% if boutique_phone %}
+    {% if boutique.phone %}
       Please call us on
       <a href="tel:{{ boutique.phone }}"
-        style="color: #86206F; font-weight: 700; white-space: nowrap;">{{ boutique_phone }}</a>.
+        style="color: #86206F; font-weight: 700; white-space: nowrap;">{{ boutique.phone|phone }}</a>.
     {% else %}
       Please get in touch with us.
     {% endif %}
