@@ -44,7 +44,8 @@ ARCHIVE_TABLES = (
         "reminder_lead_hours reminder_channel created_at",
         boutique_lookup="id",
     ),
-    ArchiveTable("members", Member, "id name email role created_at"),
+    # user_id is empty for a member who has left.
+    ArchiveTable("members", Member, "id name email role created_at user_id"),
     ArchiveTable("invites", Invite, "id email role expires_at created_at"),
     ArchiveTable(
         "clients", Client, "id name phone email state_code address gstin preferences notes is_deleted created_at"
