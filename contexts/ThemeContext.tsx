@@ -47,6 +47,13 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   return theme && <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
+/** Gives its children the opposite theme, so that they stand out from the screen behind them. */
+export function InverseTheme({ children }: { children: ReactNode }): ReactElement {
+  const theme = useTheme();
+  const inverse = { ...theme, isDark: !theme.isDark, colors: theme.isDark ? themes.light : themes.dark };
+  return <ThemeContext value={inverse}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
   const theme = use(ThemeContext);
   if (!theme) throw new Error('useTheme was called outside ThemeProvider');

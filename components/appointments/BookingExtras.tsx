@@ -3,7 +3,9 @@ import { useWatch } from 'react-hook-form';
 
 import { FormSelectField } from '@/components/forms/ChoiceFields';
 import { FormTextField } from '@/components/forms/TextFields';
+import { OrderThumbnail } from '@/components/sketches/OrderThumbnail';
 import { Row } from '@/components/ui/Flex';
+import { IconTile } from '@/components/ui/IconTile';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { TextButton } from '@/components/ui/TextButton';
 import { ORDER_STATUSES } from '@/constants/labels';
@@ -28,6 +30,7 @@ export function BookingExtras({ form: { control, setValue } }: { form: BookingFo
       value: order.id,
       label: joinParts(order.garmentType, formatOrderNumber(order)),
       description: ORDER_STATUSES[order.status].label,
+      leading: <OrderThumbnail order={order} size={40} />,
     }));
   const canLinkOrder = !orderId && orderOptions.length > 0;
 
@@ -39,7 +42,10 @@ export function BookingExtras({ form: { control, setValue } }: { form: BookingFo
           name="orderId"
           label="Linked order"
           icon="shirt-outline"
-          options={[...orderOptions, { value: null, label: 'No order' }]}
+          options={[
+            ...orderOptions,
+            { value: null, label: 'No order', leading: <IconTile icon="remove" tone="neutral" /> },
+          ]}
         />
       )}
       {isNoteOpen && <FormTextField control={control} name="notes" label="Notes" multiline />}

@@ -1,14 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Avatar, IconTile } from '@/components/ui/IconTile';
-import { OptionSheet } from '@/components/ui/OptionSheet';
+import { Avatar } from '@/components/ui/IconTile';
+import { EVERYONE_OPTION, OptionSheet } from '@/components/ui/OptionSheet';
 import { ROLES } from '@/constants/labels';
 import { useDevice } from '@/contexts/ServicesContext';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCalendarStaff } from '@/store/selectors/appointments';
-
-const EVERYONE_OPTION = { value: null, label: 'Everyone', leading: <IconTile icon="people-outline" /> };
 
 interface StaffFilterButtonProps {
   staffId: string | null;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { FormChipsField, FormSegmentedField } from '@/components/forms/ChoiceFields';
+import { FormSegmentedField } from '@/components/forms/ChoiceFields';
 import { FormGstRateField } from '@/components/forms/FormGstRateField';
 import { FormAmountField, FormQuantityField, FormTextField } from '@/components/forms/TextFields';
 import { Row } from '@/components/ui/Flex';
@@ -38,7 +38,7 @@ export function ItemIdentityFields({
         placeholder="Chanderi silk, ivory"
         warning={duplicate && 'You already have an item with this name.'}
       />
-      <FormChipsField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+      <FormSegmentedField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       {!isUnitLocked && <FormSegmentedField control={control} name="unit" label="Counted in" options={UNIT_OPTIONS} />}
     </>
   );

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { createStylesHook } from '@/contexts/ThemeContext';
+import { NARROW_WIDTH, useScaledWidth } from '@/hooks/useScaledWidth';
 import { spacing } from '@/theme/tokens';
 
 import { goBack, useIsTabRoot } from './navigation';
@@ -23,10 +24,12 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isTabRoot = useIsTabRoot();
+  const hasRoomForLogo = useScaledWidth() >= NARROW_WIDTH;
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <Row gap={isTabRoot ? 'md' : 'xs'} style={[styles.row, isTabRoot && styles.tabRootRow]}>
-        {isTabRoot ? <Logo size={40} /> : <IconButton plain icon="arrow-back" label="Back" onPress={goBack} />}
+        {isTabRoot && hasRoomForLogo && <Logo size={40} />}
+        {!isTabRoot && <IconButton plain icon="arrow-back" label="Back" onPress={goBack} />}
         <Column fill gap="none">
           <Text role="heading" variant="heading" numberOfLines={1}>
             {title}

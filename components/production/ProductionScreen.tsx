@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { ScreenFrame } from '@/components/layout/Screen';
 import { IconButton } from '@/components/ui/IconButton';
 import { MessageState, NoMatchesState } from '@/components/ui/MessageState';
-import { OptionSheet } from '@/components/ui/OptionSheet';
+import { EVERYONE_OPTION, OptionSheet } from '@/components/ui/OptionSheet';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { STAGE_SEQUENCE } from '@/constants/labels';
@@ -102,7 +102,7 @@ export function ProductionScreen(): ReactElement {
       {isPickingAssignee && (
         <OptionSheet<string | null>
           title="Whose work?"
-          options={[{ value: null, label: 'Everyone' }, ...assigneeOptions]}
+          options={[EVERYONE_OPTION, ...assigneeOptions]}
           value={assigneeValue}
           onSelect={setAssigneeValue}
           onClose={() => setIsPickingAssignee(false)}

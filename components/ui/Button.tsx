@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   compact: { minHeight: sizes.touchTarget, borderRadius: radius.pill, paddingHorizontal: spacing.lg, gap: 6 },
-  fill: { flex: 1, alignSelf: 'stretch' },
+  fill: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
   waiting: { opacity: 0.75 },
   label: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { filterByQuery } from '@/utils/search';
 import type { Option } from './Chips';
 import { Column } from './Flex';
 import { Icon } from './Icon';
+import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { SearchSheet } from './SearchSheet';
 import { Sheet } from './Sheet';
@@ -15,6 +16,9 @@ export interface SheetOption<Value> extends Option<Value> {
   description?: string;
   leading?: ReactNode;
 }
+
+/** The first option of a filter by team member. */
+export const EVERYONE_OPTION = { value: null, label: 'Everyone', leading: <IconTile icon="people-outline" /> };
 
 interface OptionSheetProps<Value> {
   title: string;

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
-import { createStylesHook } from '@/contexts/ThemeContext';
+import { createStylesHook, InverseTheme } from '@/contexts/ThemeContext';
 import { useIsOnline } from '@/hooks/useSync';
 import { resumeToast, type ToastAction, type ToastKind } from '@/services/toasts';
 import { radius, spacing, type Tone } from '@/theme/tokens';
@@ -43,7 +43,11 @@ function ToastCard({ type, text1, props, hide, isVisible }: ToastParams): ReactE
   );
 }
 
-const renderToast = (params: ToastParams) => <ToastCard {...params} />;
+const renderToast = (params: ToastParams) => (
+  <InverseTheme>
+    <ToastCard {...params} />
+  </InverseTheme>
+);
 const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToast };
 
 /** The heights of a screen's header and of the offline banner, which a toast leaves uncovered. */
@@ -64,10 +68,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.surface,
-    boxShadow: `0 6px 20px ${colors.shadow}`,
   },
   text: { flexShrink: 1 },
 }));
