@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Presses a control, and lets the promises and zero-delay timers that it starts finish. */
-export async function press(role: 'button' | 'checkbox' | 'radio' | 'tab', name: string | RegExp) {
+export async function pressControl(role: 'button' | 'checkbox' | 'radio' | 'tab', name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   await act(() => jest.advanceTimersByTimeAsync(0));
 }

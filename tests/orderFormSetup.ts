@@ -1,7 +1,7 @@
 import type { Order } from '@/types';
 
 import type { PhoneOptions } from './createPhone';
-import { fillField, press } from './interactions';
+import { fillField, pressControl } from './interactions';
 import { buildClient, buildOrderLine } from './records';
 import { buildItem } from './stockRecords';
 import type { StubApi } from './stubApi';
@@ -11,7 +11,7 @@ export const item = buildItem({ onHand: '5.000', reserved: '4.000', available: '
 export const itemLine = buildOrderLine({ kind: 'item', itemId: item.id, description: 'Silk', qty: '4.000', unit: 'm' });
 export const NEW_ORDER_URL = `/orders/new?clientId=${client.id}`;
 
-export function buildOptions(...orders: Order[]): PhoneOptions {
+export function buildPhoneOptions(...orders: Order[]): PhoneOptions {
   return { records: { clients: [client], items: [item], orders } };
 }
 
@@ -21,7 +21,7 @@ export function listRoutes(api: StubApi): string[] {
 }
 
 export async function editLine(name: string | RegExp, label: string, text: string): Promise<void> {
-  await press('button', name);
+  await pressControl('button', name);
   fillField(label, text);
-  await press('button', 'Done');
+  await pressControl('button', 'Done');
 }

@@ -36,7 +36,7 @@ export function createStubApi(member: Member, snapshot: Schemas['SyncRecords']) 
     return { data: { ...page, cursor: String(position), reset: !since, snapshotSize: null } };
   }
 
-  function answerByDefault(request: StubRequest): StubResponse {
+  function getDefaultResponse(request: StubRequest): StubResponse {
     const { route, params } = request;
     if (route === 'GET /sync' || 'since' in params) return readSyncPage(request);
     if (route === 'POST /auth/login') {
@@ -58,14 +58,14 @@ export function createStubApi(member: Member, snapshot: Schemas['SyncRecords']) 
       status = 200,
       data,
       contentType = 'application/json',
-    } = await (handlers.get(request.route) ?? answerByDefault)(request);
+    } = await (handlers.get(request.route) ?? getDefaultResponse)(request);
     return { status, statusText: '', data, headers: { 'content-type': contentType }, config };
   };
 
   return {
     adapter,
     requests,
-    answerByDefault,
+    getDefaultResponse,
     /** Answers `route`, such as "POST /clients", from now on. */
     setResponse(route: string, response: StubResponse | Handler) {
       handlers.set(route, typeof response === 'function' ? response : () => response);

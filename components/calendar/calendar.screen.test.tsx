@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import { enqueueWrites } from '@/store/queue/submit';
 import { APPOINTMENT_DATE, buildAppointment, buildStart } from '@/tests/appointmentRecords';
-import { fillField, press } from '@/tests/interactions';
+import { fillField, pressControl } from '@/tests/interactions';
 import { buildClient, buildMember, buildOrder } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
 import { buildErrorResponse } from '@/tests/stubApi';
@@ -22,9 +22,9 @@ function buildTrial(time: string, fields: Partial<Appointment> = {}) {
 }
 
 async function pickValue(buttonName: string | RegExp, label: string, value: string) {
-  await press('button', buttonName);
+  await pressControl('button', buttonName);
   fillField(`${label} picker`, value);
-  await press('button', /^Done$/i);
+  await pressControl('button', /^Done$/i);
 }
 
 async function renderCalendar(appointments: Appointment[], member = owner) {
@@ -39,8 +39,8 @@ function renderDetail(appointment: Appointment, otherAppointments: Appointment[]
 }
 
 async function startBooking(slotName: string, clientName: string) {
-  await press('button', slotName);
-  await press('button', /^Client:/);
+  await pressControl('button', slotName);
+  await pressControl('button', /^Client:/);
   await act(async () => fireEvent.press(within(screen.getByLabelText('Choose a client')).getByText(clientName)));
 }
 
@@ -98,9 +98,9 @@ describe('calendar', () => {
   test('filters the week by staff member', async () => {
     await renderCalendar([buildTrial('11:00'), buildTrial('12:00', { clientId: kavya.id, staffId: owner.id })]);
 
-    await press('radio', 'Week');
-    await press('button', 'Filter by staff');
-    await press('button', /Farida Ansari/);
+    await pressControl('radio', 'Week');
+    await pressControl('button', 'Filter by staff');
+    await pressControl('button', /Farida Ansari/);
 
     expect(screen.getByText('Ananya Rao')).toBeVisible();
     expect(screen.queryByText('Kavya Patel')).toBeNull();
@@ -109,7 +109,7 @@ describe('calendar', () => {
   test('leaves a cancelled appointment out of the count of its day', async () => {
     await renderCalendar([buildTrial('11:00'), buildTrial('12:00', { status: 'cancelled' })]);
 
-    await press('radio', 'Week');
+    await pressControl('radio', 'Week');
 
     expect(screen.getByText('1 appointment')).toBeVisible();
   });
@@ -132,7 +132,7 @@ describe('booking sheet', () => {
   test('does not offer the accountant or a removed member as staff', async () => {
     await renderCalendar([]);
 
-    await press('button', 'Book Farida at 11:00 am');
+    await pressControl('button', 'Book Farida at 11:00 am');
 
     expect(screen.getByRole('radio', { name: 'Farida', checked: true })).toBeVisible();
     expect(screen.queryByRole('radio', { name: /Suresh|Imran/ })).toBeNull();
@@ -144,7 +144,7 @@ describe('booking sheet', () => {
     api.setResponse('POST /appointments', buildErrorResponse(409, 'appointment_conflict', { conflict }));
     await startBooking('Book Farida at 11:00 am', 'Kavya Patel');
 
-    await press('button', 'Book appointment');
+    await pressControl('button', 'Book appointment');
 
     expect(await screen.findByText('Trial with Ananya Rao, 10:45 am to 11:45 am')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Free at 11:45 am' })).toBeVisible();
@@ -164,9 +164,9 @@ describe('booking sheet', () => {
     const { api } = await renderCalendar([]);
     await startBooking('Book Meera at 11:00 am', 'Ananya Rao');
 
-    await press('radio', 'Other');
+    await pressControl('radio', 'Other');
     fillField('Minutes', duration);
-    await press('button', 'Book appointment');
+    await pressControl('button', 'Book appointment');
 
     expect(screen.getByText('Enter 15 to 240 minutes.')).toBeVisible();
     expect(api.listWrites()).toEqual([]);
@@ -176,7 +176,7 @@ describe('booking sheet', () => {
     await renderCalendar([]);
     await startBooking('Book Meera at 11:00 am', 'Ananya Rao');
 
-    await press('button', 'Link an order');
+    await pressControl('button', 'Link an order');
 
     expect(screen.getByText('Lehenga · #142')).toBeVisible();
     expect(screen.queryByText('Kurti · #142')).toBeNull();
@@ -185,12 +185,12 @@ describe('booking sheet', () => {
   test('unlinks the order when the client changes', async () => {
     const { api } = await renderCalendar([]);
     await startBooking('Book Meera at 11:00 am', 'Ananya Rao');
-    await press('button', 'Link an order');
-    await press('button', /Lehenga/);
+    await pressControl('button', 'Link an order');
+    await pressControl('button', /Lehenga/);
 
-    await press('button', /^Client:/);
-    await press('button', /Kavya Patel/);
-    await press('button', 'Book appointment');
+    await pressControl('button', /^Client:/);
+    await pressControl('button', /Kavya Patel/);
+    await pressControl('button', 'Book appointment');
 
     expect(api.listWrites()).toMatchObject([{ body: { clientId: kavya.id, orderId: null } }]);
   });
@@ -205,9 +205,9 @@ describe('appointment detail', () => {
       return { data: {} };
     });
 
-    await press('button', 'Reschedule');
+    await pressControl('button', 'Reschedule');
     await pickValue(/^Starts:/, 'Starts', '16:00');
-    await press('button', 'Save appointment');
+    await pressControl('button', 'Save appointment');
 
     expect(await screen.findByDisplayValue(/has moved to Wednesday, 14 January at 4:00 pm/)).toBeVisible();
   });
@@ -217,9 +217,9 @@ describe('appointment detail', () => {
       buildTrial('11:00', { clientId: kavya.id }),
     ]);
 
-    await press('radio', 'Scheduled');
-    await press('button', 'Free at 11:30 am');
-    await press('button', 'Save appointment');
+    await pressControl('radio', 'Scheduled');
+    await pressControl('button', 'Free at 11:30 am');
+    await pressControl('button', 'Save appointment');
 
     expect(api.listWrites()).toMatchObject([{ body: { status: 'scheduled', start: '2099-01-14T11:30:00+05:30' } }]);
   });
@@ -227,9 +227,9 @@ describe('appointment detail', () => {
   test('cancels only after confirmation', async () => {
     const { api } = await renderDetail(buildTrial('11:00'));
 
-    await press('radio', 'Cancelled');
+    await pressControl('radio', 'Cancelled');
     expect(api.listWrites()).toEqual([]);
-    await press('button', 'Cancel appointment');
+    await pressControl('button', 'Cancel appointment');
 
     await waitFor(() => expect(api.listWrites()).toMatchObject([{ body: { status: 'cancelled' } }]));
   });
@@ -238,9 +238,9 @@ describe('appointment detail', () => {
     const appointment = buildTrial('11:00', { staffId: removedMember.id });
     const { api } = await renderDetail(appointment);
 
-    await press('button', 'Reassign');
-    await press('radio', 'Farida');
-    await press('button', 'Save appointment');
+    await pressControl('button', 'Reassign');
+    await pressControl('radio', 'Farida');
+    await pressControl('button', 'Save appointment');
 
     expect(api.listWrites()).toEqual([
       { route: `PATCH /appointments/${appointment.id}`, body: { staffId: farida.id } },

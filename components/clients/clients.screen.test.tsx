@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, press } from '@/tests/interactions';
+import { fillField, pressControl } from '@/tests/interactions';
 import { buildMeasurementSet } from '@/tests/measurementRecords';
 import { buildClient, buildMember, buildOrder } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
@@ -49,7 +49,7 @@ describe('clients list', () => {
     await renderApp('/clients', { records: { clients: [buildClient()] } });
     fillField('Search by name or phone', query);
 
-    await press('button', 'New client');
+    await pressControl('button', 'New client');
 
     expect(screen.getByLabelText(label)).toHaveDisplayValue(query);
   });
@@ -68,7 +68,7 @@ describe('client form', () => {
     const { api } = await renderApp(`/clients/${client.id}/edit`, { records: { clients: [client] } });
 
     fillField('Name', ' Ananya  Iyer ');
-    await press('button', 'Save client');
+    await pressControl('button', 'Save client');
 
     await waitFor(() =>
       expect(api.listWrites()).toEqual([{ route: `PATCH /clients/${client.id}`, body: { name: 'Ananya Iyer' } }]),
@@ -80,7 +80,7 @@ describe('client form', () => {
     await renderApp('/clients/new');
 
     fillClientForm('Ananya Rao', '12345678');
-    await press('button', 'Save client');
+    await pressControl('button', 'Save client');
 
     expect(await screen.findByText('That isn’t a valid phone number for this country.')).toBeVisible();
   });
@@ -91,7 +91,7 @@ describe('client form', () => {
     api.setResponse('POST /clients', buildErrorResponse(422, 'validation_failed', { fields }));
 
     fillClientForm('Ananya Rao', '98200 12345');
-    await press('button', 'Save client');
+    await pressControl('button', 'Save client');
 
     expect(await screen.findByText('That isn’t a valid phone number.')).toBeVisible();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ananya Rao');
@@ -109,7 +109,7 @@ describe('client form', () => {
     await renderApp('/clients/new');
     fillClientForm('Lata Rao', '');
 
-    await press('button', 'Back');
+    await pressControl('button', 'Back');
 
     expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
@@ -123,7 +123,7 @@ describe('client profile', () => {
   test('dials the client', async () => {
     const { device } = await renderApp(profileUrl, { records });
 
-    await press('button', 'Call');
+    await pressControl('button', 'Call');
 
     expect(device.sharing.openUrl).toHaveBeenCalledWith('tel:+919845022314');
   });
@@ -140,7 +140,7 @@ describe('client profile', () => {
     const oldOrder = buildOrder(client, { garmentType: 'Wedding sherwani', status: 'delivered' });
     api.setResponse('GET /orders', { data: { results: [oldOrder], next: null } });
 
-    await press('radio', 'Orders');
+    await pressControl('radio', 'Orders');
 
     expect(await screen.findByText('Wedding sherwani')).toBeVisible();
   });
@@ -149,7 +149,7 @@ describe('client profile', () => {
     const { device } = await renderApp(profileUrl, { records });
     await act(async () => device.setOnline(false));
 
-    await press('button', 'More actions');
+    await pressControl('button', 'More actions');
 
     expect(screen.getByText('Connect to delete a client.')).toBeVisible();
     expect(screen.queryByRole('button', { name: /Delete client/ })).toBeNull();
@@ -162,8 +162,8 @@ describe('client profile', () => {
   ] as const)('names the unsettled amount of an order with %j before deletion', async (fields, expectedMessage) => {
     await renderApp(profileUrl, { records: { ...records, orders: [buildOrder(client, fields)] } });
 
-    await press('button', 'More actions');
-    await press('button', /^Delete client/);
+    await pressControl('button', 'More actions');
+    await pressControl('button', /^Delete client/);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, press } from '@/tests/interactions';
+import { fillField, pressControl } from '@/tests/interactions';
 import { buildBoutique, buildClient, buildMember, buildOrder, buildTask } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
 
@@ -36,7 +36,7 @@ describe('Home', () => {
     expect(screen.queryByText(/₹/)).toBeNull();
     expect(queryButton('Reports')).toBeNull();
 
-    await press('button', 'Mark done');
+    await pressControl('button', 'Mark done');
 
     await waitFor(() => expect(api.listWrites()).toEqual([{ route: `POST /tasks/${task.id}/complete`, body: {} }]));
   });

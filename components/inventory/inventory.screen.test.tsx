@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, press } from '@/tests/interactions';
+import { fillField, pressControl } from '@/tests/interactions';
 import { buildMember } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
 import { buildItem, buildStockMove } from '@/tests/stockRecords';
@@ -21,7 +21,7 @@ describe('inventory list', () => {
   test('filters by category', async () => {
     await renderApp('/inventory', { records });
 
-    await press('radio', 'Fabric');
+    await pressControl('radio', 'Fabric');
 
     expect(screen.getByText('Chanderi silk')).toBeVisible();
     expect(screen.queryByText('Zari border')).toBeNull();
@@ -48,7 +48,7 @@ describe('roles', () => {
   test('an accountant can add an item', async () => {
     await renderApp('/inventory', { records, member: buildMember('accountant') });
 
-    await press('button', 'Add item');
+    await pressControl('button', 'Add item');
 
     expect(await screen.findByLabelText('Opening stock')).toBeVisible();
   });
@@ -65,10 +65,10 @@ describe('item form', () => {
     const { api } = await renderApp('/inventory/new');
 
     fillField('Name', 'Latkan');
-    await press('radio', 'Pieces');
+    await pressControl('radio', 'Pieces');
     fillField('Opening stock', '24');
     fillField('Selling price', '₹ 1,250');
-    await press('button', 'Save item');
+    await pressControl('button', 'Save item');
 
     expect(await screen.findByText('Item saved')).toBeOnTheScreen();
     expect(api.listWrites()).toMatchObject([
@@ -83,7 +83,7 @@ describe('item form', () => {
     const { api } = await renderApp(`/inventory/${silk.id}/edit`, { records });
 
     fillField('Low-stock level', '3.5');
-    await press('button', 'Save item');
+    await pressControl('button', 'Save item');
 
     expect(await screen.findByText('Item saved')).toBeOnTheScreen();
     expect(api.listWrites()).toEqual([{ route: `PATCH /items/${silk.id}`, body: { lowStockAt: '3.500' } }]);
@@ -102,9 +102,9 @@ describe('stock adjustment', () => {
   test('requires a reason', async () => {
     const { api } = await renderApp(`/inventory/${silk.id}`, { records });
 
-    await press('button', 'Adjust stock');
+    await pressControl('button', 'Adjust stock');
     fillField('Quantity', '2');
-    await press('button', 'Add to stock');
+    await pressControl('button', 'Add to stock');
 
     expect(await screen.findByText('Give a reason.')).toBeVisible();
     expect(api.listWrites()).toEqual([]);
@@ -114,11 +114,11 @@ describe('stock adjustment', () => {
     const { api } = await renderApp(`/inventory/${silk.id}`, { records });
     api.setResponse(`POST /items/${silk.id}/adjust`, buildErrorResponse(409, 'stock_shortfall', { orderNumbers: [7] }));
 
-    await press('button', 'Adjust stock');
-    await press('radio', 'Remove');
+    await pressControl('button', 'Adjust stock');
+    await pressControl('radio', 'Remove');
     fillField('Quantity', '2');
     fillField('Reason', 'Stained');
-    await press('button', 'Remove from stock');
+    await pressControl('button', 'Remove from stock');
 
     expect(await screen.findByText('There isn’t enough stock for that. See #7.')).toBeVisible();
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Stained');

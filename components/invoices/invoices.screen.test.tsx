@@ -2,22 +2,22 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import { buildInvoice, buildPartPaidSale } from '@/tests/billingRecords';
 import { createPhone } from '@/tests/createPhone';
-import { fillField, press } from '@/tests/interactions';
+import { fillField, pressControl } from '@/tests/interactions';
 import { buildBoutique, buildClient, buildMember, buildOrder, buildOrderLine, buildPayment } from '@/tests/records';
 import { renderApp, renderPhone } from '@/tests/renderApp';
 import { buildErrorResponse } from '@/tests/stubApi';
 import type { Boutique, Order } from '@/types';
 
 async function pressMenuAction(name: RegExp) {
-  await press('button', 'More actions');
-  await press('button', name);
+  await pressControl('button', 'More actions');
+  await pressControl('button', name);
   // iOS opens the next sheet after the menu's dismissal.
   await act(async () => jest.advanceTimersByTimeAsync(100));
 }
 
 async function savePayment(amount: string, buttonName = 'Save payment') {
   fillField('Amount', amount);
-  await press('button', buttonName);
+  await pressControl('button', buttonName);
 }
 
 describe('invoices list', () => {
@@ -44,7 +44,7 @@ describe('invoices list', () => {
     });
 
     test('filters by status', async () => {
-      await press('radio', 'Paid 1');
+      await pressControl('radio', 'Paid 1');
 
       expect(screen.getByText('Kavya Patel')).toBeVisible();
       expect(screen.queryByText('Ananya Rao')).toBeNull();
@@ -91,7 +91,7 @@ describe('invoices list', () => {
     await renderPhone(phone, '/invoices');
 
     await screen.findByText('1 order delivered without an invoice');
-    await press('button', 'Show it');
+    await pressControl('button', 'Show it');
 
     expect(screen.getByText('Blouse · #142 · Delivered')).toBeVisible();
   });
@@ -102,8 +102,8 @@ describe('issuing', () => {
     const client = buildClient();
     const records = { clients: [client], orders: [buildOrder(client, { status: 'delivered', ...orderFields })] };
     await renderApp('/invoices', { boutique: buildBoutique(boutiqueFields), records });
-    await press('button', 'Show it');
-    await press('button', /#142/);
+    await pressControl('button', 'Show it');
+    await pressControl('button', /#142/);
   }
 
   test('warns without blocking about tax without a GSTIN and a missing boutique address', async () => {
@@ -128,11 +128,11 @@ describe('issuing', () => {
     const client = buildClient();
     const order = buildOrder(client, { status: 'ready' });
     await renderApp(`/orders/${order.id}`, { records: { clients: [client], orders: [order] } });
-    await press('button', 'Deliver');
+    await pressControl('button', 'Deliver');
     const deliverySheet = within(screen.getByLabelText('Deliver order'));
     await act(async () => fireEvent.press(deliverySheet.getByRole('button', { name: 'Issue invoice' })));
 
-    await press('button', 'Add boutique address');
+    await pressControl('button', 'Add boutique address');
     await act(async () => jest.advanceTimersByTimeAsync(100));
 
     expect(screen.queryByText('Deliver order', { includeHiddenElements: true })).toBeNull();
@@ -151,7 +151,7 @@ describe('invoice screen', () => {
     const { invoice, records } = buildPartPaidSale();
     await renderApp(`/invoices/${invoice.id}`, { member: buildMember('frontdesk'), records });
 
-    await press('button', 'More actions');
+    await pressControl('button', 'More actions');
 
     expect(screen.getByText('Share another way')).toBeVisible();
     expect(screen.queryByText('Void invoice')).toBeNull();
@@ -178,7 +178,7 @@ describe('invoice screen', () => {
     const { device } = await renderApp(`/invoices/${invoice.id}`, { records });
 
     await act(async () => device.setOnline(false));
-    await press('button', 'More actions');
+    await pressControl('button', 'More actions');
 
     expect(screen.getByText('Connect to void this invoice')).toBeVisible();
   });
@@ -194,7 +194,7 @@ describe('invoice screen', () => {
     await screen.findByLabelText('UPI QR code for ₹550');
 
     await act(async () => phone.device.setOnline(false));
-    await press('button', 'Record payment');
+    await pressControl('button', 'Record payment');
     await savePayment('200');
 
     expect(await screen.findByText('Connect to get the QR code for ₹350.')).toBeVisible();
@@ -210,7 +210,7 @@ describe('invoice screen', () => {
       records: { ...records, payments: [buildPayment(order, voidFields)] },
     });
 
-    await press('button', /voided by Meera · Entered twice/);
+    await pressControl('button', /voided by Meera · Entered twice/);
 
     expect(screen.getByText('Voided by Meera Kapoor')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Void this payment' })).toBeNull();
@@ -226,16 +226,16 @@ describe('payment sheet', () => {
   test('starts with the balance', async () => {
     await renderPartPaidInvoice();
 
-    await press('button', 'Record payment');
+    await pressControl('button', 'Record payment');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('550');
   });
 
   test('sends an amount typed with a rupee sign as a decimal', async () => {
     const { api } = await renderPartPaidInvoice();
-    await press('button', 'Record payment');
+    await pressControl('button', 'Record payment');
 
-    await press('radio', 'UPI');
+    await pressControl('radio', 'UPI');
     await savePayment('₹ 250.5');
 
     await waitFor(() =>
@@ -248,17 +248,17 @@ describe('payment sheet', () => {
     const orders = [{ ...order, paidTotal: '1260.00', balance: '-210.00' }];
     const invoices = [{ ...invoice, status: 'paid' as const, balance: '-210.00' }];
     await renderApp(`/invoices/${invoice.id}`, { records: { ...records, orders, invoices } });
-    await press('button', 'Record refund');
+    await pressControl('button', 'Record refund');
     fillField('Amount', '');
 
-    await press('button', 'In full');
+    await pressControl('button', 'In full');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('210');
   });
 
   test('refuses an overpayment without a request', async () => {
     const { api } = await renderPartPaidInvoice();
-    await press('button', 'Record payment');
+    await pressControl('button', 'Record payment');
 
     await savePayment('600');
 
@@ -268,12 +268,12 @@ describe('payment sheet', () => {
 
   test('refuses a date in the future', async () => {
     await renderPartPaidInvoice();
-    await press('button', 'Record payment');
+    await pressControl('button', 'Record payment');
 
-    await press('button', /^Date: /);
+    await pressControl('button', /^Date: /);
     fillField('Date picker', '2999-01-01');
-    await press('button', /^done$/i);
-    await press('button', 'Save payment');
+    await pressControl('button', /^done$/i);
+    await pressControl('button', 'Save payment');
 
     expect(await screen.findByText('The date can’t be in the future.')).toBeVisible();
   });

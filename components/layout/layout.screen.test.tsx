@@ -7,7 +7,7 @@ import { signOut } from '@/store/session/lifecycle';
 import { sessionClosed } from '@/store/session/slice';
 import { synchronize } from '@/store/sync/synchronize';
 import { createPhone, createSignedInPhone } from '@/tests/createPhone';
-import { fillField, press } from '@/tests/interactions';
+import { fillField, pressControl } from '@/tests/interactions';
 import { buildClient, buildOrder } from '@/tests/records';
 import { renderApp, renderPhone } from '@/tests/renderApp';
 import { buildErrorResponse } from '@/tests/stubApi';
@@ -37,7 +37,7 @@ describe('a screen that throws', () => {
     api.addChange({ orders: [{ ...order, balance: '1050.00' }] });
     await act(() => store.dispatch(synchronize()));
 
-    await press('button', 'Try again');
+    await pressControl('button', 'Try again');
 
     expect(screen.getByRole('tab', { name: 'Orders' })).toBeVisible();
   });
@@ -53,8 +53,8 @@ describe('an unreadable queue', () => {
   test('is kept until the user confirms erasing it', async () => {
     const { device } = await renderUnreadableQueue();
 
-    await press('button', 'Erase unsent changes');
-    await press('button', 'Cancel');
+    await pressControl('button', 'Erase unsent changes');
+    await pressControl('button', 'Cancel');
     await advanceTime(100);
 
     expect(screen.getByText('Can’t read this phone’s unsent changes')).toBeVisible();
@@ -64,8 +64,8 @@ describe('an unreadable queue', () => {
   test('opens the app once it is erased', async () => {
     await renderUnreadableQueue();
 
-    await press('button', 'Erase unsent changes');
-    await press('button', 'Erase and continue');
+    await pressControl('button', 'Erase unsent changes');
+    await pressControl('button', 'Erase and continue');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeVisible();
   });
@@ -101,7 +101,7 @@ describe('requests', () => {
     await advanceTime(1000);
     expect(screen.getByText('The server has a problem. Showing saved data.')).toBeVisible();
 
-    api.setResponse('GET /sync', api.answerByDefault);
+    api.setResponse('GET /sync', api.getDefaultResponse);
     await advanceTime(2000);
     expect(screen.queryByText(/The server has a problem/)).toBeNull();
   });
@@ -110,7 +110,7 @@ describe('requests', () => {
 describe('a sheet', () => {
   async function openCountrySheet() {
     await renderApp('/clients/new');
-    await press('button', 'Country: India');
+    await pressControl('button', 'Country: India');
   }
 
   test('shows a toast above itself, which stays after the sheet closes', async () => {
@@ -119,7 +119,7 @@ describe('a sheet', () => {
     act(() => showToast('info', 'Link copied'));
     expect(within(screen.UNSAFE_getByType(Modal)).getByText('Link copied')).toBeOnTheScreen();
 
-    await press('button', 'Close');
+    await pressControl('button', 'Close');
     expect(screen.getByText('Link copied')).toBeOnTheScreen();
   });
 
@@ -135,11 +135,11 @@ describe('a sheet', () => {
 
   test('outlasts the sheet above it on iOS when both close', async () => {
     await renderApp('/orders/new');
-    await press('button', 'New client');
+    await pressControl('button', 'New client');
     fillField('Name', 'Aditi Menon');
     fillField('Phone', '98200 41127');
 
-    await press('button', 'Save client');
+    await pressControl('button', 'Save client');
     expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
 
     await advanceTime(100);
@@ -170,7 +170,7 @@ describe('navigation', () => {
     await renderApp('/more');
     await act(async () => router.push('/invoices'));
 
-    await press('button', 'Back');
+    await pressControl('button', 'Back');
 
     expect(screen).toHavePathname('/more');
   });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { fillField, press } from '@/tests/interactions';
+import { fillField, pressControl } from '@/tests/interactions';
 import { buildMeasurementSet } from '@/tests/measurementRecords';
 import { buildClient, buildOrder } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
@@ -16,7 +16,7 @@ describe('new measurement set', () => {
   test('suggests the template of a free-text garment', async () => {
     await renderApp(NEW_SET_URL, { records });
 
-    await press('radio', 'Other');
+    await pressControl('radio', 'Other');
     fillField('Garment name', 'Bridal lehenga');
 
     expect(screen.getByLabelText('Skirt length')).toBeVisible();
@@ -25,7 +25,7 @@ describe('new measurement set', () => {
   test('copies the latest set of the garment', async () => {
     await renderApp(NEW_SET_URL, { records });
 
-    await press('button', /^Copy from 5 Jan/);
+    await pressControl('button', /^Copy from 5 Jan/);
 
     expect(screen.getByLabelText('Bust')).toHaveDisplayValue('36');
   });
@@ -34,9 +34,9 @@ describe('new measurement set', () => {
     await renderApp(NEW_SET_URL, { records });
     fillField('Length', '14.3');
 
-    await press('radio', 'Centimetres');
+    await pressControl('radio', 'Centimetres');
     expect(screen.getByLabelText('Length')).toHaveDisplayValue('36.3');
-    await press('radio', 'Inches');
+    await pressControl('radio', 'Inches');
 
     expect(screen.getByLabelText('Length')).toHaveDisplayValue('14.3');
   });
@@ -45,7 +45,7 @@ describe('new measurement set', () => {
     await renderApp(`${NEW_SET_URL}&copyFrom=${measurementSet.id}`, { records });
     fillField('Apex', '9');
 
-    await press('radio', 'Salwar');
+    await pressControl('radio', 'Salwar');
 
     expect(screen.getByLabelText('Waist')).toHaveDisplayValue('30');
     expect(screen.getByLabelText('Apex')).toHaveDisplayValue('9');
@@ -56,7 +56,7 @@ describe('new measurement set', () => {
     const { api } = await renderApp(NEW_SET_URL, { records });
     fillField('Length', '119');
 
-    await press('button', 'Save measurements');
+    await pressControl('button', 'Save measurements');
 
     expect(screen.getByText('Enter more than 0 and less than 300 cm (about 118 inches).')).toBeVisible();
     expect(api.listWrites()).toEqual([]);
@@ -65,10 +65,10 @@ describe('new measurement set', () => {
   test('refuses an empty set until a value is entered', async () => {
     const { api } = await renderApp(NEW_SET_URL, { records });
 
-    await press('button', 'Save measurements');
+    await pressControl('button', 'Save measurements');
     expect(screen.getByText('Enter at least one measurement.')).toBeVisible();
     fillField('Length', '15');
-    await press('button', 'Save measurements');
+    await pressControl('button', 'Save measurements');
 
     await waitFor(() => expect(api.listWrites()).toMatchObject([{ body: { values: { length: 15 } } }]));
   });
@@ -76,9 +76,9 @@ describe('new measurement set', () => {
   test('asks before leaving with a value from the keypad', async () => {
     await renderApp(NEW_SET_URL, { records });
     fireEvent(screen.getByLabelText('Length'), 'focus');
-    await press('button', '9');
+    await pressControl('button', '9');
 
-    await press('button', 'Back');
+    await pressControl('button', 'Back');
 
     expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
@@ -98,7 +98,7 @@ describe('Android back with the keypad open', () => {
 
   test('closes the keypad and keeps the order form’s sheet open', async () => {
     await renderApp(`/orders/new?clientId=${client.id}`, { records: { clients: [client] } });
-    await press('button', /^Measurements/);
+    await pressControl('button', /^Measurements/);
     fireEvent(screen.getByLabelText('Length'), 'focus');
 
     fireEvent(screen.getByLabelText('New measurements'), 'requestClose');
@@ -112,7 +112,7 @@ describe('editing a measurement set', () => {
     const { api } = await renderApp(EDIT_URL, { records });
     fillField('Waist', '30½');
 
-    await press('button', 'Save changes');
+    await pressControl('button', 'Save changes');
 
     const body = { values: { waist: 30.5 }, base: { unit: 'in', values: { bust: 36, waist: 30 }, notes: '' } };
     await waitFor(() =>
@@ -129,7 +129,7 @@ describe('editing a measurement set', () => {
     expect(screen.getByText(/^Blouse · #142\sYour changes apply there too/)).toBeVisible();
     fillField('Waist', '31');
 
-    await press('button', 'Save as a new set');
+    await pressControl('button', 'Save as a new set');
 
     await waitFor(() =>
       expect(api.listWrites()).toMatchObject([

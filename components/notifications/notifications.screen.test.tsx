@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { synchronize } from '@/store/sync/synchronize';
 import { createPhone, type Phone } from '@/tests/createPhone';
-import { press } from '@/tests/interactions';
+import { pressControl } from '@/tests/interactions';
 import { buildClient, buildIdentifiers, buildMember, buildOrder } from '@/tests/records';
 import { renderApp, renderPhone } from '@/tests/renderApp';
 import { buildErrorResponse } from '@/tests/stubApi';
@@ -82,7 +82,7 @@ describe('share with tailor', () => {
       records: { ...records, orders: [{ ...order, sketchUrls }], members: [tailor] },
     });
     phone.api.setResponse('GET /sketches/1', { data: new Uint8Array([1, 2]).buffer, contentType: 'image/jpeg' });
-    await press('button', 'Share with tailor');
+    await pressControl('button', 'Share with tailor');
     return phone;
   }
   const message = 'Blouse · #142\nDue Wed, 14 Jan';
@@ -90,7 +90,7 @@ describe('share with tailor', () => {
   test('shares the text and sketch, and sends the push to the tailor', async () => {
     const { device, pushSender } = await openShareSheet();
 
-    await press('button', 'Share');
+    await pressControl('button', 'Share');
 
     await waitFor(() =>
       expect(device.sharing.shareText).toHaveBeenCalledWith({ message, jpegBytes: new Uint8Array([1, 2]) }),
@@ -110,7 +110,7 @@ describe('share with tailor', () => {
     const error = new Error('push delivery failed');
     jest.spyOn(pushSender, 'send').mockRejectedValue(error);
 
-    await press('button', 'Share');
+    await pressControl('button', 'Share');
 
     await waitFor(() => expect(device.sharing.shareText).toHaveBeenCalledTimes(1));
     expect(device.crashReporter.captureError).toHaveBeenCalledWith(error);
@@ -119,7 +119,7 @@ describe('share with tailor', () => {
   test('does not request a sketch that is still on the phone from the server', async () => {
     const { api, device } = await openShareSheet(['file:///queued.jpg']);
 
-    await press('button', 'Share');
+    await pressControl('button', 'Share');
 
     await waitFor(() => expect(device.sharing.shareText).toHaveBeenCalledTimes(1));
     expect(api.requests.map(({ route }) => route)).not.toContain('GET file:///queued.jpg');
@@ -129,7 +129,7 @@ describe('share with tailor', () => {
     const { api, device } = await openShareSheet();
     api.setResponse('GET /sketches/1', buildErrorResponse(404, 'not_found'));
 
-    await press('button', 'Share');
+    await pressControl('button', 'Share');
 
     await waitFor(() => expect(device.sharing.shareText).toHaveBeenCalledWith({ message, jpegBytes: undefined }));
   });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { router } from 'expo-router';
 
 import { synchronize } from '@/store/sync/synchronize';
-import { fillField, press } from '@/tests/interactions';
+import { fillField, pressControl } from '@/tests/interactions';
 import { buildClient, buildMember, buildOrder, buildPayment, buildTask } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
 import { buildErrorResponse } from '@/tests/stubApi';
@@ -47,7 +47,7 @@ describe('orders list', () => {
       data: { results: params.number === 77 ? [olderOrder] : [], next: null },
     }));
 
-    await press('button', 'Search orders');
+    await pressControl('button', 'Search orders');
     fillField('Client, garment or number', '#77');
 
     expect(await screen.findByText('Sherwani')).toBeVisible();
@@ -58,7 +58,7 @@ describe('orders list', () => {
     const { api } = await renderApp('/orders', { records });
     api.setResponse('GET /orders', { data: { results: [], next: 'https://api.taanka.example/orders?cursor=2' } });
 
-    await press('button', 'Search orders');
+    await pressControl('button', 'Search orders');
     fillField('Client, garment or number', 'sherwani');
 
     expect(await screen.findByText('Not in recent orders')).toBeVisible();
@@ -112,17 +112,17 @@ describe('order detail', () => {
   test('opens the client’s chat with the edited message', async () => {
     const { device } = await renderOrder({ status: 'ready' });
 
-    await press('button', 'Tell Ananya it’s ready');
+    await pressControl('button', 'Tell Ananya it’s ready');
     fillField('Message', 'Ready & pressed');
-    await press('button', 'Open WhatsApp');
+    await pressControl('button', 'Open WhatsApp');
 
     expect(device.sharing.openUrl).toHaveBeenCalledWith('https://wa.me/919845022314?text=Ready%20%26%20pressed');
   });
 
   test('switches to the ready message when the chosen reminder no longer applies', async () => {
     const { api, store, order } = await renderOrder({ status: 'ready' });
-    await press('button', 'Tell Ananya it’s ready');
-    await press('radio', 'Balance due');
+    await pressControl('button', 'Tell Ananya it’s ready');
+    await pressControl('radio', 'Balance due');
 
     api.addChange({ orders: [{ ...order, paidTotal: '1050.00', balance: '0.00' }] });
     await act(() => store.dispatch(synchronize()));
@@ -133,7 +133,7 @@ describe('order detail', () => {
   test('opens a tailor’s sketches from the thumbnail', async () => {
     await renderOrder({ sketchUrls: ['/orders/1/sketches/1', '/orders/1/sketches/2'] }, { role: 'tailor' });
 
-    await press('button', 'View sketches');
+    await pressControl('button', 'View sketches');
 
     expect(screen.getByText('1 of 2')).toBeOnTheScreen();
   });
@@ -143,15 +143,15 @@ describe('order detail', () => {
     api.setResponse(`GET /orders/${order.id}/slip`, { data: '<p>Slip</p>', contentType: 'text/html' });
 
     fireEvent.press(screen.getByRole('button', { name: 'Order slip' }));
-    await press('button', 'Order slip');
+    await pressControl('button', 'Order slip');
 
     expect(device.sharing.sharePdf).toHaveBeenCalledTimes(1);
   });
 
   test('suggests the whole balance when an unfinished order is handed over', async () => {
     await renderOrder({}, { role: 'frontdesk' });
-    await press('button', 'More actions');
-    await press('button', 'Deliver');
+    await pressControl('button', 'More actions');
+    await pressControl('button', 'Deliver');
     const checklist = await screen.findByLabelText('Deliver order');
 
     fireEvent.press(within(checklist).getByRole('button', { name: 'Record payment' }));
@@ -163,7 +163,7 @@ describe('order detail', () => {
     const { api, device, order } = await renderOrder({}, { role: 'tailor' });
     api.setResponse(`GET /orders/${order.id}/job-card`, { data: '<p>Job card</p>', contentType: 'text/html' });
 
-    await press('button', 'Job card');
+    await pressControl('button', 'Job card');
 
     expect(device.sharing.sharePdf).toHaveBeenCalledWith({
       html: '<p>Job card</p>',
@@ -176,8 +176,8 @@ describe('order detail', () => {
 describe('cancelling', () => {
   async function openCancelSheet() {
     const phone = await renderOrder({ paidTotal: '500.00', balance: '550.00' });
-    await press('button', 'More actions');
-    await press('button', 'Cancel order');
+    await pressControl('button', 'More actions');
+    await pressControl('button', 'Cancel order');
     await screen.findByText('Cancel this order?');
     return phone;
   }
@@ -185,7 +185,7 @@ describe('cancelling', () => {
   test('is unavailable while the order has an invoice', async () => {
     await renderOrder({ invoiceId: 'invoice-1' });
 
-    await press('button', 'More actions');
+    await pressControl('button', 'More actions');
 
     expect(screen.getByText('Void its invoice first.')).toBeVisible();
     expect(screen.queryByRole('button', { name: /Cancel order/ })).toBeNull();
@@ -194,7 +194,7 @@ describe('cancelling', () => {
   test('requires a decision about the advance', async () => {
     const { api } = await openCancelSheet();
 
-    await press('button', 'Cancel order');
+    await pressControl('button', 'Cancel order');
 
     expect(screen.getByText('Choose whether to refund or keep it.')).toBeVisible();
     expect(api.listWrites()).toEqual([]);
@@ -203,8 +203,8 @@ describe('cancelling', () => {
   test('sends the decision to keep the advance', async () => {
     const { api, order } = await openCancelSheet();
 
-    await press('radio', 'Keep it');
-    await press('button', 'Cancel order');
+    await pressControl('radio', 'Keep it');
+    await pressControl('button', 'Cancel order');
 
     await waitFor(() =>
       expect(api.listWrites()).toEqual([
@@ -217,8 +217,8 @@ describe('cancelling', () => {
     const { api, order } = await openCancelSheet();
     api.setResponse(`POST /orders/${order.id}/cancel`, buildErrorResponse(409, 'invoice_exists'));
 
-    await press('radio', 'Refund it');
-    await press('button', 'Cancel order');
+    await pressControl('radio', 'Refund it');
+    await pressControl('button', 'Cancel order');
 
     expect(await screen.findByText('This order already has an invoice. Void the invoice first.')).toBeVisible();
     expect(api.listWrites()).toEqual([{ route: `POST /orders/${order.id}/cancel`, body: {} }]);

@@ -2,7 +2,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { STAGE_SEQUENCE } from '@/constants/labels';
-import { press } from '@/tests/interactions';
+import { pressControl } from '@/tests/interactions';
 import { buildClient, buildMember, buildOrder, buildTask } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
 import { buildErrorResponse, type StubApi } from '@/tests/stubApi';
@@ -33,7 +33,7 @@ describe('production board', () => {
   test('shows only the tapped stage', async () => {
     await renderApp('/production', { records: teamRecords });
 
-    await press('checkbox', 'Cutting: 1 order');
+    await pressControl('checkbox', 'Cutting: 1 order');
 
     expect(screen.getByText('Kurti')).toBeVisible();
     expect(screen.queryByText('Blouse')).toBeNull();
@@ -42,8 +42,8 @@ describe('production board', () => {
   test('filters the orders and counts by assignee', async () => {
     await renderApp('/production', { records: teamRecords });
 
-    await press('button', 'Filter by assignee');
-    await press('button', 'Unassigned');
+    await pressControl('button', 'Filter by assignee');
+    await pressControl('button', 'Unassigned');
 
     expect(screen.getByRole('checkbox', { name: 'Cutting: 0 orders' })).toBeVisible();
     expect(screen.getByText('Blouse')).toBeVisible();
@@ -81,9 +81,9 @@ describe('production board', () => {
   test('assigns every open stage in one step', async () => {
     const { api } = await renderApp('/production', { records: teamRecords });
 
-    await press('button', /^Blouse/);
-    await press('button', 'Assign all stages');
-    await press('button', /Tailor · 1 task to do/);
+    await pressControl('button', /^Blouse/);
+    await pressControl('button', 'Assign all stages');
+    await pressControl('button', /Tailor · 1 task to do/);
 
     await waitFor(() =>
       expect(api.listWrites()).toEqual(
@@ -95,8 +95,8 @@ describe('production board', () => {
   test('skips a stage from its sheet', async () => {
     const { api } = await renderApp('/production', { records: teamRecords });
 
-    await press('button', /^Kurti/);
-    await press('button', 'Skip this stage');
+    await pressControl('button', /^Kurti/);
+    await pressControl('button', 'Skip this stage');
 
     await waitFor(() => expect(api.listWrites()).toEqual([{ route: `POST /tasks/${kurtiCutting.id}/skip`, body: {} }]));
   });
@@ -104,7 +104,7 @@ describe('production board', () => {
   test('shows the front desk a read-only task sheet', async () => {
     await renderApp('/production', { member: buildMember('frontdesk'), records: teamRecords });
 
-    await press('button', /^Kurti/);
+    await pressControl('button', /^Kurti/);
 
     expect(screen.getByText('Imran Shaikh')).toBeVisible();
     expect(screen.queryByRole('button', { name: /Mark done|Skip this stage|Due date/ })).toBeNull();
@@ -117,7 +117,7 @@ describe('task lists', () => {
     expect(screen.getByText('Kurti · #143')).toBeVisible();
     expect(screen.queryByText('Blouse · #142')).toBeNull();
 
-    await press('radio', 'Unassigned');
+    await pressControl('radio', 'Unassigned');
 
     expect(screen.getAllByText('Blouse · #142')).toHaveLength(5);
     expect(screen.queryByText('Kurti · #143')).toBeNull();
@@ -140,7 +140,7 @@ describe('task lists', () => {
     const laterTask = buildTask(kurti, 'stitching', { assigneeId: tailor.id, dueDate: '2999-01-01' });
     await renderApp('/', { member: tailor, records: { ...records, tasks: [kurtiCutting, laterTask] } });
 
-    await press('button', 'Tasks due today: 1');
+    await pressControl('button', 'Tasks due today: 1');
 
     expect(screen.getByRole('radio', { name: 'Today' })).toBeChecked();
     expect(screen.getAllByRole('button', { name: 'Mark done' })).toHaveLength(1);
@@ -151,12 +151,12 @@ describe('task lists', () => {
     const { device } = await renderApp('/tasks', { member: tailor, records: { ...records, tasks: [task] } });
     await act(async () => device.setOnline(false));
 
-    await press('button', 'Start');
-    await press('button', 'Mark done');
+    await pressControl('button', 'Start');
+    await pressControl('button', 'Mark done');
     expect(screen.queryByText('Nothing to do')).toBeNull();
 
     await advanceTime(500);
-    await press('button', 'Mark done');
+    await pressControl('button', 'Mark done');
     expect(screen.getByText('Nothing to do')).toBeVisible();
   });
 
@@ -164,7 +164,7 @@ describe('task lists', () => {
     const { api } = await renderApp('/tasks', { member: tailor, records });
     api.setResponse(`POST /tasks/${kurtiCutting.id}/complete`, buildErrorResponse(409, 'invalid_status'));
 
-    await press('button', 'Mark done');
+    await pressControl('button', 'Mark done');
 
     expect(await screen.findByText('Not saved: Task done')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Fix or discard' })).toBeVisible();
@@ -177,7 +177,7 @@ describe('task lists', () => {
       `POST /tasks/${kurtiCutting.id}/complete`,
       () => new Promise((resolve) => setTimeout(resolve, 1000, refusal)),
     );
-    await press('button', 'Mark done');
+    await pressControl('button', 'Mark done');
     await screen.findByRole('button', { name: 'Undo' });
 
     await advanceTime(1000);
@@ -188,8 +188,8 @@ describe('task lists', () => {
   test('restores a started task on Undo', async () => {
     const { api } = await renderApp('/tasks', { member: tailor, records });
 
-    await press('button', 'Mark done');
-    await press('button', 'Undo');
+    await pressControl('button', 'Mark done');
+    await pressControl('button', 'Undo');
 
     await waitFor(() =>
       expect(api.listWrites().map(({ route }) => route)).toEqual([

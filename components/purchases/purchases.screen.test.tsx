@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPhone } from '@/tests/createPhone';
-import { fillField, press } from '@/tests/interactions';
+import { fillField, pressControl } from '@/tests/interactions';
 import { buildMember } from '@/tests/records';
 import { renderApp, renderPhone } from '@/tests/renderApp';
 import { buildItem, buildPurchase, buildVendor } from '@/tests/stockRecords';
@@ -88,7 +88,7 @@ describe('purchase form', () => {
   test('requires a vendor and a line', async () => {
     await renderApp('/purchases/new', { records });
 
-    await press('button', 'Save purchase');
+    await pressControl('button', 'Save purchase');
 
     expect(await screen.findByText('Choose a vendor.')).toBeVisible();
     expect(screen.getByText('Add at least one item.')).toBeVisible();
@@ -98,7 +98,7 @@ describe('purchase form', () => {
     const { api } = await renderApp(prefilledFormUrl, { records });
 
     fillField('Quantity', '2.5');
-    await press('button', 'Save purchase · ₹1,400');
+    await pressControl('button', 'Save purchase · ₹1,400');
 
     expect(await screen.findByText('Purchase saved')).toBeOnTheScreen();
     const lines = [{ itemId: item.id, qty: '2.500', unitCost: '560.00', gstRate: 0 }];
@@ -107,12 +107,12 @@ describe('purchase form', () => {
 
   test('lets an accountant, who cannot edit items, give a new item its HSN code', async () => {
     const { api } = await renderApp('/purchases/new', { member: buildMember('accountant'), records });
-    await press('button', 'Add item');
-    await press('button', 'New item');
+    await pressControl('button', 'Add item');
+    await pressControl('button', 'New item');
 
     fillField('Name', 'Organza');
     fillField('HSN code', '5407');
-    await press('button', 'Save item');
+    await pressControl('button', 'Save item');
 
     await waitFor(() => expect(api.listWrites()).toMatchObject([{ route: 'POST /items', body: { hsnSac: '5407' } }]));
   });
@@ -121,7 +121,7 @@ describe('purchase form', () => {
     await renderApp(prefilledFormUrl, { records });
 
     fillField('Quantity', '2,5');
-    await press('button', 'Save purchase');
+    await pressControl('button', 'Save purchase');
 
     expect(await screen.findByText('Enter a quantity, like 2 or 2.5.')).toBeVisible();
   });
@@ -131,7 +131,7 @@ describe('purchase form', () => {
 
     fillField('Quantity', '2');
     fillField('Unit cost', '50,00,00,000');
-    await press('button', /^Save purchase/);
+    await pressControl('button', /^Save purchase/);
 
     expect(await screen.findByText('The total can’t be more than ₹99,99,99,999.99.')).toBeVisible();
     expect(api.listWrites()).toEqual([]);
@@ -152,7 +152,7 @@ test('a purchase whose stock is used cannot be voided', async () => {
   const purchase = buildPurchase(vendor, usedItem);
   await renderApp(`/purchases/${purchase.id}`, { records: { ...records, items: [usedItem], purchases: [purchase] } });
 
-  await press('button', 'Void purchase');
+  await pressControl('button', 'Void purchase');
 
   expect(screen.getByText('Can’t remove 10 m of Chanderi silk')).toBeVisible();
   expect(screen.queryByLabelText('Reason')).toBeNull();
@@ -165,7 +165,7 @@ describe('vendor', () => {
   ])('%s opens %s', async (label, expectedUrl) => {
     const { device } = await renderApp(`/vendors/${vendor.id}`, { records });
 
-    await press('button', label);
+    await pressControl('button', label);
 
     await waitFor(() => expect(device.sharing.openUrl).toHaveBeenCalledWith(expectedUrl));
   });
@@ -174,7 +174,7 @@ describe('vendor', () => {
     const { api } = await renderApp(`/vendors/${vendor.id}/edit`, { records });
 
     fillField('Phone', '');
-    await press('button', 'Save vendor');
+    await pressControl('button', 'Save vendor');
 
     expect(await screen.findByText('Vendor saved')).toBeOnTheScreen();
     expect(api.listWrites()).toEqual([{ route: `PATCH /vendors/${vendor.id}`, body: { phone: null } }]);

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { enqueueWrites } from '@/store/queue/submit';
 import { createPhone, type Phone } from '@/tests/createPhone';
-import { fillField, press } from '@/tests/interactions';
+import { fillField, pressControl } from '@/tests/interactions';
 import { buildBoutique, buildMember } from '@/tests/records';
 import { renderApp, renderPhone } from '@/tests/renderApp';
 import { buildErrorResponse } from '@/tests/stubApi';
@@ -36,10 +36,10 @@ describe('password reset', () => {
   async function submitCode(code: string) {
     const { api } = await renderPhone(createPhone(), '/forgot-password?email=meera@example.com');
     api.setResponse('POST /auth/reset-password', buildErrorResponse(429, 'throttled'));
-    await press('button', 'Send code');
+    await pressControl('button', 'Send code');
     fillField('Code', code);
     fillField('New password', 'silk-and-zari');
-    await press('button', 'Save and sign in');
+    await pressControl('button', 'Save and sign in');
     return api;
   }
 
@@ -69,7 +69,7 @@ describe('settings', () => {
     const { api } = await renderApp('/settings/invoicing', { boutique: buildBoutique({ isInvoicingHeld: true }) });
 
     fillField('UPI id', ' Saanjh @OKHDFC ');
-    await press('button', 'Save invoicing');
+    await pressControl('button', 'Save invoicing');
 
     expect(api.listWrites()).toEqual([{ route: 'PATCH /boutique', body: { upiId: 'saanjh@okhdfc' } }]);
   });
@@ -78,8 +78,8 @@ describe('settings', () => {
     const boutique = buildBoutique({ isInvoicingHeld: true, nextInvoiceNo: 213 });
     const { api } = await renderApp('/settings', { boutique });
 
-    await press('button', 'Confirm next number');
-    await press('button', 'Resume invoicing');
+    await pressControl('button', 'Confirm next number');
+    await pressControl('button', 'Resume invoicing');
 
     expect(api.listWrites()).toEqual([{ route: 'PATCH /boutique', body: { nextInvoiceNo: 213 } }]);
   });
@@ -87,9 +87,9 @@ describe('settings', () => {
   test('refuses a lower next invoice number', async () => {
     await renderApp('/settings/invoicing', { boutique: buildBoutique({ nextInvoiceNo: 213 }) });
 
-    await press('button', 'Next invoice number: 213');
+    await pressControl('button', 'Next invoice number: 213');
     fillField('Next number', '212');
-    await press('button', 'Save number');
+    await pressControl('button', 'Save number');
 
     expect(screen.getByText('Enter 213 or more. The number can go up, but never down.')).toBeVisible();
   });
@@ -98,7 +98,7 @@ describe('settings', () => {
     await renderApp('/settings/reminders');
 
     fillField('Remind clients', hours);
-    await press('button', 'Save reminders');
+    await pressControl('button', 'Save reminders');
 
     expect(screen.getByText('Enter whole hours, from 1 to 168.')).toBeVisible();
   });
@@ -108,10 +108,10 @@ describe('settings', () => {
     const fields = { currentPassword: [{ code: 'wrong_password', message: 'invalid' }] };
     api.setResponse('POST /me/password', buildErrorResponse(422, 'validation_failed', { fields }));
 
-    await press('button', /Change password/);
+    await pressControl('button', /Change password/);
     fillField('Current password', 'old-password');
     fillField('New password', 'silk-and-zari');
-    await press('button', 'Save password');
+    await pressControl('button', 'Save password');
 
     expect(screen.getByText('That password isn’t right.')).toBeVisible();
     expect(api.listWrites()).toEqual([
@@ -122,7 +122,7 @@ describe('settings', () => {
   test('stores the chosen theme', async () => {
     const { device } = await renderApp('/settings');
 
-    await press('radio', 'Dark');
+    await pressControl('radio', 'Dark');
 
     expect(device.storages.preferences.entries.get('theme')).toBe('dark');
   });
@@ -140,7 +140,7 @@ describe('deletion', () => {
   test('tells the last owner why the account cannot be deleted', async () => {
     await renderApp('/settings');
 
-    await press('button', /Delete account/);
+    await pressControl('button', /Delete account/);
 
     expect(screen.getByText('You’re the only owner')).toBeVisible();
     expect(screen.queryByLabelText('Your password')).toBeNull();
@@ -149,7 +149,7 @@ describe('deletion', () => {
   test('warns of unsent writes before deleting an account', async () => {
     await addFailedWrite(await renderApp('/settings', { member: buildMember('manager') }));
 
-    await press('button', /Delete account/);
+    await pressControl('button', /Delete account/);
 
     expect(screen.getByText('1 unsent change on this phone')).toBeVisible();
   });
@@ -161,7 +161,7 @@ describe('deletion', () => {
     phone.api.setResponse('GET /me', buildAccountResponse(phone, true));
 
     fillField('Type the boutique’s name', 'Saanjh Boutique');
-    await press('button', 'Delete for good');
+    await pressControl('button', 'Delete for good');
     phone.api.setResponse('GET /me', buildAccountResponse(phone, false));
     await act(() => jest.advanceTimersByTimeAsync(3000));
 
@@ -176,7 +176,7 @@ describe('deletion', () => {
     phone.api.setResponse('GET /me', buildErrorResponse(504, 'timeout'));
 
     fillField('Type the boutique’s name', 'Saanjh Boutique');
-    await press('button', 'Delete for good');
+    await pressControl('button', 'Delete for good');
 
     expect(await screen.findByText(/^The server hasn’t confirmed yet/)).toBeVisible();
     expect(phone.device.storages.queue.entries.size).toBe(1);

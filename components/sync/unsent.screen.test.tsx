@@ -4,7 +4,7 @@ import { enqueueWrites } from '@/store/queue/submit';
 import { synchronize } from '@/store/sync/synchronize';
 import { buildAppointment } from '@/tests/appointmentRecords';
 import { createSignedInPhone, type PhoneOptions } from '@/tests/createPhone';
-import { press } from '@/tests/interactions';
+import { pressControl } from '@/tests/interactions';
 import { buildClient, buildMember, buildOrder } from '@/tests/records';
 import { renderPhone } from '@/tests/renderApp';
 import { buildItem } from '@/tests/stockRecords';
@@ -40,7 +40,7 @@ describe('unsent changes', () => {
     await renderUnsentWrites([write], 'POST /appointments', refusal, { member });
     expect(screen.getByText('Meera has a trial with Ananya Rao on Wed, 14 Jan, 11:00 am to 11:30 am.')).toBeVisible();
 
-    await press('button', 'Fix');
+    await pressControl('button', 'Fix');
 
     expect(screen.getByRole('button', { name: 'Book appointment' })).toBeOnTheScreen();
   });
@@ -61,7 +61,7 @@ describe('unsent changes', () => {
     const refusal = buildErrorResponse(422, 'validation_failed', { fields });
     await renderUnsentWrites([buildClientWrite('Aditi Menon')], 'POST /clients', refusal);
 
-    await press('button', 'Fix');
+    await pressControl('button', 'Fix');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Aditi Menon');
   });
@@ -74,10 +74,10 @@ describe('unsent changes', () => {
     const options = { records: { ...records, orders: [draft] } };
     const { api, store } = await renderUnsentWrites([write], route, refusal, options);
 
-    await press('button', 'Fix');
+    await pressControl('button', 'Fix');
     expect(store.getState().queue.entries).toMatchObject([{ action: 'confirm', status: 'failed' }]);
     api.setResponse(route, { data: {} });
-    await press('button', 'Confirm order');
+    await pressControl('button', 'Confirm order');
 
     expect(await screen.findByText('Everything is saved')).toBeVisible();
     expect(api.listWrites().map((request) => request.route)).toEqual([route, `PATCH /orders/${draft.id}`, route]);
@@ -97,7 +97,7 @@ describe('unsent changes', () => {
   ])('warns that a pending %s may have reached the server', async (_, write, route) => {
     await renderUnsentWrites([write], route, buildErrorResponse(504, 'server_error'));
 
-    await press('button', 'Discard');
+    await pressControl('button', 'Discard');
 
     expect(screen.getByText(/If it reached the server before the connection dropped/)).toBeOnTheScreen();
   });
@@ -108,7 +108,7 @@ describe('unsent changes', () => {
     const { api } = await renderUnsentWrites([write], route, buildErrorResponse(500, 'server_error'));
     api.setResponse(route, { data: {} });
 
-    await press('button', 'Try again');
+    await pressControl('button', 'Try again');
 
     expect(await screen.findByText('Everything is saved')).toBeVisible();
   });

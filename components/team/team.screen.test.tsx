@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildAppointment } from '@/tests/appointmentRecords';
-import { press } from '@/tests/interactions';
+import { pressControl } from '@/tests/interactions';
 import { buildIdentifiers, buildMember } from '@/tests/records';
 import { renderApp } from '@/tests/renderApp';
 import type { Invite } from '@/types';
@@ -25,7 +25,7 @@ describe('team', () => {
     const appointments = [buildAppointment('11:00', { staffId: accountant.id })];
     await renderApp('/team', { records: { members: [accountant], appointments } });
 
-    await press('button', /Now accountant · 1 appointment/);
+    await pressControl('button', /Now accountant · 1 appointment/);
 
     expect(screen.getByText('1 appointment to reassign')).toBeVisible();
   });
@@ -34,9 +34,9 @@ describe('team', () => {
     const tailor = buildMember('tailor');
     await renderApp(`/team/${tailor.id}`, { records: { members: [tailor] } });
 
-    await press('button', 'Change role');
+    await pressControl('button', 'Change role');
     expect(screen.getByRole('button', { name: 'Save role' })).toBeDisabled();
-    await press('radio', /^Manager/);
+    await pressControl('radio', /^Manager/);
 
     expect(screen.getByRole('button', { name: 'Save role' })).toBeEnabled();
   });
@@ -44,8 +44,8 @@ describe('team', () => {
   test('shares an invite with its code and email', async () => {
     const { device } = await renderApp('/team', { records: { invites: [buildInvite()] } });
 
-    await press('button', /farida@example.com/);
-    await press('button', 'Share code');
+    await pressControl('button', /farida@example.com/);
+    await pressControl('button', 'Share code');
 
     expect(device.sharing.shareText).toHaveBeenCalledWith({
       message: expect.stringContaining('Code: AKRFP46W\nEmail: farida@example.com'),
@@ -56,10 +56,10 @@ describe('team', () => {
     const invite = buildInvite();
     const { api } = await renderApp('/team', { records: { invites: [invite] } });
 
-    await press('button', /farida@example.com/);
-    await press('button', 'Revoke');
+    await pressControl('button', /farida@example.com/);
+    await pressControl('button', 'Revoke');
     expect(api.listWrites()).toEqual([]);
-    await press('button', 'Revoke invite');
+    await pressControl('button', 'Revoke invite');
 
     await waitFor(() => expect(api.listWrites()).toEqual([{ route: `DELETE /invites/${invite.id}` }]));
   });
@@ -69,9 +69,9 @@ describe('team', () => {
     const { api } = await renderApp('/team', { records: { invites } });
     api.setResponse('POST /invites', { status: 201, data: buildInvite({ code: 'NEWC4DE7' }) });
 
-    await press('button', /farida@example.com/);
+    await pressControl('button', /farida@example.com/);
     expect(screen.queryByRole('button', { name: 'Share code' })).toBeNull();
-    await press('button', 'Resend');
+    await pressControl('button', 'Resend');
 
     expect(screen.getByText('NEWC4DE7')).toBeVisible();
   });

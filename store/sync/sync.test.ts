@@ -152,7 +152,7 @@ test('an unreachable server counts as offline until a retry succeeds', async () 
   await store.dispatch(synchronize());
   const isOnlineAfterFailure = selectIsOnline(store.getState());
 
-  api.setResponse('GET /sync', api.answerByDefault);
+  api.setResponse('GET /sync', api.getDefaultResponse);
   await jest.advanceTimersByTimeAsync(1000);
 
   expect([isOnlineAfterFailure, selectIsOnline(store.getState())]).toEqual([false, true]);
