@@ -6,11 +6,12 @@ from django.db import connection
 from django.urls import get_resolver
 
 bind = "127.0.0.1:8000"
-# SQLite has one writer at a time, so further processes add read capacity only.
-workers = 3
-# With threads, a request that waits for SMTP or streams an export neither blocks its worker nor times it out.
-worker_class = "gthread"
-threads = 4
+# One request per process. With threads, the holder of SQLite's write lock waits for the GIL after every query, and
+# all other writes wait with it. Workers beyond the core count cover requests that wait for SMTP or for that lock.
+worker_class = "sync"
+workers = 6
+# In seconds. It limits a whole request, and a large boutique's full export streams for longer than the default of 30.
+timeout = 600
 # A bad setting stops the master process with one error, before any worker starts.
 preload_app = True
 # Paths hold customer-link tokens, and query strings hold search text.
