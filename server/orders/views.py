@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import Prefetch, Q, QuerySet
-from django.http import FileResponse
+from django.http import FileResponse, Http404
 from django.shortcuts import get_object_or_404
 from rest_framework.decorators import action
 from rest_framework.request import Request
@@ -93,7 +93,12 @@ class OrderViewSet(ResourceViewSet):
     @Endpoint(Access.RESOURCE_READER, media_type="image/jpeg")
     def download_sketch(self, request: Request, id: UUID, **path_parameters: UUID) -> FileResponse:
         sketch = get_object_or_404(self.get_record(id).sketches, id=path_parameters["sketchId"])
-        return FileResponse(sketch.file.open(), headers={"Cache-Control": SKETCH_CACHE_CONTROL})
+        try:
+            file = sketch.file.open()
+        except FileNotFoundError as error:
+            # A concurrent request can delete the file after the sketch's row was read.
+            raise Http404(f"the file of sketch_id={sketch.id} is missing") from error
+        return FileResponse(file, headers={"Cache-Control": SKETCH_CACHE_CONTROL})
 
     @download_sketch.mapping.delete
     @Endpoint(Permission.ORDERS_WRITE, status=204)

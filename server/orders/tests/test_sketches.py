@@ -117,6 +117,13 @@ def test_sketches_of_cancelled_order_are_read_only(owner, order, media_root):
     assert count_files(media_root) == 1
 
 
+def test_download_returns_404_when_file_is_missing(owner, order, media_root):
+    [url] = upload_sketch(owner, order).json()["sketchUrls"]
+    next(media_root.rglob("*.jpg")).unlink()
+
+    assert owner.get(url).status_code == 404
+
+
 def test_download_follows_visibility_of_order(owner, tailor, order):
     [draft_url] = upload_sketch(owner, order).json()["sketchUrls"]
     confirmed_order = create_confirmed_order(owner)
