@@ -12,7 +12,7 @@ from core.changes import log_changes, update_record
 from core.errors import ConflictError
 from core.totals import Totals
 from orders.models import Order, OrderLine, OrderStatus
-from orders.pricing import calculate_order_totals
+from orders.pricing import calculate_order_totals, get_default_place_of_supply
 from orders.services import build_status_error, check_client_not_deleted, check_no_live_invoice, touch_order
 
 FINANCIAL_YEAR_FIRST_MONTH = 4
@@ -23,7 +23,7 @@ def issue_invoice(member: Member, fields: dict[str, Any]) -> Invoice:
     # member.boutique predates the write lock, so its next_invoice_no may be stale.
     boutique = Boutique.objects.get(id=member.boutique_id)
     _check_can_issue(boutique, order)
-    place_of_supply_state = fields.get("place_of_supply_state") or order.client.state_code or boutique.state_code
+    place_of_supply_state = fields.get("place_of_supply_state") or get_default_place_of_supply(order)
     totals = calculate_order_totals(order, place_of_supply_state)
     issued_at = timezone.now()
     issued_on = timezone.localdate(issued_at)
@@ -68,7 +68,8 @@ def void_invoice(member: Member, invoice: Invoice, reason: str) -> Invoice:
         invoice, {"status": InvoiceStatus.VOID, "voided_at": timezone.now(), "voided_by": member, "void_reason": reason}
     )
     _link_payments(invoice.order, None)
-    touch_order(invoice.order, {"invoice_id": None})
+    # The invoice's place of supply may have moved the total by a rupee.
+    touch_order(invoice.order, {"total": calculate_order_totals(invoice.order).total, "invoice_id": None})
     return invoice
 
 

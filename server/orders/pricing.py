@@ -7,15 +7,17 @@ from core.totals import Totals, calculate_line_value, calculate_totals
 from orders.models import Order
 
 
+def get_default_place_of_supply(order: Order) -> str:
+    return order.client.state_code or order.boutique.state_code
+
+
 def calculate_order_totals(order: Order, place_of_supply_state: str | None = None) -> Totals:
-    """place_of_supply_state defaults to the client's state, else the boutique's."""
-    boutique_state = order.boutique.state_code
-    supply_state = place_of_supply_state or order.client.state_code or boutique_state
+    supply_state = place_of_supply_state or get_default_place_of_supply(order)
     return calculate_totals(
         list(order.lines.all()),
         discount=order.discount,
         prices_include_gst=order.prices_include_gst,
-        is_interstate=supply_state != boutique_state,
+        is_interstate=supply_state != order.boutique.state_code,
     )
 
 

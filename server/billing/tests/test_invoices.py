@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from accounts.models import Boutique
-from billing.tests.factories import issue_invoice, record_payment
+from billing.tests.factories import issue_invoice, record_payment, void_invoice
 from clients.tests.factories import create_client
 from orders.tests.factories import build_line, create_confirmed_order, create_order
 from tests.api_client import get_error_codes, get_status_and_code
@@ -45,6 +45,14 @@ def test_place_of_supply_override_sets_order_total_to_invoice_total(owner):
 
     assert (order["total"], invoice["igst"], invoice["total"]) == ("107.00", "5.07", "106.00")
     assert owner.get(f"/orders/{order['id']}").json()["total"] == "106.00"
+
+
+def test_void_restores_order_total_after_place_of_supply_override(owner):
+    order = create_confirmed_order(owner, lines=[build_line(unitPrice="101.42")])
+
+    void_invoice(owner, issue_invoice(owner, order, placeOfSupplyState="29"))
+
+    assert owner.get(f"/orders/{order['id']}").json()["total"] == "107.00"
 
 
 def test_invoice_omits_client_supplied_line(owner):

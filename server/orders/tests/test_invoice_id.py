@@ -3,13 +3,9 @@
 import pytest
 from django.core.management import call_command
 
-from billing.tests.factories import issue_invoice
+from billing.tests.factories import issue_invoice, void_invoice
 from orders.tests.factories import create_confirmed_order
 from tests.query_plans import capture_queries, explain_query
-
-
-def void_invoice(api, invoice):
-    api.post_ok(f"/invoices/{invoice['id']}/void", {"reason": "Entered twice"})
 
 
 def list_invoice_ids(api):
