@@ -4,6 +4,7 @@ from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
 from django.utils import timezone
 
+from core.errors import ForbiddenError
 from core.limits import MAX_NAME_LENGTH
 from core.models import BoutiqueRecord
 from core.roles import Permission, Role, has_permission
@@ -84,6 +85,10 @@ class Member(BoutiqueRecord):
 
     def has_permission(self, permission: Permission) -> bool:
         return has_permission(self.role, permission)
+
+    def check_permission(self, permission: Permission) -> None:
+        if not self.has_permission(permission):
+            raise ForbiddenError("permission_denied", f"role {self.role} lacks permission {permission}")
 
 
 class Invite(BoutiqueRecord):

@@ -11,7 +11,7 @@ from core.errors import ConflictError, FieldError
 from core.money import ZERO
 from core.roles import Permission
 from orders.models import Order, OrderStatus
-from orders.services import build_status_error, check_client_not_deleted, check_permission
+from orders.services import build_status_error, check_client_not_deleted
 
 
 def record_payment(member: Member, fields: dict[str, Any]) -> Payment:
@@ -19,7 +19,7 @@ def record_payment(member: Member, fields: dict[str, Any]) -> Payment:
     order = payment.order
     is_refund = payment.kind == PaymentKind.REFUND
     if is_refund:
-        check_permission(member, Permission.PAYMENTS_REFUND)
+        member.check_permission(Permission.PAYMENTS_REFUND)
     if payment.at > timezone.localdate():
         raise FieldError("at", "future_date", f"at={payment.at} is after the current date in India time")
     check_client_not_deleted(order)

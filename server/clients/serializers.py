@@ -1,5 +1,3 @@
-from typing import Any
-
 from rest_framework import serializers
 
 from clients.models import Client, MeasurementUnit
@@ -10,6 +8,7 @@ from core.serializers import (
     CreateSerializer,
     EmailAddressField,
     GstinField,
+    NameDictField,
     NameField,
     NotesField,
     PatchSerializer,
@@ -61,16 +60,10 @@ class ClientFilterSerializer(ApiSerializer):
     search = serializers.CharField(max_length=MAX_NAME_LENGTH, allow_blank=True, required=False)
 
 
-class MeasurementValuesField(serializers.DictField):
+class MeasurementValuesField(NameDictField):
+    # A patch can remove a full set of keys and add another.
+    max_key_count = 2 * MAX_MEASUREMENT_FIELD_COUNT
     default_error_messages = {"max_length": f"values has more than {MAX_MEASUREMENT_FIELD_COUNT} keys"}
-
-    def to_internal_value(self, data: Any) -> dict[str, float | None]:
-        if isinstance(data, dict):
-            # A patch can remove a full set of keys and add another.
-            if len(data) > 2 * MAX_MEASUREMENT_FIELD_COUNT:
-                self.fail("max_length")
-            data = {NameField().run_validation(key): value for key, value in data.items()}
-        return super().to_internal_value(data)
 
 
 class MeasurementSetSerializer(RecordSerializer):

@@ -143,6 +143,20 @@ class NameField(serializers.CharField):
         return " ".join(super().to_internal_value(data).split())
 
 
+class NameDictField(serializers.DictField):
+    """A dict with at most max_key_count keys, each validated as a name."""
+
+    max_key_count: ClassVar[int]
+    default_error_messages = {"max_length": "the object has more than {max_key_count} keys"}
+
+    def to_internal_value(self, data: Any) -> dict[str, Any]:
+        if isinstance(data, dict):
+            if len(data) > self.max_key_count:
+                self.fail("max_length", max_key_count=self.max_key_count)
+            data = {NameField().run_validation(key): value for key, value in data.items()}
+        return super().to_internal_value(data)
+
+
 class NotesField(serializers.CharField):
     def __init__(self) -> None:
         super().__init__(max_length=limits.MAX_NOTES_LENGTH, allow_blank=True, required=False)

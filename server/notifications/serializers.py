@@ -4,7 +4,15 @@ from rest_framework import serializers
 
 from accounts.models import Member
 from core.limits import MAX_NOTES_LENGTH
-from core.serializers import ApiSerializer, CreateSerializer, NameField, NotesField, RecordIdField, RecordSerializer
+from core.serializers import (
+    ApiSerializer,
+    CreateSerializer,
+    NameDictField,
+    NameField,
+    NotesField,
+    RecordIdField,
+    RecordSerializer,
+)
 from orders.models import Order
 
 MAX_DATA_KEY_COUNT = 20
@@ -20,16 +28,9 @@ class NotificationSerializer(RecordSerializer):
     read_at = serializers.DateTimeField(allow_null=True)
 
 
-class NotificationDataField(serializers.DictField):
+class NotificationDataField(NameDictField):
     child = serializers.CharField(max_length=MAX_NOTES_LENGTH, allow_blank=True)
-    default_error_messages = {"max_length": f"data has more than {MAX_DATA_KEY_COUNT} keys"}
-
-    def to_internal_value(self, data: Any) -> dict[str, str]:
-        if isinstance(data, dict):
-            if len(data) > MAX_DATA_KEY_COUNT:
-                self.fail("max_length")
-            data = {NameField().run_validation(key): value for key, value in data.items()}
-        return super().to_internal_value(data)
+    max_key_count = MAX_DATA_KEY_COUNT
 
 
 class NotificationLinkSerializer(ApiSerializer):

@@ -64,7 +64,7 @@ def _apply_changes(member: Member, order: Order, changes: dict[str, Any]) -> Non
 
 def _check_editable(member: Member, order: Order, changes: dict[str, Any]) -> None:
     if order.status != OrderStatus.DELIVERED:
-        services.check_permission(member, Permission.ORDERS_WRITE)
+        member.check_permission(Permission.ORDERS_WRITE)
         services.check_open(order)
     elif not (member.has_permission(Permission.INVOICES_VOID) and _is_price_correction(order, changes)):
         raise services.build_status_error(order)

@@ -1,19 +1,15 @@
 """Order creation, and the checks and writes that the other order modules share."""
 
-from collections import defaultdict
 from datetime import date
-from decimal import Decimal
 from typing import Any
-from uuid import UUID
 
 from django.utils import timezone
 
 from accounts.models import Boutique, Member
 from clients.models import Client, MeasurementSet
 from core.changes import log_changes, update_record
-from core.errors import ConflictError, FieldError, ForbiddenError
-from core.roles import Permission
-from inventory.services import set_order_reservation
+from core.errors import ConflictError, FieldError
+from inventory.services import set_order_reservation, sum_quantities
 from orders.models import OPEN_STATUSES, Order, OrderLine, generate_tracking_token
 from orders.pricing import calculate_checked_total
 
@@ -53,11 +49,10 @@ def replace_lines(order: Order, lines: list[dict[str, Any]]) -> None:
 
 def reserve_stock(member: Member, order: Order) -> None:
     """Make the order's reservation equal its lines, summed by item."""
-    quantities: defaultdict[UUID, Decimal] = defaultdict(Decimal)
-    for line in order.lines.all():
-        if line.item_id and not line.client_supplied:
-            quantities[line.item_id] += line.qty
-    set_order_reservation(member, order.id, dict(quantities))
+    quantities = sum_quantities(
+        (line.item_id, line.qty) for line in order.lines.all() if line.item_id and not line.client_supplied
+    )
+    set_order_reservation(member, order.id, quantities)
 
 
 def replace_tracking_token(order: Order) -> Order:
@@ -92,11 +87,6 @@ def check_client_not_deleted(order: Order) -> None:
 def check_no_live_invoice(order: Order) -> None:
     if order.invoices.filter(voided_at=None).exists():
         raise ConflictError("invoice_exists", f"order_id={order.id} has an invoice that is not void")
-
-
-def check_permission(member: Member, permission: Permission) -> None:
-    if not member.has_permission(permission):
-        raise ForbiddenError("permission_denied", f"role {member.role} lacks permission {permission}")
 
 
 def build_status_error(order: Order) -> ConflictError:

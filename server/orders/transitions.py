@@ -12,7 +12,6 @@ from orders.services import (
     build_status_error,
     check_no_live_invoice,
     check_open,
-    check_permission,
     log_measurement_set,
     reserve_stock,
     touch_order,
@@ -57,7 +56,7 @@ def cancel_order(member: Member, order: Order, fields: dict[str, Any]) -> Order:
 
 
 def keep_advance(member: Member, order: Order) -> None:
-    check_permission(member, Permission.PAYMENTS_REFUND)
+    member.check_permission(Permission.PAYMENTS_REFUND)
     if order.advance_decision not in (AdvanceDecision.PENDING, AdvanceDecision.KEPT):
         raise build_status_error(order)
     touch_order(order, {"advance_decision": AdvanceDecision.KEPT})

@@ -1,7 +1,9 @@
+from django.apps.registry import Apps
 from django.db import migrations, models
+from django.db.backends.base.schema import BaseDatabaseSchemaEditor
 
 
-def copy_live_invoice_ids(apps, schema_editor):
+def copy_live_invoice_ids(apps: Apps, schema_editor: BaseDatabaseSchemaEditor) -> None:
     live_invoices = apps.get_model("billing", "Invoice").objects.filter(order=models.OuterRef("id"), voided_at=None)
     apps.get_model("orders", "Order").objects.update(invoice_id=models.Subquery(live_invoices.values("id")))
 
