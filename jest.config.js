@@ -22,6 +22,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first render in a test file loads the whole app, and transforms it if the cache is empty.
   testTimeout: 180_000,
+  // Without restarts a worker grows to 1.5 GB, and freeing that outlasts the 500 ms that Jest allows for its exit.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     createProject('android', ['<rootDir>/**/*.test.ts?(x)']),
     createProject('ios', ['<rootDir>/services/device/*.test.ts?(x)', '<rootDir>/**/*.screen.test.tsx']),
